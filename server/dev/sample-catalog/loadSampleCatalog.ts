@@ -1,4 +1,4 @@
-import {glob, readFile} from 'node:fs/promises';
+import {readdir, readFile} from 'node:fs/promises';
 import path from 'node:path';
 
 import {parse} from 'yaml';
@@ -22,6 +22,7 @@ export interface SampleCatalog {
 }
 
 const DATA_DIRECTORY = path.join(import.meta.dirname, 'data');
+const TITLE_FILE_PATTERN = /^(movies|series)[/\\].+\.yaml$/;
 
 /** Reads and validates the YAML files in `data/`. */
 export async function loadSampleCatalog(): Promise<SampleCatalog> {
@@ -35,14 +36,10 @@ export async function loadSampleCatalog(): Promise<SampleCatalog> {
 }
 
 async function readTitles(): Promise<SampleTitle[]> {
-  const relativePaths: string[] = [];
-  for await (const relativePath of glob('{movies,series}/*.yaml', {
-    cwd: DATA_DIRECTORY,
-  })) {
-    relativePaths.push(relativePath);
-  }
+  const relativePaths = await readdir(DATA_DIRECTORY, {recursive: true});
   const titleLists = await Promise.all(
     relativePaths
+      .filter(relativePath => TITLE_FILE_PATTERN.test(relativePath))
       .sort()
       .map(relativePath =>
         readDataFile(relativePath, z.array(sampleTitleSchema)),
