@@ -1,0 +1,210 @@
+CREATE TABLE "notification_prefs" (
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"enabled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "notification_prefs_user_id_type_pk" PRIMARY KEY("user_id","type")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"display_name" text NOT NULL,
+	"locale" text DEFAULT 'pt' NOT NULL,
+	"theme" text DEFAULT 'system' NOT NULL,
+	"streaming_service_ids" text[] DEFAULT '{}' NOT NULL,
+	"limit_alerts_to_own_services" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "credits" (
+	"title_id" text NOT NULL,
+	"person_id" integer NOT NULL,
+	"role" text NOT NULL,
+	"character" text,
+	"billing_order" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "credits_title_id_role_person_id_pk" PRIMARY KEY("title_id","role","person_id")
+);
+--> statement-breakpoint
+CREATE TABLE "franchises" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"name" jsonb NOT NULL,
+	"backdrop_path" text
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"title_id" text NOT NULL,
+	"type" text NOT NULL,
+	"streaming_service_id" text NOT NULL,
+	CONSTRAINT "offers_title_id_type_streaming_service_id_pk" PRIMARY KEY("title_id","type","streaming_service_id")
+);
+--> statement-breakpoint
+CREATE TABLE "people" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"gender" text DEFAULT 'unknown' NOT NULL,
+	"profile_path" text,
+	"popularity" real DEFAULT 0 NOT NULL,
+	"biography" jsonb,
+	"birthday" date,
+	"deathday" date,
+	"birthplace" text,
+	"details_fetched_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "seasons" (
+	"title_id" text NOT NULL,
+	"season_number" integer NOT NULL,
+	"air_date" date,
+	"episode_count" integer NOT NULL,
+	"episodes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "seasons_title_id_season_number_pk" PRIMARY KEY("title_id","season_number")
+);
+--> statement-breakpoint
+CREATE TABLE "streaming_services" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"logo_path" text,
+	"display_priority" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "title_details" (
+	"title_id" text PRIMARY KEY NOT NULL,
+	"synopsis" jsonb,
+	"alternative_names" text[] DEFAULT '{}' NOT NULL,
+	"age_rating" text,
+	"videos" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"gallery_paths" text[] DEFAULT '{}' NOT NULL,
+	"budget" bigint,
+	"revenue" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "title_facts" (
+	"title_id" text PRIMARY KEY NOT NULL,
+	"awards" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"source_materials" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"filming_locations" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"narrative_locations" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"fetched_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "titles" (
+	"id" text PRIMARY KEY NOT NULL,
+	"type" text NOT NULL,
+	"is_drama" boolean DEFAULT false NOT NULL,
+	"name" jsonb NOT NULL,
+	"original_name" text NOT NULL,
+	"original_language" text NOT NULL,
+	"year" integer,
+	"release_date" date,
+	"release_date_br" date,
+	"genre_ids" integer[] DEFAULT '{}' NOT NULL,
+	"country_codes" text[] DEFAULT '{}' NOT NULL,
+	"runtime_minutes" integer,
+	"season_count" integer,
+	"poster_path" text,
+	"backdrop_path" text,
+	"popularity" real DEFAULT 0 NOT NULL,
+	"vote_count" integer DEFAULT 0 NOT NULL,
+	"franchise_id" integer,
+	"imdb_id" text,
+	"fetched_at" timestamp with time zone NOT NULL,
+	"deleted_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "trending_titles" (
+	"position" integer PRIMARY KEY NOT NULL,
+	"title_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "editor_trivia" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "editor_trivia_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"title_id" text NOT NULL,
+	"text_pt" text NOT NULL,
+	"text_en" text NOT NULL,
+	"text_es" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stories" (
+	"id" text PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"summary" text,
+	"body" text NOT NULL,
+	"title_ids" text[] DEFAULT '{}' NOT NULL,
+	"published_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "interactions" (
+	"user_id" uuid NOT NULL,
+	"title_id" text NOT NULL,
+	"favorite" boolean DEFAULT false NOT NULL,
+	"favorite_updated_at" timestamp with time zone,
+	"watched" boolean DEFAULT false NOT NULL,
+	"watched_updated_at" timestamp with time zone,
+	CONSTRAINT "interactions_user_id_title_id_pk" PRIMARY KEY("user_id","title_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"user_id" uuid NOT NULL,
+	"title_id" text NOT NULL,
+	"stars" integer,
+	"review" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "ratings_user_id_title_id_pk" PRIMARY KEY("user_id","title_id")
+);
+--> statement-breakpoint
+CREATE TABLE "resume_states" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"last_title_id" text,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "title_rating_aggregates" (
+	"title_id" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"sum" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_streaming_service_id_streaming_services_id_fk" FOREIGN KEY ("streaming_service_id") REFERENCES "public"."streaming_services"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seasons" ADD CONSTRAINT "seasons_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "title_details" ADD CONSTRAINT "title_details_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "title_facts" ADD CONSTRAINT "title_facts_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trending_titles" ADD CONSTRAINT "trending_titles_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interactions" ADD CONSTRAINT "interactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interactions" ADD CONSTRAINT "interactions_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "resume_states" ADD CONSTRAINT "resume_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "resume_states" ADD CONSTRAINT "resume_states_last_title_id_titles_id_fk" FOREIGN KEY ("last_title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "title_rating_aggregates" ADD CONSTRAINT "title_rating_aggregates_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "credits_person" ON "credits" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "titles_franchise" ON "titles" USING btree ("franchise_id");--> statement-breakpoint
+CREATE INDEX "titles_imdb" ON "titles" USING btree ("imdb_id");--> statement-breakpoint
+CREATE INDEX "titles_release_date_br" ON "titles" USING btree ("release_date_br");--> statement-breakpoint
+CREATE INDEX "titles_fetched_at" ON "titles" USING btree ("fetched_at");--> statement-breakpoint
+CREATE INDEX "editor_trivia_title" ON "editor_trivia" USING btree ("title_id");
