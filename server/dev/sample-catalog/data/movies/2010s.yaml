@@ -58,6 +58,50 @@
     colors: ['#0D2238', '#3F7FA3', '#F5EEDD', '#070F19']
     typeface: wide
 
+- id: 'movie:58496'
+  originalName: Senna
+  originalLanguage: en
+  name: {pt: Senna, en: Senna, es: Senna}
+  synopsis:
+    pt: 'Imagens de arquivo reconstroem a trajetória do tricampeão brasileiro de Fórmula 1, da estreia em 1984 à rivalidade com Prost e ao trágico fim de semana em Ímola.'
+    en: "Archive footage retraces the career of Brazil's three-time Formula One champion, from his 1984 debut to his rivalry with Prost and the tragic weekend at Imola."
+    es: 'Imágenes de archivo reconstruyen la trayectoria del tricampeón brasileño de Fórmula 1, desde su debut en 1984 hasta la rivalidad con Prost y el trágico fin de semana en Imola.'
+  releaseDate: '2010-10-07'
+  releaseDateBR: '2010-11-12'
+  runtimeMinutes: 105
+  ageRating: L
+  genreIds: [99]
+  countryCodes: [GB]
+  voteCount: 1300
+  popularity: 27.5
+  imdbId: tt1424432
+  youtubeTrailerKey: sfosF-ZAbR4
+  directors:
+    - {name: Asif Kapadia, gender: male}
+  crew:
+    - {name: Manish Pandey, gender: male, job: Screenplay}
+    - id: 8576
+      name: Antonio Pinto
+      gender: male
+      job: Original Music Composer
+  cast:
+    - {name: Ayrton Senna, gender: male, character: Self}
+    - {name: Alain Prost, gender: male, character: Self}
+    - {name: Frank Williams, gender: male, character: Self}
+    - {name: Ron Dennis, gender: male, character: Self}
+    - {name: Viviane Senna, gender: female, character: Self}
+  offers: {subscription: [8, 1796], rent: [2, 10], buy: [2, 10]}
+  narrativeLocations:
+    - {pt: Brasil, en: Brazil, es: Brasil}
+    - {pt: Mônaco, en: Monaco, es: Mónaco}
+    - {pt: Ímola, en: Imola, es: Imola}
+  artwork:
+    light: ringedDisc
+    terrain: dunes
+    motif: f1-car
+    colors: ['#0B3D2A', '#D9B824', '#FFF7CC', '#07160F']
+    typeface: wide
+
 - id: 'movie:77338'
   originalName: Intouchables
   originalLanguage: fr
