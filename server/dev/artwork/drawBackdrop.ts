@@ -1,4 +1,4 @@
-import {adjustHue, mix, tint} from 'polished';
+import {adjustHue, lighten, mix, tint} from 'polished';
 
 import type {Artwork} from '../sample-catalog/sampleSchemas.js';
 import type {ArtworkTitle} from './drawPoster.js';
@@ -70,7 +70,7 @@ function gradeColors(
         shadow,
       ];
     case 1:
-      return [shadow, mix(0.6, skyTop, skyMiddle), tint(0.3, light), shadow];
+      return [shadow, lighten(0.14, skyTop), tint(0.3, light), shadow];
     default:
       return [adjustHue(-30, skyTop), adjustHue(-18, skyMiddle), light, shadow];
   }

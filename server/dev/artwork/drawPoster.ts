@@ -18,8 +18,8 @@ export const POSTER_COMPOSITION: Composition = {
   lightX: 300,
   lightY: 322,
   lightRadius: 196,
-  horizonY: 500,
-  foregroundY: 660,
+  horizonY: 494,
+  foregroundY: 648,
   terrainScale: 1,
   hasMotif: true,
 };

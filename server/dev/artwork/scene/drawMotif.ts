@@ -17,9 +17,9 @@ export function drawMotif(scene: Scene, motif: string): string {
   if (!icon) {
     throw new Error(`motif must be a game-icons name, received "${motif}"`);
   }
-  const size = scene.lightRadius * 1.34;
+  const size = scene.lightRadius * 1.38;
   const left = scene.lightX - size / 2;
-  const top = scene.lightY - size * 0.39;
+  const top = scene.lightY - size * 0.34;
   return createElement(
     'g',
     {

@@ -8,7 +8,10 @@ export function measureText(text: string, font: Font): number {
 }
 
 export function getCapHeight(font: Font, fontSize: number): number {
-  return (font.layout('H').bbox.maxY / font.unitsPerEm) * fontSize;
+  return (
+    (font.glyphForCodePoint('H'.charCodeAt(0)).bbox.maxY / font.unitsPerEm) *
+    fontSize
+  );
 }
 
 /** Draws one centered line as paths, so that no system font is required. */

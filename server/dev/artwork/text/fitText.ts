@@ -18,7 +18,7 @@ interface Bounds {
 
 const MAXIMUM_LINE_COUNT = 3;
 /** An additional line must increase the font size by at least this factor. */
-const MINIMUM_WRAP_GAIN = 1.2;
+const MINIMUM_WRAP_GAIN = 1.15;
 
 /** Chooses the line breaks and the font size that fit `text` in `bounds`. */
 export function fitText(

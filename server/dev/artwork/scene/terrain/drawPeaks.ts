@@ -1,16 +1,25 @@
 import {range} from 'es-toolkit';
 
-import {createPolygon, type Point} from '../../svg.js';
+import {createPolygon, createVerticalGradient, type Point} from '../../svg.js';
 import type {Scene, TerrainLayer} from '../sceneTypes.js';
 import {drawSilhouette} from './drawSilhouette.js';
 
 export function drawPeaks(scene: Scene, layer: TerrainLayer): string[] {
-  const spacing = Math.round(115 * layer.scale);
+  const spacing = Math.round(150 * layer.scale);
   const baseY = layer.baselineY + 36 * layer.scale;
   const peaks = range(0, scene.width + spacing, spacing).map(x =>
     drawPeak(scene, layer, [x + scene.getRandom(-0.35, 0.35) * spacing, baseY]),
   );
+  const facetGradient = createVerticalGradient(
+    `facet${layer.index}`,
+    [baseY - 90 * layer.scale, baseY],
+    [
+      [0, scene.palette.light],
+      [1, scene.palette.light, 0],
+    ],
+  );
   return [
+    facetGradient,
     ...peaks,
     drawSilhouette(scene, [
       [0, baseY - 1],
@@ -24,7 +33,7 @@ function drawPeak(
   layer: TerrainLayer,
   [x, baseY]: Point,
 ): string {
-  const {lightX, lightRadius, palette, getRandom} = scene;
+  const {lightX, lightRadius, getRandom} = scene;
   // Peaks are lower near the light, so that they do not occlude the motif.
   const lightDistance = Math.min(Math.abs(x - lightX) / lightRadius, 1.5);
   const height =
@@ -32,7 +41,7 @@ function drawPeak(
     (1 + lightDistance ** 2 * (0.8 - layer.index * 0.22)) *
     layer.scale;
   const lightDirection = x < lightX ? 1 : -1;
-  const radius = (height * 0.7 + 70 * layer.scale) * lightDirection;
+  const radius = (height * 0.7 + 90 * layer.scale) * lightDirection;
   const getPoint = (offset: number, elevation: number): Point => [
     x + offset * radius,
     baseY - elevation * height,
@@ -58,8 +67,8 @@ function drawPeak(
   return (
     createPolygon([...shadedSlope, ...litSlope]) +
     createPolygon([...litSlope, ...ridge], {
-      fill: palette.light,
-      'fill-opacity': layer.isForeground ? 0 : 0.26 - layer.index * 0.09,
+      fill: `url(#facet${layer.index})`,
+      'fill-opacity': layer.isForeground ? 0 : 0.42 - layer.index * 0.12,
     })
   );
 }
