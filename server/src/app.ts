@@ -1,0 +1,37 @@
+import compression from 'compression';
+import express, {type Express} from 'express';
+import helmet from 'helmet';
+import {pinoHttp} from 'pino-http';
+import type {AppContext} from './context.js';
+import {ApiError} from './http/apiError.js';
+import {NOT_FOUND} from './http/commonErrors.js';
+import {createErrorHandler} from './http/errorHandler.js';
+import {routes} from './routes.js';
+
+export function createApp(context: AppContext): Express {
+  const app = express();
+  app.set('trust proxy', context.trustedProxyCount);
+  app.use(helmet());
+  app.use(compression());
+  app.use(
+    pinoHttp({
+      logger: context.logger,
+      // Headers and query strings hold tokens and search text, so neither is logged.
+      serializers: {
+        req: request => ({
+          method: request.method,
+          path: request.url.split('?')[0],
+        }),
+        res: response => ({statusCode: response.statusCode}),
+      },
+    }),
+  );
+  for (const {contract, createHandlers} of routes) {
+    app[contract.method](contract.path, ...createHandlers(context));
+  }
+  app.use(() => {
+    throw new ApiError(NOT_FOUND);
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

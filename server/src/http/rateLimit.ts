@@ -1,0 +1,36 @@
+import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
+import type {Database} from '../db/database.js';
+import {hashText} from '../modules/auth/hashText.js';
+import {ApiError} from './apiError.js';
+import {TOO_MANY_REQUESTS} from './commonErrors.js';
+
+export interface RateLimit {
+  name: string;
+  maxRequestCount: number;
+  windowSeconds: number;
+}
+
+/** Counts one request for `subject` and throws a 429 past the limit. The subject is stored hashed. */
+export async function consumeRateLimit(
+  database: Database,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const limiter = new RateLimiterPostgres({
+    storeClient: database.$client,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit.name,
+    points: limit.maxRequestCount,
+    duration: limit.windowSeconds,
+  });
+  try {
+    await limiter.consume(hashText(subject));
+  } catch (rejection) {
+    throw rejection instanceof RateLimiterRes
+      ? new ApiError(TOO_MANY_REQUESTS)
+      : rejection;
+  }
+}

@@ -1,0 +1,25 @@
+import {once} from 'node:events';
+import {createServer, type RequestListener} from 'node:http';
+import type {AddressInfo} from 'node:net';
+
+export interface RunningServer {
+  url: string;
+  /** Resolves when the requests in progress have finished. */
+  close(): Promise<void>;
+}
+
+/** Port 0 selects a free port. */
+export async function startHttpServer(
+  app: RequestListener,
+  host = '127.0.0.1',
+  port = 0,
+): Promise<RunningServer> {
+  const server = createServer(app).listen(port, host);
+  await once(server, 'listening');
+  return {
+    url: `http://${host}:${(server.address() as AddressInfo).port}`,
+    close: async () => {
+      await once(server.close(), 'close');
+    },
+  };
+}

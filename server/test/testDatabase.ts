@@ -1,0 +1,44 @@
+import {randomBytes} from 'node:crypto';
+import {
+  createDatabaseIfAbsent,
+  dropDatabase,
+  getLocalDatabaseUrl,
+} from '../dev/localDatabases.js';
+import {connectDatabase, type Database} from '../src/db/database.js';
+import {migrateDatabase} from '../src/db/migrateDatabase.js';
+import {createLogger} from '../src/logger.js';
+
+export interface TestDatabase {
+  database: Database;
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** Creates a migrated database with a random name on the server in `DATABASE_URL`. */
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const url = getLocalDatabaseUrl(
+    `matine_test_${randomBytes(6).toString('hex')}`,
+  );
+  await createDatabaseIfAbsent(url);
+  const database = connectDatabase(url, createLogger('silent'));
+  await migrateDatabase(database);
+  return {
+    database,
+    url,
+    drop: async () => {
+      await database.$client.end();
+      await dropDatabase(url);
+    },
+  };
+}
+
+/** One statement defers foreign key checks to its end, and is much faster than TRUNCATE. */
+export async function deleteAllRows({$client: pool}: Database): Promise<void> {
+  const {rows} = await pool.query<{tablename: string}>(
+    "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
+  );
+  const deletions = rows.map(
+    ({tablename}) => `deleted_${tablename} AS (DELETE FROM ${tablename})`,
+  );
+  await pool.query(`WITH ${deletions.join(', ')} SELECT 1`);
+}
