@@ -186,6 +186,63 @@ CREATE TABLE "title_rating_aggregates" (
 	"sum" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "matches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"mode" text NOT NULL,
+	"scope" jsonb,
+	"status" text DEFAULT 'active' NOT NULL,
+	"offline" boolean DEFAULT false NOT NULL,
+	"date" date NOT NULL,
+	"question_ids" text[] NOT NULL,
+	"answers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"question_served_at" timestamp with time zone,
+	"correct_count" integer DEFAULT 0 NOT NULL,
+	"score" integer DEFAULT 0 NOT NULL,
+	"xp_gained" integer DEFAULT 0 NOT NULL,
+	"final_xp" integer,
+	"unlocked_trophy_ids" text[] DEFAULT '{}' NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"finished_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "progress" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"xp" integer DEFAULT 0 NOT NULL,
+	"streak_days" integer DEFAULT 0 NOT NULL,
+	"last_streak_date" date,
+	"longest_streak" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "streak_dates" (
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "streak_dates_user_id_date_pk" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "title_xp_awards" (
+	"user_id" uuid NOT NULL,
+	"title_id" text NOT NULL,
+	"action" text NOT NULL,
+	"awarded_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "title_xp_awards_user_id_title_id_action_pk" PRIMARY KEY("user_id","title_id","action")
+);
+--> statement-breakpoint
+CREATE TABLE "ranking_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ranking_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"period" text NOT NULL,
+	"user_id" uuid,
+	"points" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ranking_histogram" (
+	"period" text NOT NULL,
+	"bucket_size" integer NOT NULL,
+	"points" integer NOT NULL,
+	"user_count" integer NOT NULL,
+	CONSTRAINT "ranking_histogram_period_bucket_size_points_pk" PRIMARY KEY("period","bucket_size","points")
+);
+--> statement-breakpoint
 ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -201,10 +258,20 @@ ALTER TABLE "ratings" ADD CONSTRAINT "ratings_title_id_titles_id_fk" FOREIGN KEY
 ALTER TABLE "resume_states" ADD CONSTRAINT "resume_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resume_states" ADD CONSTRAINT "resume_states_last_title_id_titles_id_fk" FOREIGN KEY ("last_title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "title_rating_aggregates" ADD CONSTRAINT "title_rating_aggregates_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress" ADD CONSTRAINT "progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "streak_dates" ADD CONSTRAINT "streak_dates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "title_xp_awards" ADD CONSTRAINT "title_xp_awards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ranking_entries" ADD CONSTRAINT "ranking_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "credits_person" ON "credits" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "titles_franchise" ON "titles" USING btree ("franchise_id");--> statement-breakpoint
 CREATE INDEX "titles_imdb" ON "titles" USING btree ("imdb_id");--> statement-breakpoint
 CREATE INDEX "titles_release_date_br" ON "titles" USING btree ("release_date_br");--> statement-breakpoint
 CREATE INDEX "titles_fetched_at" ON "titles" USING btree ("fetched_at");--> statement-breakpoint
-CREATE INDEX "editor_trivia_title" ON "editor_trivia" USING btree ("title_id");
+CREATE INDEX "editor_trivia_title" ON "editor_trivia" USING btree ("title_id");--> statement-breakpoint
+CREATE INDEX "matches_user_date" ON "matches" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "matches_active" ON "matches" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
+CREATE UNIQUE INDEX "matches_daily_attempt" ON "matches" USING btree ("user_id","date") WHERE mode = 'daily';--> statement-breakpoint
+CREATE UNIQUE INDEX "ranking_entries_user" ON "ranking_entries" USING btree ("user_id","period");--> statement-breakpoint
+CREATE INDEX "ranking_entries_order" ON "ranking_entries" USING btree ("period","points","id");
