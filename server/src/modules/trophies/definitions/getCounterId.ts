@@ -1,0 +1,3 @@
+export function getCounterId(metricId: string, scopeId?: string): string {
+  return scopeId ? `${metricId}:${scopeId}` : metricId;
+}

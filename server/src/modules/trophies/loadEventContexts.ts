@@ -1,0 +1,82 @@
+import {sql} from 'drizzle-orm';
+import {keyBy} from 'es-toolkit';
+import type {Queryable} from '../../db/database.js';
+import {titles} from '../../db/schema/catalog.js';
+import {trophyEventKeys} from '../../db/schema/trophies.js';
+import {toBrazilTime} from '../../time/brazilDate.js';
+import type {EventContext, EventTitle} from './definitions/definitionTypes.js';
+import type {TrophyEvent} from './trophyEvents.js';
+
+/** Returns the deduplication key of an event that counts once per user. */
+function getEventKey(event: TrophyEvent): string | undefined {
+  if (event.type === 'questionAnswered') {
+    return event.isCorrect ? `question:${event.questionId}` : undefined;
+  }
+  return 'titleId' in event ? `${event.type}:${event.titleId}` : undefined;
+}
+
+/** One statement stores the events' keys and reads their titles, each with its new keys. */
+async function insertEventKeys(
+  transaction: Queryable,
+  userId: string,
+  events: TrophyEvent[],
+): Promise<(EventTitle & {newKeys: string[]})[]> {
+  const titleEvents = events.filter(event => 'titleId' in event);
+  if (titleEvents.length === 0) {
+    return [];
+  }
+  const keys = sql.param(titleEvents.map(getEventKey));
+  const titleIds = sql.param(titleEvents.map(event => event.titleId));
+  const insertedKeys = transaction.$with('inserted_keys').as(
+    transaction
+      .insert(trophyEventKeys)
+      .select(
+        sql`select ${userId}::uuid, key from unnest(${keys}::text[]) key where key is not null`,
+      )
+      .onConflictDoNothing()
+      .returning({eventKey: trophyEventKeys.eventKey}),
+  );
+  const {id, type, isDrama, year, genreIds, countryCodes, runtimeMinutes} =
+    titles;
+  return transaction
+    .with(insertedKeys)
+    .select({
+      id,
+      type,
+      isDrama,
+      year,
+      genreIds,
+      countryCodes,
+      runtimeMinutes,
+      newKeys: sql<string[]>`array_remove(array_agg(event_key), null)`,
+    })
+    .from(
+      sql`unnest(${titleIds}::text[], ${keys}::text[]) event(title_id, key)`,
+    )
+    .innerJoin(titles, sql`${id} = event.title_id`)
+    .leftJoin(insertedKeys, sql`event_key = event.key`)
+    .groupBy(id)
+    .prepare('insert_trophy_event_keys')
+    .execute();
+}
+
+export async function loadEventContexts(
+  transaction: Queryable,
+  {userId, now}: {userId: string; now: Date},
+  events: TrophyEvent[],
+): Promise<EventContext[]> {
+  const rows = await insertEventKeys(transaction, userId, events);
+  const titlesById = keyBy(rows, row => row.id);
+  const newKeys = new Set(rows.flatMap(row => row.newKeys));
+  const brazilTime = toBrazilTime(now);
+  return events.map(event => {
+    const key = getEventKey(event);
+    return {
+      event,
+      brazilTime,
+      title: 'titleId' in event ? titlesById[event.titleId] : undefined,
+      // Deleting the key marks a second occurrence within `events` as a repeat.
+      isRepeat: key !== undefined && !newKeys.delete(key),
+    };
+  });
+}
