@@ -137,6 +137,32 @@ CREATE TABLE "trending_titles" (
 	"title_id" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "facet_counts" (
+	"facet" text NOT NULL,
+	"value" text NOT NULL,
+	"title_count" integer NOT NULL,
+	CONSTRAINT "facet_counts_facet_value_pk" PRIMARY KEY("facet","value")
+);
+--> statement-breakpoint
+CREATE TABLE "ranked_franchises" (
+	"position" integer PRIMARY KEY NOT NULL,
+	"franchise_id" integer NOT NULL,
+	"title_count" integer NOT NULL,
+	"start_year" integer,
+	"end_year" integer,
+	"backdrop_path" text
+);
+--> statement-breakpoint
+CREATE TABLE "recommendation_candidates" (
+	"genre_id" integer NOT NULL,
+	"type" text NOT NULL,
+	"original_language" text NOT NULL,
+	"title_id" text NOT NULL,
+	"genre_ids" integer[] NOT NULL,
+	"vote_count" integer NOT NULL,
+	CONSTRAINT "recommendation_candidates_pk" PRIMARY KEY("type","original_language","genre_id","title_id")
+);
+--> statement-breakpoint
 CREATE TABLE "editor_trivia" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "editor_trivia_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"title_id" text NOT NULL,
@@ -243,6 +269,26 @@ CREATE TABLE "ranking_histogram" (
 	CONSTRAINT "ranking_histogram_period_bucket_size_points_pk" PRIMARY KEY("period","bucket_size","points")
 );
 --> statement-breakpoint
+CREATE TABLE "trophy_counters" (
+	"user_id" uuid NOT NULL,
+	"counter_id" text NOT NULL,
+	"value" integer NOT NULL,
+	CONSTRAINT "trophy_counters_user_id_counter_id_pk" PRIMARY KEY("user_id","counter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "trophy_event_keys" (
+	"user_id" uuid NOT NULL,
+	"event_key" text NOT NULL,
+	CONSTRAINT "trophy_event_keys_user_id_event_key_pk" PRIMARY KEY("user_id","event_key")
+);
+--> statement-breakpoint
+CREATE TABLE "user_trophies" (
+	"user_id" uuid NOT NULL,
+	"trophy_id" text NOT NULL,
+	"unlocked_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "user_trophies_user_id_trophy_id_pk" PRIMARY KEY("user_id","trophy_id")
+);
+--> statement-breakpoint
 ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -263,6 +309,9 @@ ALTER TABLE "progress" ADD CONSTRAINT "progress_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "streak_dates" ADD CONSTRAINT "streak_dates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "title_xp_awards" ADD CONSTRAINT "title_xp_awards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ranking_entries" ADD CONSTRAINT "ranking_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trophy_counters" ADD CONSTRAINT "trophy_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trophy_event_keys" ADD CONSTRAINT "trophy_event_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_trophies" ADD CONSTRAINT "user_trophies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "credits_person" ON "credits" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "titles_franchise" ON "titles" USING btree ("franchise_id");--> statement-breakpoint
@@ -274,4 +323,5 @@ CREATE INDEX "matches_user_date" ON "matches" USING btree ("user_id","date");-->
 CREATE INDEX "matches_active" ON "matches" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "matches_daily_attempt" ON "matches" USING btree ("user_id","date") WHERE mode = 'daily';--> statement-breakpoint
 CREATE UNIQUE INDEX "ranking_entries_user" ON "ranking_entries" USING btree ("user_id","period");--> statement-breakpoint
-CREATE INDEX "ranking_entries_order" ON "ranking_entries" USING btree ("period","points","id");
+CREATE INDEX "ranking_entries_order" ON "ranking_entries" USING btree ("period","points","id");--> statement-breakpoint
+CREATE INDEX "user_trophies_latest" ON "user_trophies" USING btree ("user_id","unlocked_at","trophy_id");
