@@ -254,6 +254,56 @@ CREATE TABLE "title_xp_awards" (
 	CONSTRAINT "title_xp_awards_user_id_title_id_action_pk" PRIMARY KEY("user_id","title_id","action")
 );
 --> statement-breakpoint
+CREATE TABLE "answered_questions" (
+	"user_id" uuid NOT NULL,
+	"question_id" text NOT NULL,
+	CONSTRAINT "answered_questions_user_id_question_id_pk" PRIMARY KEY("user_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "famous_lines" (
+	"title_id" text NOT NULL,
+	"line_number" smallint NOT NULL,
+	"pt" text NOT NULL,
+	"en" text NOT NULL,
+	"es" text NOT NULL,
+	CONSTRAINT "famous_lines_title_id_line_number_pk" PRIMARY KEY("title_id","line_number")
+);
+--> statement-breakpoint
+CREATE TABLE "practice_packs" (
+	"version" integer PRIMARY KEY NOT NULL,
+	"published_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "question_pools" (
+	"key" text PRIMARY KEY NOT NULL,
+	"title_ids" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "question_reports" (
+	"user_id" uuid NOT NULL,
+	"question_id" text NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "question_reports_user_id_question_id_pk" PRIMARY KEY("user_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"template" text NOT NULL,
+	"kind" text NOT NULL,
+	"title_id" text NOT NULL,
+	"clue" jsonb,
+	"options" jsonb NOT NULL,
+	"correct_index" smallint NOT NULL,
+	"difficulty" smallint NOT NULL,
+	"genre_ids" integer[] NOT NULL,
+	"decade" smallint NOT NULL,
+	"weighted_vote_count" integer NOT NULL,
+	"is_in_practice_pack" boolean DEFAULT false NOT NULL,
+	"is_obsolete" boolean DEFAULT false NOT NULL,
+	"retired_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "ranking_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ranking_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"period" text NOT NULL,
@@ -308,6 +358,9 @@ ALTER TABLE "matches" ADD CONSTRAINT "matches_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "progress" ADD CONSTRAINT "progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streak_dates" ADD CONSTRAINT "streak_dates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "title_xp_awards" ADD CONSTRAINT "title_xp_awards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answered_questions" ADD CONSTRAINT "answered_questions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_reports" ADD CONSTRAINT "question_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_reports" ADD CONSTRAINT "question_reports_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ranking_entries" ADD CONSTRAINT "ranking_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trophy_counters" ADD CONSTRAINT "trophy_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trophy_event_keys" ADD CONSTRAINT "trophy_event_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -322,6 +375,8 @@ CREATE INDEX "editor_trivia_title" ON "editor_trivia" USING btree ("title_id");-
 CREATE INDEX "matches_user_date" ON "matches" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "matches_active" ON "matches" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "matches_daily_attempt" ON "matches" USING btree ("user_id","date") WHERE mode = 'daily';--> statement-breakpoint
+CREATE INDEX "questions_title" ON "questions" USING btree ("title_id","kind","is_obsolete","retired_at");--> statement-breakpoint
+CREATE INDEX "questions_practice_pack" ON "questions" USING btree ("id") WHERE "questions"."is_in_practice_pack";--> statement-breakpoint
 CREATE UNIQUE INDEX "ranking_entries_user" ON "ranking_entries" USING btree ("user_id","period");--> statement-breakpoint
 CREATE INDEX "ranking_entries_order" ON "ranking_entries" USING btree ("period","points","id");--> statement-breakpoint
 CREATE INDEX "user_trophies_latest" ON "user_trophies" USING btree ("user_id","unlocked_at","trophy_id");
