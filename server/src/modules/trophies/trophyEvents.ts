@@ -1,5 +1,5 @@
-export type TrophyMatchMode =
-  'daily' | 'competitive' | 'famousLines' | 'practice';
+/** A builder match has the mode of its rules: `competitive` or `practice`. */
+export type TrophyMatchMode = 'daily' | 'competitive' | 'quote' | 'practice';
 
 /** Sent once per answer, wrong answers and timeouts included. */
 export interface QuestionAnsweredEvent {
@@ -8,7 +8,8 @@ export interface QuestionAnsweredEvent {
   titleId: string;
   mode: TrophyMatchMode;
   template: string;
-  difficulty: 'easy' | 'medium' | 'hard';
+  /** From 1 (easy) to 3 (hard). */
+  difficulty: number;
   isCorrect: boolean;
   /** Null in a mode without a timer. */
   elapsedMs: number | null;
@@ -46,10 +47,17 @@ export interface TitleMarkedEvent {
   titleId: string;
 }
 
+/** Sent by the `award-season-trophies` job only. */
+export interface PeriodClosedEvent {
+  type: 'weekClosed' | 'monthClosed';
+  position: number;
+}
+
 /** A title event may be sent repeatedly: only the first of its type per title counts. */
 export type TrophyEvent =
   | QuestionAnsweredEvent
   | MatchFinishedEvent
   | ProgressChangedEvent
   | TitleRatedEvent
-  | TitleMarkedEvent;
+  | TitleMarkedEvent
+  | PeriodClosedEvent;
