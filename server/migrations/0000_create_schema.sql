@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."watchlist_revisions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "notification_prefs" (
 	"user_id" uuid NOT NULL,
 	"type" text NOT NULL,
@@ -200,6 +201,17 @@ CREATE TABLE "ratings" (
 	CONSTRAINT "ratings_user_id_title_id_pk" PRIMARY KEY("user_id","title_id")
 );
 --> statement-breakpoint
+CREATE TABLE "received_edits" (
+	"user_id" uuid NOT NULL,
+	"title_id" text NOT NULL,
+	"client_updated_at" timestamp with time zone NOT NULL,
+	"token_hash" text NOT NULL,
+	"clock_offset_ms" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "received_edits_pk" PRIMARY KEY("user_id","title_id","client_updated_at","clock_offset_ms")
+);
+--> statement-breakpoint
 CREATE TABLE "resume_states" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"last_title_id" text,
@@ -230,6 +242,32 @@ CREATE TABLE "matches" (
 	"unlocked_trophy_ids" text[] DEFAULT '{}' NOT NULL,
 	"started_at" timestamp with time zone NOT NULL,
 	"finished_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notifications_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"heading" text NOT NULL,
+	"body" text NOT NULL,
+	"title_id" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"is_read" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_deliveries" (
+	"user_id" uuid NOT NULL,
+	"push_token" text NOT NULL,
+	"notification_id" bigint NOT NULL,
+	CONSTRAINT "pending_deliveries_user_id_push_token_notification_id_pk" PRIMARY KEY("user_id","push_token","notification_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"user_id" uuid NOT NULL,
+	"push_token" text NOT NULL,
+	"token_hash" text NOT NULL,
+	CONSTRAINT "push_devices_user_id_push_token_pk" PRIMARY KEY("user_id","push_token"),
+	CONSTRAINT "push_devices_session" UNIQUE("token_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "progress" (
@@ -339,6 +377,24 @@ CREATE TABLE "user_trophies" (
 	CONSTRAINT "user_trophies_user_id_trophy_id_pk" PRIMARY KEY("user_id","trophy_id")
 );
 --> statement-breakpoint
+CREATE TABLE "watchlist_items" (
+	"user_id" uuid NOT NULL,
+	"title_id" text NOT NULL,
+	"added_at" timestamp with time zone NOT NULL,
+	"state" text DEFAULT 'waiting' NOT NULL,
+	"providers_flatrate" text[] DEFAULT '{}' NOT NULL,
+	"has_rent_or_buy" boolean DEFAULT false NOT NULL,
+	"available_since" date,
+	"release_date_br" date,
+	"last_checked_at" timestamp with time zone NOT NULL,
+	"notified_provider_ids" text[] DEFAULT '{}' NOT NULL,
+	"release_alerts_sent" text[] DEFAULT '{}' NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"revision" bigint NOT NULL,
+	CONSTRAINT "watchlist_items_user_id_title_id_pk" PRIMARY KEY("user_id","title_id")
+);
+--> statement-breakpoint
 ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -351,10 +407,17 @@ ALTER TABLE "interactions" ADD CONSTRAINT "interactions_user_id_users_id_fk" FOR
 ALTER TABLE "interactions" ADD CONSTRAINT "interactions_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "received_edits" ADD CONSTRAINT "received_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resume_states" ADD CONSTRAINT "resume_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resume_states" ADD CONSTRAINT "resume_states_last_title_id_titles_id_fk" FOREIGN KEY ("last_title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "title_rating_aggregates" ADD CONSTRAINT "title_rating_aggregates_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries_device" FOREIGN KEY ("user_id","push_token") REFERENCES "public"."push_devices"("user_id","push_token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_token_hash_sessions_token_hash_fk" FOREIGN KEY ("token_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress" ADD CONSTRAINT "progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streak_dates" ADD CONSTRAINT "streak_dates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "title_xp_awards" ADD CONSTRAINT "title_xp_awards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -365,6 +428,8 @@ ALTER TABLE "ranking_entries" ADD CONSTRAINT "ranking_entries_user_id_users_id_f
 ALTER TABLE "trophy_counters" ADD CONSTRAINT "trophy_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trophy_event_keys" ADD CONSTRAINT "trophy_event_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_trophies" ADD CONSTRAINT "user_trophies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watchlist_items" ADD CONSTRAINT "watchlist_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watchlist_items" ADD CONSTRAINT "watchlist_items_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "credits_person" ON "credits" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "titles_franchise" ON "titles" USING btree ("franchise_id");--> statement-breakpoint
@@ -372,11 +437,17 @@ CREATE INDEX "titles_imdb" ON "titles" USING btree ("imdb_id");--> statement-bre
 CREATE INDEX "titles_release_date_br" ON "titles" USING btree ("release_date_br");--> statement-breakpoint
 CREATE INDEX "titles_fetched_at" ON "titles" USING btree ("fetched_at");--> statement-breakpoint
 CREATE INDEX "editor_trivia_title" ON "editor_trivia" USING btree ("title_id");--> statement-breakpoint
+CREATE INDEX "interactions_favorites" ON "interactions" USING btree ("user_id","favorite_updated_at","title_id") WHERE favorite;--> statement-breakpoint
+CREATE INDEX "interactions_watched" ON "interactions" USING btree ("user_id","watched_updated_at","title_id") WHERE watched;--> statement-breakpoint
+CREATE INDEX "ratings_updated_at" ON "ratings" USING btree ("user_id","updated_at","title_id");--> statement-breakpoint
 CREATE INDEX "matches_user_date" ON "matches" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "matches_active" ON "matches" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "matches_daily_attempt" ON "matches" USING btree ("user_id","date") WHERE mode = 'daily';--> statement-breakpoint
+CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "pending_deliveries_notification" ON "pending_deliveries" USING btree ("notification_id");--> statement-breakpoint
 CREATE INDEX "questions_title" ON "questions" USING btree ("title_id","kind","is_obsolete","retired_at");--> statement-breakpoint
 CREATE INDEX "questions_practice_pack" ON "questions" USING btree ("id") WHERE "questions"."is_in_practice_pack";--> statement-breakpoint
 CREATE UNIQUE INDEX "ranking_entries_user" ON "ranking_entries" USING btree ("user_id","period");--> statement-breakpoint
 CREATE INDEX "ranking_entries_order" ON "ranking_entries" USING btree ("period","points","id");--> statement-breakpoint
-CREATE INDEX "user_trophies_latest" ON "user_trophies" USING btree ("user_id","unlocked_at","trophy_id");
+CREATE INDEX "user_trophies_latest" ON "user_trophies" USING btree ("user_id","unlocked_at","trophy_id");--> statement-breakpoint
+CREATE INDEX "watchlist_items_revision" ON "watchlist_items" USING btree ("user_id","revision");

@@ -1,5 +1,8 @@
+import {sql} from 'drizzle-orm';
 import {
+  bigint,
   boolean,
+  index,
   integer,
   pgTable,
   primaryKey,
@@ -25,7 +28,15 @@ export const interactions = pgTable(
     watched: boolean().notNull().default(false),
     watchedUpdatedAt: timestamp({withTimezone: true}),
   },
-  table => [primaryKey({columns: [table.userId, table.titleId]})],
+  table => [
+    primaryKey({columns: [table.userId, table.titleId]}),
+    index('interactions_favorites')
+      .on(table.userId, table.favoriteUpdatedAt, table.titleId)
+      .where(sql`favorite`),
+    index('interactions_watched')
+      .on(table.userId, table.watchedUpdatedAt, table.titleId)
+      .where(sql`watched`),
+  ],
 );
 
 export const ratings = pgTable(
@@ -43,7 +54,14 @@ export const ratings = pgTable(
     createdAt: timestamp({withTimezone: true}).notNull(),
     updatedAt: timestamp({withTimezone: true}).notNull(),
   },
-  table => [primaryKey({columns: [table.userId, table.titleId]})],
+  table => [
+    primaryKey({columns: [table.userId, table.titleId]}),
+    index('ratings_updated_at').on(
+      table.userId,
+      table.updatedAt,
+      table.titleId,
+    ),
+  ],
 );
 
 export const titleRatingAggregates = pgTable('title_rating_aggregates', {
@@ -61,3 +79,35 @@ export const resumeStates = pgTable('resume_states', {
   lastTitleId: text().references(() => titles.id),
   updatedAt: timestamp({withTimezone: true}).notNull(),
 });
+
+/** The server time given to each recent edit, so that a retry gets the same one. */
+export const receivedEdits = pgTable(
+  'received_edits',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    titleId: text().notNull(),
+    clientUpdatedAt: timestamp({withTimezone: true}).notNull(),
+    /** Identifies the device. No foreign key: a retry can follow a new sign-in. */
+    tokenHash: text().notNull(),
+    clockOffsetMs: bigint({mode: 'number'}).notNull(),
+    updatedAt: timestamp({withTimezone: true}).notNull(),
+    receivedAt: timestamp({withTimezone: true}).notNull(),
+  },
+  table => [
+    primaryKey({
+      name: 'received_edits_pk',
+      columns: [
+        table.userId,
+        table.titleId,
+        table.clientUpdatedAt,
+        table.clockOffsetMs,
+      ],
+    }),
+  ],
+);
+
+export type InteractionRow = typeof interactions.$inferSelect;
+export type RatingRow = typeof ratings.$inferSelect;
+export type ReceivedEditRow = typeof receivedEdits.$inferSelect;
