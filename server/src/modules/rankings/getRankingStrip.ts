@@ -1,0 +1,37 @@
+import {sql} from 'drizzle-orm';
+import type {Queryable} from '../../db/database.js';
+import {rankingEntries} from '../../db/schema/rankings.js';
+import {buildEntryColumns} from './buildEntryColumns.js';
+import {buildPositionSql} from './histogram.js';
+import type {RankingStrip} from './schemas.js';
+
+/** Returns the user's entry in `period` and its two neighbors. */
+export async function getRankingStrip(
+  {database, userId}: {database: Queryable; userId: string},
+  period: string,
+): Promise<RankingStrip> {
+  const periodEntries = sql`SELECT id, user_id, points FROM ${rankingEntries} WHERE period = ${period}`;
+  const entries = await database
+    .select(
+      buildEntryColumns(userId, buildPositionSql(period, sql`entry.points`)),
+    )
+    .from(
+      sql`(
+        WITH own AS (${periodEntries} AND user_id = ${userId})
+        SELECT * FROM own
+        UNION ALL
+        (${periodEntries} AND points > coalesce((SELECT points FROM own), 0) ORDER BY points, id LIMIT 1)
+        UNION ALL
+        (${periodEntries} AND points < (SELECT points FROM own) ORDER BY points DESC, id DESC LIMIT 1)
+      ) entry`,
+    )
+    .prepare('get_ranking_strip')
+    .execute();
+  const currentUser = entries.find(entry => entry.isCurrentUser) ?? null;
+  const points = currentUser?.points ?? 0;
+  return {
+    above: entries.find(entry => entry.points > points) ?? null,
+    currentUser,
+    below: entries.find(entry => entry.points < points) ?? null,
+  };
+}
