@@ -357,6 +357,33 @@ CREATE TABLE "ranking_histogram" (
 	CONSTRAINT "ranking_histogram_period_bucket_size_points_pk" PRIMARY KEY("period","bucket_size","points")
 );
 --> statement-breakpoint
+CREATE TABLE "browse_entries" (
+	"id" text PRIMARY KEY NOT NULL,
+	"filter_tokens" text[] NOT NULL,
+	"fame_key" text COLLATE "C" NOT NULL,
+	"newest_key" text COLLATE "C" NOT NULL,
+	"oldest_key" text COLLATE "C" NOT NULL,
+	"pt_name_key" text COLLATE "C" NOT NULL,
+	"en_name_key" text COLLATE "C" NOT NULL,
+	"es_name_key" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "person_documents" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"fame" integer NOT NULL,
+	"tier" smallint NOT NULL,
+	"names" text NOT NULL,
+	"tokens" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "title_documents" (
+	"id" text PRIMARY KEY NOT NULL,
+	"fame" integer NOT NULL,
+	"tier" smallint NOT NULL,
+	"names" text NOT NULL,
+	"tokens" "tsvector" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "trophy_counters" (
 	"user_id" uuid NOT NULL,
 	"counter_id" text NOT NULL,
@@ -449,5 +476,20 @@ CREATE INDEX "questions_title" ON "questions" USING btree ("title_id","kind","is
 CREATE INDEX "questions_practice_pack" ON "questions" USING btree ("id") WHERE "questions"."is_in_practice_pack";--> statement-breakpoint
 CREATE UNIQUE INDEX "ranking_entries_user" ON "ranking_entries" USING btree ("user_id","period");--> statement-breakpoint
 CREATE INDEX "ranking_entries_order" ON "ranking_entries" USING btree ("period","points","id");--> statement-breakpoint
+CREATE INDEX "browse_entries_filters" ON "browse_entries" USING gin ("filter_tokens") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "browse_entries_fame" ON "browse_entries" USING btree ("fame_key");--> statement-breakpoint
+CREATE INDEX "browse_entries_newest" ON "browse_entries" USING btree ("newest_key");--> statement-breakpoint
+CREATE INDEX "browse_entries_oldest" ON "browse_entries" USING btree ("oldest_key");--> statement-breakpoint
+CREATE INDEX "browse_entries_pt_name" ON "browse_entries" USING btree ("pt_name_key");--> statement-breakpoint
+CREATE INDEX "browse_entries_en_name" ON "browse_entries" USING btree ("en_name_key");--> statement-breakpoint
+CREATE INDEX "browse_entries_es_name" ON "browse_entries" USING btree ("es_name_key");--> statement-breakpoint
+CREATE INDEX "person_documents_tier_0" ON "person_documents" USING gin ("tokens") WITH (fastupdate=off) WHERE "person_documents"."tier" = 0;--> statement-breakpoint
+CREATE INDEX "person_documents_tier_1" ON "person_documents" USING gin ("tokens") WITH (fastupdate=off) WHERE "person_documents"."tier" = 1;--> statement-breakpoint
+CREATE INDEX "person_documents_tier_2" ON "person_documents" USING gin ("tokens") WITH (fastupdate=off) WHERE "person_documents"."tier" = 2;--> statement-breakpoint
+CREATE INDEX "person_documents_tier_3" ON "person_documents" USING gin ("tokens") WITH (fastupdate=off) WHERE "person_documents"."tier" = 3;--> statement-breakpoint
+CREATE INDEX "title_documents_tier_0" ON "title_documents" USING gin ("tokens") WITH (fastupdate=off) WHERE "title_documents"."tier" = 0;--> statement-breakpoint
+CREATE INDEX "title_documents_tier_1" ON "title_documents" USING gin ("tokens") WITH (fastupdate=off) WHERE "title_documents"."tier" = 1;--> statement-breakpoint
+CREATE INDEX "title_documents_tier_2" ON "title_documents" USING gin ("tokens") WITH (fastupdate=off) WHERE "title_documents"."tier" = 2;--> statement-breakpoint
+CREATE INDEX "title_documents_tier_3" ON "title_documents" USING gin ("tokens") WITH (fastupdate=off) WHERE "title_documents"."tier" = 3;--> statement-breakpoint
 CREATE INDEX "user_trophies_latest" ON "user_trophies" USING btree ("user_id","unlocked_at","trophy_id");--> statement-breakpoint
 CREATE INDEX "watchlist_items_revision" ON "watchlist_items" USING btree ("user_id","revision");
