@@ -1,0 +1,87 @@
+import {sql} from 'drizzle-orm';
+import {compact, mapValues, orderBy, sumBy, uniq} from 'es-toolkit';
+import type {Queryable} from '../../db/database.js';
+import {personDocuments, titleDocuments} from '../../db/schema/search.js';
+import {createWordCorrector} from './createWordCorrector.js';
+import {listNamePatterns} from './listNamePatterns.js';
+import {prepareOnce} from './prepareOnce.js';
+import {BASE_FAME} from './rankDocuments.js';
+import type {SearchFilters} from './schemas.js';
+import {bindParameter, selectDocuments} from './selectDocuments.js';
+import {splitTrailingYear} from './splitTrailingYear.js';
+import {quoteToken, toFilterTokens, toTypoTokens} from './tokens.js';
+import {matchAll, matchAny, matchPrefix} from './tsquery.js';
+
+const CANDIDATE_LIMIT = 40;
+export const MAX_CORRECTION_COUNT = 3;
+const WEIGHT_PER_TYPO = 0.01;
+
+const STATEMENTS = mapValues(
+  {titles: titleDocuments, people: personDocuments},
+  (table, subject) =>
+    prepareOnce(database =>
+      database
+        .select({fame: sql<number>`fame`, names: sql<string>`names`})
+        .from(
+          sql`${selectDocuments(table, bindParameter('typoQuery', 'tsquery'), bindParameter('limit', 'integer'))} AS candidates`,
+        )
+        .prepare(`find_similar_${subject}`),
+    ),
+);
+
+/** A word too short for typo tokens must keep its first letter, as in "do" for "dos". */
+function matchSimilarWords(word: string): string {
+  const tokens = toTypoTokens(word);
+  return tokens.length > 0
+    ? matchAny(tokens.map(quoteToken))
+    : matchPrefix(word.slice(0, 1));
+}
+
+/** Returns the phrases that `phrase` is most likely a misspelling of, taken from similar names. */
+export async function findCorrections(
+  database: Queryable,
+  subject: keyof typeof STATEMENTS,
+  phrase: string,
+  filters: SearchFilters = {},
+): Promise<string[]> {
+  const {text, year} = splitTrailingYear(phrase);
+  const words = text.split(' ');
+  if (words.flatMap(toTypoTokens).length === 0) {
+    return [];
+  }
+  const candidates = await STATEMENTS[subject](database).execute({
+    typoQuery: matchAll([
+      ...words.map(matchSimilarWords),
+      ...toFilterTokens(filters).map(quoteToken),
+    ]),
+    limit: CANDIDATE_LIMIT,
+  });
+
+  const correctors = words.map((word, index) =>
+    createWordCorrector(word, index === words.length - 1),
+  );
+  const corrections = candidates.flatMap(({fame, names}) => {
+    const nameWords = names.split(' ');
+    const correctedWords = correctors.map(correctWord =>
+      correctWord(nameWords),
+    );
+    const typoCount = sumBy(correctedWords, word => word.typoCount);
+    if (typoCount === 0 || typoCount === Infinity) {
+      return [];
+    }
+    const correctedText = correctedWords.map(({word}) => word).join(' ');
+    const pattern = listNamePatterns(
+      correctedText,
+      WEIGHT_PER_TYPO ** typoCount,
+    ).find(pattern => names.includes(pattern.text));
+    return {
+      phrase: compact([correctedText, year]).join(' '),
+      score: (fame + BASE_FAME) * (pattern?.weight ?? 0),
+    };
+  });
+  return uniq(
+    orderBy(corrections, ['score'], ['desc']).map(
+      correction => correction.phrase,
+    ),
+  ).slice(0, MAX_CORRECTION_COUNT);
+}

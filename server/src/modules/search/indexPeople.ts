@@ -1,0 +1,51 @@
+import {and, eq, gte, or, sql} from 'drizzle-orm';
+import type {Queryable} from '../../db/database.js';
+import {credits, people, titles} from '../../db/schema/catalog.js';
+import {personDocuments} from '../../db/schema/search.js';
+import {createDocument} from './createDocument.js';
+import {upsertChangedRows} from './upsertChangedRows.js';
+
+const FAME_PER_POPULARITY = 100;
+const MIN_PERSON_POPULARITY = 1;
+const MIN_TITLE_VOTE_COUNT = 100;
+const MIN_TITLE_POPULARITY = 10;
+
+/**
+ * Call after people and their credits are stored. Most of the catalog's people
+ * are unknown and credited only in obscure titles; those are left out.
+ */
+export async function indexPeople(
+  database: Queryable,
+  personIds: number[],
+): Promise<void> {
+  const hasKnownTitle = database
+    .select({isFound: sql`true`})
+    .from(credits)
+    .innerJoin(titles, eq(titles.id, credits.titleId))
+    .where(
+      and(
+        eq(credits.personId, people.id),
+        or(
+          gte(titles.voteCount, MIN_TITLE_VOTE_COUNT),
+          gte(titles.popularity, MIN_TITLE_POPULARITY),
+        ),
+      ),
+    )
+    .limit(1);
+  const rows = await database
+    .select({id: people.id, name: people.name, popularity: people.popularity})
+    .from(people)
+    .where(
+      and(
+        sql`${people.id} = ANY(${sql.param(personIds)})`,
+        or(gte(people.popularity, MIN_PERSON_POPULARITY), hasKnownTitle),
+      ),
+    )
+    // Concurrent calls lock rows in the same order, so they cannot deadlock.
+    .orderBy(people.id);
+  const documents = rows.map(({id, name, popularity}) => ({
+    id,
+    ...createDocument([name], Math.round(popularity * FAME_PER_POPULARITY)),
+  }));
+  await upsertChangedRows(database, personDocuments, documents);
+}

@@ -1,0 +1,52 @@
+import {and, eq, inArray, sql} from 'drizzle-orm';
+import {partition} from 'es-toolkit';
+import type {Queryable} from '../../db/database.js';
+import {offers, titleDetails, titles} from '../../db/schema/catalog.js';
+import {browseEntries, titleDocuments} from '../../db/schema/search.js';
+import {createTitleIndexRows} from './createTitleIndexRows.js';
+import {upsertChangedRows} from './upsertChangedRows.js';
+
+/** Call after a title, its offers or its `deletedAt` change. */
+export async function indexTitles(
+  database: Queryable,
+  titleIds: string[],
+): Promise<void> {
+  const subscriptions = database
+    .select({id: offers.streamingServiceId})
+    .from(offers)
+    .where(and(eq(offers.titleId, titles.id), eq(offers.type, 'subscription')));
+  const sources = await database
+    .select({
+      title: titles,
+      alternativeNames: titleDetails.alternativeNames,
+      streamingServiceIds: sql<string[]>`ARRAY${subscriptions}`,
+    })
+    .from(titles)
+    .leftJoin(titleDetails, eq(titleDetails.titleId, titles.id))
+    .where(sql`${titles.id} = ANY(${sql.param(titleIds)})`)
+    // Concurrent calls lock rows in the same order, so they cannot deadlock.
+    .orderBy(titles.id);
+  const [current, deleted] = partition(
+    sources,
+    ({title}) => title.deletedAt === null,
+  );
+
+  const rows = current.map(createTitleIndexRows);
+  await upsertChangedRows(
+    database,
+    titleDocuments,
+    rows.map(row => row.document),
+  );
+  await upsertChangedRows(
+    database,
+    browseEntries,
+    rows.map(row => row.browseEntry),
+  );
+
+  if (deleted.length > 0) {
+    const deletedIds = deleted.map(({title}) => title.id);
+    for (const table of [titleDocuments, browseEntries]) {
+      await database.delete(table).where(inArray(table.id, deletedIds));
+    }
+  }
+}

@@ -1,0 +1,103 @@
+import {sql, type SQL} from 'drizzle-orm';
+import type {DocumentTable} from '../../db/schema/search.js';
+import {listNamePatterns} from './listNamePatterns.js';
+import type {SearchFilters} from './schemas.js';
+import {bindParameter, selectDocuments} from './selectDocuments.js';
+import {splitTrailingYear} from './splitTrailingYear.js';
+import {quoteToken, toFilterTokens, toNameToken} from './tokens.js';
+import {matchAll, matchAny, matchPrefix} from './tsquery.js';
+
+/**
+ * Matches are read whole names first, then by fame, and each run of this many
+ * is ranked on its own. That gives all pages one order without scoring every match.
+ */
+const WINDOW_SIZE = 60;
+/** Lets the kind of match order the documents that have no votes. */
+export const BASE_FAME = 2;
+const CORRECTION_WEIGHT = 0.01;
+
+export interface RankingRequest {
+  /** The normalized query, followed by its spelling corrections. */
+  phrases: string[];
+  filters?: SearchFilters;
+  offset?: number;
+  limit: number;
+}
+
+/** The subquery `ranked (id, fame, position)`. `createRankingParameters` fills its placeholders. */
+export function rankDocuments(table: DocumentTable): SQL {
+  const candidateLimit = bindParameter('candidateLimit', 'integer');
+  return sql`(
+    WITH candidates AS (
+      ${selectDocuments(table, bindParameter('nameQuery', 'tsquery'), candidateLimit)}
+      UNION ALL
+      ${selectDocuments(table, bindParameter('wordQuery', 'tsquery'), candidateLimit)}
+      LIMIT ${candidateLimit}
+    ), scores AS (
+      SELECT id, fame,
+        (row_number() OVER () - 1) / ${WINDOW_SIZE} AS window_index,
+        (fame + ${BASE_FAME}) * (
+          SELECT weight
+          FROM unnest(${bindParameter('patterns', 'text[]')}, ${bindParameter('weights', 'real[]')}) AS patterns (pattern, weight)
+          WHERE strpos(names, pattern) > 0 LIMIT 1
+        ) AS score
+      FROM candidates
+    )
+    SELECT id, fame, row_number() OVER (ORDER BY window_index, score DESC, id) AS position
+    FROM scores ORDER BY window_index, score DESC, id
+    OFFSET ${bindParameter('offset', 'integer')} LIMIT ${bindParameter('limit', 'integer')}
+  ) AS ranked`;
+}
+
+/** The last word may be unfinished. */
+function matchWords(text: string): string {
+  return matchAll(
+    text
+      .split(' ')
+      .map((word, index, words) =>
+        index === words.length - 1 ? matchPrefix(word) : quoteToken(word),
+      ),
+  );
+}
+
+export function createRankingParameters({
+  phrases,
+  filters = {},
+  offset = 0,
+  limit,
+}: RankingRequest): Record<string, unknown> {
+  // "blade runner 2049" is a name and "matrix 1999" is a name and a year, so both are tried.
+  const alternatives = phrases.flatMap((phrase, index) => {
+    const weight = index === 0 ? 1 : CORRECTION_WEIGHT;
+    const {text, year} = splitTrailingYear(phrase);
+    return [
+      {text: phrase, year: null, weight},
+      ...(year ? [{text, year, weight}] : []),
+    ];
+  });
+  const createQuery = (matchText: (text: string) => string): string =>
+    matchAny(
+      alternatives.map(({text, year}) =>
+        matchAll([matchText(text), ...toFilterTokens({year}).map(quoteToken)]),
+      ),
+    );
+  const nameQuery = createQuery(text => quoteToken(toNameToken(text)));
+  const filterTerms = toFilterTokens(filters).map(quoteToken);
+  const patterns = alternatives
+    .flatMap(({text, weight}) => listNamePatterns(text, weight))
+    .sort((first, second) => second.weight - first.weight);
+  return {
+    nameQuery: matchAll([nameQuery, ...filterTerms]),
+    wordQuery: matchAll([
+      createQuery(matchWords),
+      `!${nameQuery}`,
+      ...filterTerms,
+    ]),
+    patterns: patterns.map(pattern => pattern.text),
+    weights: patterns.map(pattern => pattern.weight),
+    // The row after the window shows whether another page follows.
+    candidateLimit: (Math.floor(offset / WINDOW_SIZE) + 1) * WINDOW_SIZE + 1,
+    offset,
+    limit,
+  };
+}

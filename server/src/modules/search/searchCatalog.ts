@@ -1,0 +1,46 @@
+import type {Queryable} from '../../db/database.js';
+import type {Locale} from '../../i18n/locale.js';
+import {findCorrections} from './findCorrections.js';
+import {normalizeName} from './normalizeName.js';
+import type {SearchRequest, SearchResults} from './schemas.js';
+import {searchPeople} from './searchPeople.js';
+import {searchTitles} from './searchTitles.js';
+import {toFilterTokens} from './tokens.js';
+
+/** With no match, tries a misspelled person's name, and then the query without its last word. */
+export async function searchCatalog(
+  database: Queryable,
+  locale: Locale,
+  request: SearchRequest,
+): Promise<SearchResults> {
+  const {query = '', sort, cursor, ...filters} = request;
+  const phrase = normalizeName(query);
+  const includesPeople =
+    phrase !== '' && !cursor && toFilterTokens(filters).length === 0;
+
+  const [page, people] = await Promise.all([
+    searchTitles(database, locale, request),
+    includesPeople ? searchPeople(database, [phrase]) : [],
+  ]);
+  if (cursor || page.items.length > 0 || people.length > 0) {
+    return {...page, people};
+  }
+
+  const similarPeople = includesPeople
+    ? await searchPeople(
+        database,
+        await findCorrections(database, 'people', phrase),
+      )
+    : [];
+  const shorterQuery = phrase.split(' ').slice(0, -1).join(' ');
+  if (similarPeople.length > 0 || !shorterQuery) {
+    return {...page, people: similarPeople};
+  }
+  return {
+    ...(await searchTitles(database, locale, {
+      ...filters,
+      query: shorterQuery,
+    })),
+    people: [],
+  };
+}

@@ -1,0 +1,31 @@
+import {eq, sql} from 'drizzle-orm';
+import type {Queryable} from '../../db/database.js';
+import {people} from '../../db/schema/catalog.js';
+import {personDocuments} from '../../db/schema/search.js';
+import {prepareOnce} from './prepareOnce.js';
+import {createRankingParameters, rankDocuments} from './rankDocuments.js';
+import type {PersonResult} from './schemas.js';
+
+const MAX_PERSON_COUNT = 8;
+
+const getStatement = prepareOnce(database =>
+  database
+    .select({id: people.id, name: people.name, profilePath: people.profilePath})
+    .from(rankDocuments(personDocuments))
+    .innerJoin(people, eq(people.id, sql`ranked.id`))
+    .orderBy(sql`ranked.position`)
+    .prepare('search_people'),
+);
+
+/** Returns the best matches for any of the normalized `phrases`. */
+export async function searchPeople(
+  database: Queryable,
+  phrases: string[],
+): Promise<PersonResult[]> {
+  if (phrases.length === 0) {
+    return [];
+  }
+  return getStatement(database).execute(
+    createRankingParameters({phrases, limit: MAX_PERSON_COUNT}),
+  );
+}

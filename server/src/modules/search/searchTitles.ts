@@ -1,0 +1,104 @@
+import {eq, sql} from 'drizzle-orm';
+import {z} from 'zod';
+import type {Queryable} from '../../db/database.js';
+import {titles} from '../../db/schema/catalog.js';
+import {titleDocuments} from '../../db/schema/search.js';
+import type {Locale} from '../../i18n/locale.js';
+import {titleSummaryColumns, toTitleSummary} from '../catalog/titleSummary.js';
+import {browseTitles} from './browseTitles.js';
+import {decodeCursor, encodeCursor} from './cursor.js';
+import {findCorrections, MAX_CORRECTION_COUNT} from './findCorrections.js';
+import {normalizeName} from './normalizeName.js';
+import {prepareOnce} from './prepareOnce.js';
+import {createRankingParameters, rankDocuments} from './rankDocuments.js';
+import {
+  PAGE_SIZE,
+  type SearchFilters,
+  type SearchRequest,
+  type TitlePage,
+} from './schemas.js';
+
+/** A query that matches only titles below this fame may be a typo for a famous one. */
+const CONFIDENT_MATCH_MIN_FAME = 100;
+
+const cursorSchema = z.object({
+  phrases: z
+    .array(z.string().overwrite(normalizeName).min(1))
+    .min(1)
+    .max(MAX_CORRECTION_COUNT + 1),
+  offset: z.int().min(0).max(10_000_000).multipleOf(PAGE_SIZE),
+});
+
+const getStatement = prepareOnce(database =>
+  database
+    .select({title: titleSummaryColumns, fame: sql<number>`ranked.fame`})
+    .from(rankDocuments(titleDocuments))
+    .innerJoin(titles, eq(titles.id, sql`ranked.id`))
+    .orderBy(sql`ranked.position`)
+    .prepare('search_titles'),
+);
+
+async function findPage(
+  database: Queryable,
+  locale: Locale,
+  filters: SearchFilters,
+  {phrases, offset}: z.infer<typeof cursorSchema>,
+): Promise<{page: TitlePage; isConfident: boolean}> {
+  const rows = await getStatement(database).execute(
+    createRankingParameters({phrases, filters, offset, limit: PAGE_SIZE + 1}),
+  );
+  const hasNextPage = rows.length > PAGE_SIZE;
+  return {
+    page: {
+      items: rows
+        .slice(0, PAGE_SIZE)
+        .map(row => toTitleSummary(row.title, locale)),
+      nextCursor: hasNextPage
+        ? encodeCursor({phrases, offset: offset + PAGE_SIZE})
+        : null,
+    },
+    isConfident:
+      hasNextPage || rows.some(row => row.fame >= CONFIDENT_MATCH_MIN_FAME),
+  };
+}
+
+/** Returns one page of the titles that match `query`, or of all titles when it is empty. */
+export async function searchTitles(
+  database: Queryable,
+  locale: Locale,
+  {query, sort, cursor, ...filters}: SearchRequest,
+): Promise<TitlePage> {
+  if (!query) {
+    return browseTitles(database, locale, {sort, cursor, ...filters});
+  }
+  const phrase = normalizeName(query);
+  if (!phrase) {
+    return {items: [], nextCursor: null};
+  }
+  const position = cursor
+    ? decodeCursor(cursor, cursorSchema)
+    : {phrases: [phrase], offset: 0};
+  const {page, isConfident} = await findPage(
+    database,
+    locale,
+    filters,
+    position,
+  );
+  if (cursor || isConfident) {
+    return page;
+  }
+  const corrections = await findCorrections(
+    database,
+    'titles',
+    phrase,
+    filters,
+  );
+  if (corrections.length === 0) {
+    return page;
+  }
+  const corrected = await findPage(database, locale, filters, {
+    phrases: [phrase, ...corrections],
+    offset: 0,
+  });
+  return corrected.page;
+}
