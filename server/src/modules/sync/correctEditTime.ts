@@ -1,0 +1,41 @@
+import {clamp, partition} from 'es-toolkit';
+import type {ReceivedEditRow} from '../../db/schema/library.js';
+
+/** Two measurements of one clock's offset differ by no more than this. */
+const MAX_REQUEST_LATENCY_MS = 30_000;
+
+/**
+ * Converts an edit's device time to server time. The measured clock offset
+ * includes the request's latency, so by itself it would give a retry a new time
+ * and could reverse two quick edits from one device.
+ */
+export function correctEditTime(
+  edit: Omit<ReceivedEditRow, 'updatedAt'>,
+  previousEdits: ReceivedEditRow[],
+): Date {
+  const clientTimeMs = edit.clientUpdatedAt.getTime();
+  const sameClockEdits = previousEdits.filter(
+    ({clockOffsetMs}) =>
+      Math.abs(clockOffsetMs - edit.clockOffsetMs) <= MAX_REQUEST_LATENCY_MS,
+  );
+  const firstAttempt = sameClockEdits.find(
+    ({clientUpdatedAt}) => clientUpdatedAt.getTime() === clientTimeMs,
+  );
+  if (firstAttempt) {
+    return firstAttempt.updatedAt;
+  }
+  const [earlierEdits, laterEdits] = partition(
+    sameClockEdits.filter(({tokenHash}) => tokenHash === edit.tokenHash),
+    ({clientUpdatedAt}) => clientUpdatedAt < edit.clientUpdatedAt,
+  );
+  return new Date(
+    clamp(
+      Math.min(clientTimeMs + edit.clockOffsetMs, edit.receivedAt.getTime()),
+      Math.max(
+        0,
+        ...earlierEdits.map(({updatedAt}) => updatedAt.getTime() + 1),
+      ),
+      Math.min(...laterEdits.map(({updatedAt}) => updatedAt.getTime() - 1)),
+    ),
+  );
+}

@@ -1,0 +1,18 @@
+import {lt} from 'drizzle-orm';
+import {receivedEdits} from '../../db/schema/library.js';
+import type {JobContext} from '../../jobs/job.js';
+import {toBrazilTime} from '../../time/brazilDate.js';
+
+const RETENTION_DAYS = 30;
+
+export async function deleteOldReceivedEdits({
+  database,
+  clock,
+}: JobContext): Promise<void> {
+  const cutoffTime = toBrazilTime(clock.getCurrentTime())
+    .minus({days: RETENTION_DAYS})
+    .toJSDate();
+  await database
+    .delete(receivedEdits)
+    .where(lt(receivedEdits.receivedAt, cutoffTime));
+}

@@ -1,0 +1,118 @@
+import {and, eq} from 'drizzle-orm';
+import {compact, groupBy, mapValues} from 'es-toolkit';
+import {equalsAny, selectRows} from '../../db/bulkQueries.js';
+import type {Queryable} from '../../db/database.js';
+import {titles} from '../../db/schema/catalog.js';
+import {receivedEdits, type ReceivedEditRow} from '../../db/schema/library.js';
+import {ApiError} from '../../http/apiError.js';
+import type {RequestContext} from '../../http/defineRoute.js';
+import {correctEditTime} from './correctEditTime.js';
+import {UNKNOWN_TITLE} from './errors.js';
+
+interface DeviceEdit {
+  titleId: string;
+  /** On the device's clock. An edit without it is the title's newest. */
+  updatedAt?: string;
+}
+
+export interface EditRequest extends DeviceEdit {
+  clientTimestamp?: string;
+}
+
+type CorrectedEdit<Edit> = Omit<Edit, 'updatedAt'> & {updatedAt: Date};
+
+/** Keyed by title id. A title that is not in the catalog has no entry. */
+async function getPreviousEdits(
+  transaction: Queryable,
+  userId: string,
+  titleIds: string[],
+): Promise<Record<string, ReceivedEditRow[]>> {
+  const rows = await transaction
+    .select({titleId: titles.id, edit: receivedEdits})
+    .from(titles)
+    .leftJoin(
+      receivedEdits,
+      and(
+        eq(receivedEdits.userId, userId),
+        eq(receivedEdits.titleId, titles.id),
+      ),
+    )
+    .where(equalsAny(titles.id, titleIds));
+  return mapValues(
+    groupBy(rows, row => row.titleId),
+    titleRows => compact(titleRows.map(row => row.edit)),
+  );
+}
+
+function getNextEditTime(now: Date, previousEdits: ReceivedEditRow[]): Date {
+  return new Date(
+    Math.max(
+      now.getTime(),
+      ...previousEdits.map(edit => edit.updatedAt.getTime() + 1),
+    ),
+  );
+}
+
+/**
+ * Records `edits` and returns them with `updatedAt` in server time, omitting
+ * unknown titles. The transaction must hold the user's lock.
+ */
+export async function receiveEdits<Edit extends DeviceEdit>(
+  transaction: Queryable,
+  {userId, tokenHash, now}: RequestContext,
+  clientTimestamp: string | undefined,
+  edits: Edit[],
+): Promise<CorrectedEdit<Edit>[]> {
+  const clockOffsetMs = clientTimestamp
+    ? now.getTime() - Date.parse(clientTimestamp)
+    : 0;
+  const previousEditsByTitleId = await getPreviousEdits(
+    transaction,
+    userId,
+    edits.map(edit => edit.titleId),
+  );
+  const rows: ReceivedEditRow[] = [];
+  const correctedEdits: CorrectedEdit<Edit>[] = [];
+  for (const edit of edits) {
+    const previousEdits = previousEditsByTitleId[edit.titleId];
+    if (!previousEdits) {
+      continue;
+    }
+    const row = {
+      userId,
+      titleId: edit.titleId,
+      clientUpdatedAt: new Date(edit.updatedAt ?? clientTimestamp ?? now),
+      tokenHash,
+      clockOffsetMs,
+      receivedAt: now,
+    };
+    const updatedAt = edit.updatedAt
+      ? correctEditTime(row, previousEdits)
+      : getNextEditTime(now, previousEdits);
+    rows.push({...row, updatedAt});
+    correctedEdits.push({...edit, updatedAt});
+  }
+  await transaction
+    .insert(receivedEdits)
+    .select(selectRows(receivedEdits, rows))
+    .onConflictDoNothing();
+  return correctedEdits;
+}
+
+/** Like `receiveEdits`, for one edit. Refuses an unknown title. */
+export async function receiveEdit<Edit extends EditRequest>(
+  transaction: Queryable,
+  context: RequestContext,
+  edit: Edit,
+): Promise<CorrectedEdit<Edit>> {
+  const [correctedEdit] = await receiveEdits(
+    transaction,
+    context,
+    edit.clientTimestamp,
+    [edit],
+  );
+  if (!correctedEdit) {
+    throw new ApiError(UNKNOWN_TITLE, `unknown titleId ${edit.titleId}`);
+  }
+  return correctedEdit;
+}

@@ -1,0 +1,85 @@
+import type {LocalizedText} from '../../i18n/locale.js';
+import type {IsoDate} from '../../time/brazilDate.js';
+
+/** Portuguese gives these brands the feminine article, and the others the masculine one. */
+const FEMININE_SERVICE_NAME =
+  /^(Netflix|HBO|Max|Apple TV|MUBI|Crunchyroll|Claro|Filmicca|Reserva Imovision|Pluto TV|TV)\b/i;
+
+const DAY_AND_MONTH = {day: 'numeric', month: 'long', timeZone: 'UTC'} as const;
+
+const DATE_FORMATS = {
+  pt: new Intl.DateTimeFormat('pt-BR', DAY_AND_MONTH),
+  en: new Intl.DateTimeFormat('en', DAY_AND_MONTH),
+  es: new Intl.DateTimeFormat('es', DAY_AND_MONTH),
+};
+
+const LIST_FORMATS = {
+  pt: new Intl.ListFormat('pt-BR'),
+  en: new Intl.ListFormat('en'),
+  es: new Intl.ListFormat('es'),
+};
+
+function addPortuguesePreposition(serviceName: string): string {
+  return `${FEMININE_SERVICE_NAME.test(serviceName) ? 'à' : 'ao'} ${serviceName}`;
+}
+
+export function describeArrival(
+  name: LocalizedText,
+  serviceNames: string[],
+): LocalizedText {
+  return {
+    pt: `${name.pt} chegou ${LIST_FORMATS.pt.format(serviceNames.map(addPortuguesePreposition))}.`,
+    en: `${name.en} is now on ${LIST_FORMATS.en.format(serviceNames)}.`,
+    es: `${name.es} llegó a ${LIST_FORMATS.es.format(serviceNames)}.`,
+  };
+}
+
+// A device can fetch an alert days late, so these state the date and never
+// say "today" or "tomorrow".
+
+function formatDate(isoDate: IsoDate): LocalizedText {
+  const date = new Date(isoDate);
+  return {
+    pt: DATE_FORMATS.pt.format(date).replace(/^1 /, '1º '),
+    en: DATE_FORMATS.en.format(date),
+    es: DATE_FORMATS.es.format(date),
+  };
+}
+
+export function describeUpcomingRelease(
+  name: LocalizedText,
+  releaseDate: IsoDate,
+): LocalizedText {
+  const date = formatDate(releaseDate);
+  return {
+    pt: `${name.pt} estreia em ${date.pt}.`,
+    en: `${name.en} premieres on ${date.en}.`,
+    es: `${name.es} se estrena el ${date.es}.`,
+  };
+}
+
+export function describePastRelease(
+  name: LocalizedText,
+  releaseDate: IsoDate,
+): LocalizedText {
+  const date = formatDate(releaseDate);
+  return {
+    pt: `${name.pt} estreou em ${date.pt}.`,
+    en: `${name.en} premiered on ${date.en}.`,
+    es: `${name.es} se estrenó el ${date.es}.`,
+  };
+}
+
+export const ALERT_HEADINGS = {
+  arrival: {
+    pt: 'Chegou ao streaming',
+    en: 'Now streaming',
+    es: 'Ya está en streaming',
+  },
+  d7: {
+    pt: 'A estreia está chegando',
+    en: 'Coming soon',
+    es: 'Se acerca el estreno',
+  },
+  d0: {pt: 'A espera acabou', en: 'The wait is over', es: 'Se acabó la espera'},
+} satisfies Record<string, LocalizedText>;

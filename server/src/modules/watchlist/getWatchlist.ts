@@ -1,0 +1,65 @@
+import {and, desc, eq, gt, max, not} from 'drizzle-orm';
+import {titles} from '../../db/schema/catalog.js';
+import {watchlistItems} from '../../db/schema/watchlist.js';
+import type {RequestContext} from '../../http/defineRoute.js';
+import {titleSummaryColumns, toTitleSummary} from '../catalog/titleSummary.js';
+import {getStreamingServices} from './getStreamingServices.js';
+import type {WatchlistDelta, WatchlistItem} from './schemas.js';
+
+async function listItems(
+  {database, userId, locale}: RequestContext,
+  since: number | undefined,
+): Promise<WatchlistItem[]> {
+  const rows = await database
+    .select({
+      titleId: watchlistItems.titleId,
+      state: watchlistItems.state,
+      deleted: watchlistItems.deleted,
+      addedAt: watchlistItems.addedAt,
+      updatedAt: watchlistItems.updatedAt,
+      availableSince: watchlistItems.availableSince,
+      releaseDateBR: watchlistItems.releaseDateBR,
+      hasRentOrBuy: watchlistItems.hasRentOrBuy,
+      serviceIds: watchlistItems.providersFlatrate,
+      title: titleSummaryColumns,
+    })
+    .from(watchlistItems)
+    .innerJoin(titles, eq(titles.id, watchlistItems.titleId))
+    .where(
+      and(
+        eq(watchlistItems.userId, userId),
+        since === undefined
+          ? not(watchlistItems.deleted)
+          : gt(watchlistItems.revision, since),
+      ),
+    )
+    .orderBy(desc(watchlistItems.addedAt), watchlistItems.titleId);
+  const services = await getStreamingServices(
+    database,
+    rows.flatMap(row => row.serviceIds),
+  );
+  return rows.map(({serviceIds, ...row}) => ({
+    ...row,
+    addedAt: row.addedAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+    title: toTitleSummary(row.title, locale),
+    streamingServices: services.filter(({id}) => serviceIds.includes(id)),
+  }));
+}
+
+export async function getWatchlist(
+  context: RequestContext,
+  since: number | undefined,
+): Promise<WatchlistDelta> {
+  // The revision is read before the items, so a write that commits between the
+  // two reads is sent twice instead of never.
+  const [latest] = await context.database
+    .select({revision: max(watchlistItems.revision)})
+    .from(watchlistItems)
+    .where(eq(watchlistItems.userId, context.userId));
+  const revision = latest?.revision ?? 0;
+  return {
+    revision,
+    items: revision === since ? [] : await listItems(context, since),
+  };
+}
