@@ -169,7 +169,8 @@ CREATE TABLE "editor_trivia" (
 	"title_id" text NOT NULL,
 	"text_pt" text NOT NULL,
 	"text_en" text NOT NULL,
-	"text_es" text NOT NULL
+	"text_es" text NOT NULL,
+	CONSTRAINT "editor_trivia_title_id_format" CHECK ("editor_trivia"."title_id" ~ '^(movie|series):[0-9]+$')
 );
 --> statement-breakpoint
 CREATE TABLE "stories" (
@@ -178,7 +179,8 @@ CREATE TABLE "stories" (
 	"summary" text,
 	"body" text NOT NULL,
 	"title_ids" text[] DEFAULT '{}' NOT NULL,
-	"published_at" timestamp with time zone
+	"published_at" timestamp with time zone,
+	CONSTRAINT "stories_id_is_url_safe" CHECK ("stories"."id" ~ '^[A-Za-z0-9_-]{1,120}$')
 );
 --> statement-breakpoint
 CREATE TABLE "interactions" (
@@ -458,12 +460,16 @@ ALTER TABLE "user_trophies" ADD CONSTRAINT "user_trophies_user_id_users_id_fk" F
 ALTER TABLE "watchlist_items" ADD CONSTRAINT "watchlist_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watchlist_items" ADD CONSTRAINT "watchlist_items_title_id_titles_id_fk" FOREIGN KEY ("title_id") REFERENCES "public"."titles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "credits_person" ON "credits" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "credits_person" ON "credits" USING btree ("person_id","role");--> statement-breakpoint
+CREATE INDEX "offers_subscription_service" ON "offers" USING btree ("streaming_service_id","title_id") WHERE type = 'subscription';--> statement-breakpoint
+CREATE INDEX "people_birthday" ON "people" USING btree ((extract(month FROM birthday) * 100 + extract(day FROM birthday)),"popularity" DESC NULLS LAST) WHERE birthday IS NOT NULL AND deathday IS NULL;--> statement-breakpoint
 CREATE INDEX "titles_franchise" ON "titles" USING btree ("franchise_id");--> statement-breakpoint
+CREATE INDEX "titles_popularity" ON "titles" USING btree ("popularity" DESC NULLS LAST,"id") WHERE deleted_at IS NULL;--> statement-breakpoint
 CREATE INDEX "titles_imdb" ON "titles" USING btree ("imdb_id");--> statement-breakpoint
 CREATE INDEX "titles_release_date_br" ON "titles" USING btree ("release_date_br");--> statement-breakpoint
 CREATE INDEX "titles_fetched_at" ON "titles" USING btree ("fetched_at");--> statement-breakpoint
 CREATE INDEX "editor_trivia_title" ON "editor_trivia" USING btree ("title_id");--> statement-breakpoint
+CREATE INDEX "stories_published_at" ON "stories" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "interactions_favorites" ON "interactions" USING btree ("user_id","favorite_updated_at","title_id") WHERE favorite;--> statement-breakpoint
 CREATE INDEX "interactions_watched" ON "interactions" USING btree ("user_id","watched_updated_at","title_id") WHERE watched;--> statement-breakpoint
 CREATE INDEX "ratings_updated_at" ON "ratings" USING btree ("user_id","updated_at","title_id");--> statement-breakpoint

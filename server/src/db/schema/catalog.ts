@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -65,6 +66,9 @@ export const titles = pgTable(
   },
   table => [
     index('titles_franchise').on(table.franchiseId),
+    index('titles_popularity')
+      .on(table.popularity.desc(), table.id)
+      .where(sql`deleted_at IS NULL`),
     index('titles_imdb').on(table.imdbId),
     index('titles_release_date_br').on(table.releaseDateBR),
     index('titles_fetched_at').on(table.fetchedAt),
@@ -116,19 +120,30 @@ export const franchises = pgTable('franchises', {
   backdropPath: text(),
 });
 
-export const people = pgTable('people', {
-  id: integer().primaryKey(),
-  name: text().notNull(),
-  gender: text({enum: GENDERS}).notNull().default('unknown'),
-  profilePath: text(),
-  popularity: real().notNull().default(0),
-  biography: localizedText(),
-  birthday: date(),
-  deathday: date(),
-  birthplace: text(),
-  /** Null until the biography and birthday have been fetched. */
-  detailsFetchedAt: timestamp({withTimezone: true}),
-});
+export const people = pgTable(
+  'people',
+  {
+    id: integer().primaryKey(),
+    name: text().notNull(),
+    gender: text({enum: GENDERS}).notNull().default('unknown'),
+    profilePath: text(),
+    popularity: real().notNull().default(0),
+    biography: localizedText(),
+    birthday: date(),
+    deathday: date(),
+    birthplace: text(),
+    /** Null until the biography and birthday have been fetched. */
+    detailsFetchedAt: timestamp({withTimezone: true}),
+  },
+  table => [
+    index('people_birthday')
+      .on(
+        sql`(extract(month FROM birthday) * 100 + extract(day FROM birthday))`,
+        table.popularity.desc(),
+      )
+      .where(sql`birthday IS NOT NULL AND deathday IS NULL`),
+  ],
+);
 
 export const credits = pgTable(
   'credits',
@@ -142,7 +157,7 @@ export const credits = pgTable(
   },
   table => [
     primaryKey({columns: [table.titleId, table.role, table.personId]}),
-    index('credits_person').on(table.personId),
+    index('credits_person').on(table.personId, table.role),
   ],
 );
 
@@ -170,6 +185,9 @@ export const offers = pgTable(
     primaryKey({
       columns: [table.titleId, table.type, table.streamingServiceId],
     }),
+    index('offers_subscription_service')
+      .on(table.streamingServiceId, table.titleId)
+      .where(sql`type = 'subscription'`),
   ],
 );
 

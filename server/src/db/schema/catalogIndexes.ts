@@ -4,13 +4,7 @@ import {TITLE_TYPES} from './catalog.js';
 // The `refresh-catalog-indexes` job derives these tables from `titles`, so
 // that no request scans or counts the catalog.
 
-export const FACETS = [
-  'genre',
-  'decade',
-  'country',
-  'drama',
-  'dramaCountry',
-] as const;
+const FACETS = ['genre', 'decade', 'country', 'drama', 'dramaCountry'] as const;
 
 export const facetCounts = pgTable(
   'facet_counts',
