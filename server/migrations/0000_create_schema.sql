@@ -50,7 +50,8 @@ CREATE TABLE "credits" (
 CREATE TABLE "franchises" (
 	"id" integer PRIMARY KEY NOT NULL,
 	"name" jsonb NOT NULL,
-	"backdrop_path" text
+	"backdrop_path" text,
+	"fetched_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "offers" (
@@ -136,6 +137,12 @@ CREATE TABLE "titles" (
 CREATE TABLE "trending_titles" (
 	"position" integer PRIMARY KEY NOT NULL,
 	"title_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "catalog_import_state" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"title_limit" integer NOT NULL,
+	"changes_start_date" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "facet_counts" (

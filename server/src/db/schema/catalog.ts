@@ -118,6 +118,8 @@ export const franchises = pgTable('franchises', {
   id: integer().primaryKey(),
   name: localizedText().notNull(),
   backdropPath: text(),
+  /** Null until the name's translations have been fetched. */
+  fetchedAt: timestamp({withTimezone: true}),
 });
 
 export const people = pgTable(
