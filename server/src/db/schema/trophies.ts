@@ -44,3 +44,8 @@ export const userTrophies = pgTable(
     ),
   ],
 );
+
+/** The ranking periods whose final positions have been awarded. */
+export const awardedPeriods = pgTable('awarded_periods', {
+  period: text().primaryKey(),
+});

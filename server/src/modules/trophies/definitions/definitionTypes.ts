@@ -1,6 +1,6 @@
 import type {DateTime} from 'luxon';
 import type {TitleRow} from '../../../db/schema/catalog.js';
-import type {LocalizedText} from '../../../i18n/locale.js';
+import type {Locale, LocalizedText} from '../../../i18n/locale.js';
 import type {TrophyCategory, TrophyIcon, TrophyTier} from '../schemas.js';
 import type {TrophyEvent} from '../trophyEvents.js';
 
@@ -30,12 +30,8 @@ export type MeasureEvent = (context: EventContext) => number;
 export interface Scope {
   id: string;
   icon: TrophyIcon;
-  /** Replaces `{name}` in a metric's name. */
-  name: LocalizedText;
-  /** Replaces `{subject}` in a metric's condition. */
-  subject: LocalizedText;
-  /** Replaces `{label}` in a metric's name. */
-  label?: LocalizedText;
+  /** Each part replaces the placeholder of the same name in a metric's texts. */
+  texts: Record<Locale, [name: string, subject: string, modifier?: string]>;
   includesEvent(context: EventContext): boolean;
 }
 
@@ -55,11 +51,11 @@ export interface TrophyMetric extends Metric {
   /** Defaults to the scope's icon. */
   icon?: TrophyIcon;
   thresholds: Partial<Record<TrophyTier, number>>;
-  name: LocalizedText;
-  /** `{count}` is the threshold. */
-  condition: LocalizedText;
-  /** The condition for a threshold of 1. */
-  singularCondition?: LocalizedText;
+  /** `{count}` is the threshold; `singularCondition` is for a threshold of 1. */
+  texts: Record<
+    Locale,
+    [name: string, condition: string, singularCondition?: string]
+  >;
 }
 
 export interface TrophyDefinition {

@@ -1,5 +1,5 @@
 import {mapValues} from 'es-toolkit';
-import type {Locale, LocalizedText} from '../../../i18n/locale.js';
+import type {Locale} from '../../../i18n/locale.js';
 import {TROPHY_TIERS} from '../schemas.js';
 import type {Scope, TrophyDefinition, TrophyMetric} from './definitionTypes.js';
 import {getCounterId} from './getCounterId.js';
@@ -11,23 +11,33 @@ const NUMBER_FORMATS: Record<Locale, Intl.NumberFormat> = {
   es: new Intl.NumberFormat('es-MX'),
 };
 
-function fillPlaceholders(
-  template: LocalizedText,
-  count: number,
+function renderTexts(
+  metric: TrophyMetric,
+  threshold: number,
   scope?: Scope,
-): LocalizedText {
-  return mapValues(template, (text, locale) =>
-    text
-      .replace('{count}', NUMBER_FORMATS[locale].format(count))
-      .replace('{name}', scope?.name[locale] ?? '')
-      .replace('{label}', scope?.label?.[locale] ?? '')
-      .replace('{subject}', scope?.subject[locale] ?? ''),
-  );
+): Pick<TrophyDefinition, 'name' | 'condition'> {
+  const fillPlaceholders = (template: string, locale: Locale): string => {
+    const [name = '', subject = '', modifier = ''] = scope?.texts[locale] ?? [];
+    return template
+      .replace('{count}', NUMBER_FORMATS[locale].format(threshold))
+      .replace('{name}', name)
+      .replace('{subject}', subject)
+      .replace('{modifier}', modifier);
+  };
+  return {
+    name: mapValues(metric.texts, ([name], locale) =>
+      fillPlaceholders(name, locale),
+    ),
+    condition: mapValues(
+      metric.texts,
+      ([, plural, singular = plural], locale) =>
+        fillPlaceholders(threshold === 1 ? singular : plural, locale),
+    ),
+  };
 }
 
 function defineTiers(metric: TrophyMetric, scope?: Scope): TrophyDefinition[] {
   const counterId = getCounterId(metric.id, scope?.id);
-  const {condition, singularCondition = condition} = metric;
   return TROPHY_TIERS.flatMap(tier => {
     const threshold = metric.thresholds[tier];
     if (threshold === undefined) {
@@ -41,12 +51,7 @@ function defineTiers(metric: TrophyMetric, scope?: Scope): TrophyDefinition[] {
       category: metric.category,
       isSecret: metric.isSecret ?? false,
       icon: metric.icon ?? scope?.icon ?? 'medal',
-      name: fillPlaceholders(metric.name, threshold, scope),
-      condition: fillPlaceholders(
-        threshold === 1 ? singularCondition : condition,
-        threshold,
-        scope,
-      ),
+      ...renderTexts(metric, threshold, scope),
     };
   });
 }
