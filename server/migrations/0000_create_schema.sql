@@ -233,6 +233,11 @@ CREATE TABLE "title_rating_aggregates" (
 	"sum" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "daily_quizzes" (
+	"date" date PRIMARY KEY NOT NULL,
+	"question_ids" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "matches" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -391,6 +396,10 @@ CREATE TABLE "title_documents" (
 	"tier" smallint NOT NULL,
 	"names" text NOT NULL,
 	"tokens" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "awarded_periods" (
+	"period" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "trophy_counters" (

@@ -65,4 +65,10 @@ export const matches = pgTable(
   ],
 );
 
+export const dailyQuizzes = pgTable('daily_quizzes', {
+  /** A Brazil date. */
+  date: date().primaryKey(),
+  questionIds: text().array().notNull(),
+});
+
 export type MatchRow = typeof matches.$inferSelect;
