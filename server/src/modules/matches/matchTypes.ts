@@ -7,6 +7,7 @@ export interface MatchAnswer {
   index: number | null;
   ms: number;
   isCorrect: boolean;
+  xp: number;
   points: number;
 }
 

@@ -2,26 +2,30 @@ import {sql} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.js';
 import {rankingEntries, rankingHistogram} from '../../db/schema/rankings.js';
 import {COARSE_BUCKET_SIZE} from './histogram.js';
-import {getPeriodKeys} from './periods.js';
+import {getPeriodKeys, type PeriodType} from './periods.js';
+
+type PointTotals = Partial<Record<`${PeriodType}Points`, number>>;
 
 /**
- * Adds `points` to the three periods that contain `now` and moves the entries
- * between histogram buckets. All users share those rows, and locking them in
- * key order prevents deadlocks only if a transaction calls this once, last.
+ * Adds `points` to the three periods that contain `now`, moves the entries
+ * between histogram buckets and returns the totals that changed. All users
+ * share the buckets, and locking them in key order prevents deadlocks only if
+ * a transaction adds points once.
  */
 export async function addRankingPoints(
   transaction: Queryable,
   {userId, now}: {userId: string; now: Date},
   points: number,
-): Promise<void> {
+): Promise<PointTotals> {
   if (points === 0) {
-    return;
+    return {};
   }
+  const periodKeys = getPeriodKeys(now);
   const entry = transaction.$with('entry').as(
     transaction
       .insert(rankingEntries)
       .values(
-        Object.values(getPeriodKeys(now)).map(period => ({
+        Object.values(periodKeys).map(period => ({
           period,
           userId,
           points,
@@ -36,11 +40,11 @@ export async function addRankingPoints(
         points: rankingEntries.points,
       }),
   );
-  await transaction
-    .with(entry)
-    .insert(rankingHistogram)
-    .select(
-      sql`
+  const histogram = transaction.$with('histogram').as(
+    transaction
+      .insert(rankingHistogram)
+      .select(
+        sql`
         SELECT entry.period, bucket.size, change.points / bucket.size * bucket.size, sum(change.delta)
         FROM entry,
           LATERAL (VALUES (entry.points - ${points}, -1), (entry.points, 1)) change (points, delta),
@@ -49,17 +53,29 @@ export async function addRankingPoints(
         GROUP BY 1, 2, 3
         HAVING sum(change.delta) <> 0
         ORDER BY 1, 2, 3`,
-    )
-    .onConflictDoUpdate({
-      target: [
-        rankingHistogram.period,
-        rankingHistogram.bucketSize,
-        rankingHistogram.points,
-      ],
-      set: {
-        userCount: sql`${rankingHistogram.userCount} + excluded.user_count`,
-      },
-    })
+      )
+      .onConflictDoUpdate({
+        target: [
+          rankingHistogram.period,
+          rankingHistogram.bucketSize,
+          rankingHistogram.points,
+        ],
+        set: {
+          userCount: sql`${rankingHistogram.userCount} + excluded.user_count`,
+        },
+      }),
+  );
+  const entries = await transaction
+    .with(entry, histogram)
+    .select()
+    .from(entry)
     .prepare('add_ranking_points')
     .execute();
+  const getTotal = (type: PeriodType): number | undefined =>
+    entries.find(({period}) => period === periodKeys[type])?.points;
+  return {
+    globalPoints: getTotal('global'),
+    weeklyPoints: getTotal('weekly'),
+    monthlyPoints: getTotal('monthly'),
+  };
 }

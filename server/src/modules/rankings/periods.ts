@@ -7,7 +7,7 @@ const WEEK_PATTERN = /^(2\d{3})-W(0[1-9]|[1-5]\d)$/;
 
 const PERIOD_TYPES = ['global', 'weekly', 'monthly'] as const;
 
-type PeriodType = (typeof PERIOD_TYPES)[number];
+export type PeriodType = (typeof PERIOD_TYPES)[number];
 
 /** Returns the keys of the three periods that contain `instant`. */
 export function getPeriodKeys(instant: Date): Record<PeriodType, string> {

@@ -1,0 +1,82 @@
+import {and, eq} from 'drizzle-orm';
+import {equalsAny} from '../../db/bulkQueries.js';
+import {offers, streamingServices} from '../../db/schema/catalog.js';
+import type {MatchRow} from '../../db/schema/matches.js';
+import {streamingServiceColumns} from '../catalog/streamingServiceSummary.js';
+import {getProgress, type PlayerContext} from '../progress/getProgress.js';
+import {getLevelProgress} from '../progress/levels.js';
+import {renderQuestions} from '../questions/renderQuestions.js';
+import {describeTrophies} from '../trophies/describeTrophies.js';
+import {getMatchRules} from './matchRules.js';
+import {toQuestionPrompt} from './questionPrompt.js';
+import {revealAnswer} from './revealAnswer.js';
+import type {MatchResult} from './schemas.js';
+
+/** Covers answered questions only, so that quitting reveals no other answer. */
+async function getAnswerReview(
+  {database, locale}: PlayerContext,
+  match: MatchRow,
+): Promise<MatchResult['review']> {
+  const questions = await renderQuestions(
+    database,
+    match.questionIds.slice(0, match.answers.length),
+    locale,
+  );
+  const subscriptions = await database
+    .select({titleId: offers.titleId, service: streamingServiceColumns})
+    .from(offers)
+    .innerJoin(
+      streamingServices,
+      eq(streamingServices.id, offers.streamingServiceId),
+    )
+    .where(
+      and(
+        equalsAny(
+          offers.titleId,
+          questions.map(({title}) => title.id),
+        ),
+        eq(offers.type, 'subscription'),
+      ),
+    )
+    .orderBy(streamingServices.displayPriority, streamingServices.id)
+    .prepare('list_review_subscriptions')
+    .execute();
+  return match.answers.flatMap((answer, questionIndex) => {
+    const question = questions.find(
+      ({id}) => id === match.questionIds[questionIndex],
+    );
+    if (!question) {
+      return [];
+    }
+    return {
+      ...toQuestionPrompt(question),
+      ...revealAnswer(question, answer, questionIndex),
+      streamingServices: subscriptions
+        .filter(({titleId}) => titleId === question.title.id)
+        .map(({service}) => service),
+    };
+  });
+}
+
+export async function getMatchResult(
+  context: PlayerContext,
+  match: MatchRow,
+): Promise<MatchResult> {
+  const [progress, review] = await Promise.all([
+    getProgress(context),
+    getAnswerReview(context, match),
+  ]);
+  const finalXp = match.finalXp ?? progress.xp;
+  return {
+    score: match.score,
+    correctCount: match.correctCount,
+    xpGained: match.xpGained,
+    levelBefore: getLevelProgress(finalXp - match.xpGained, context.locale),
+    levelAfter: getLevelProgress(finalXp, context.locale),
+    streakDays: progress.streakDays,
+    isStreakCredited:
+      match.status === 'finished' && getMatchRules(match).creditsStreak,
+    unlockedTrophies: describeTrophies(match.unlockedTrophyIds, context.locale),
+    review,
+  };
+}
