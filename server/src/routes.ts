@@ -5,6 +5,7 @@ import {authRoutes} from './modules/auth/routes.js';
 import {catalogRoutes} from './modules/catalog/routes.js';
 import {healthRoutes} from './modules/health/routes.js';
 import {historyImportRoutes} from './modules/history-import/routes.js';
+import {homeRoutes} from './modules/home/routes.js';
 import {matchRoutes} from './modules/matches/routes.js';
 import {notificationRoutes} from './modules/notifications/routes.js';
 import {profileRoutes} from './modules/profile/routes.js';
@@ -23,6 +24,7 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...accountRoutes,
+  ...homeRoutes,
   ...catalogRoutes,
   ...searchRoutes,
   ...storyRoutes,

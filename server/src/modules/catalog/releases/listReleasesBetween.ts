@@ -1,0 +1,39 @@
+import {and, between, desc, isNull, sql} from 'drizzle-orm';
+import {titles} from '../../../db/schema/catalog.js';
+import type {IsoDate} from '../../../time/brazilDate.js';
+import type {CatalogContext} from '../catalogCache.js';
+import {memoizePerDatabase} from '../memoizePerDatabase.js';
+import {
+  titleSummaryColumns,
+  toTitleSummary,
+  type TitleSummary,
+} from '../titleSummary.js';
+
+const getReleasesQuery = memoizePerDatabase(database =>
+  database
+    .select(titleSummaryColumns)
+    .from(titles)
+    .where(
+      and(
+        between(
+          titles.releaseDateBR,
+          sql.placeholder('startDate'),
+          sql.placeholder('endDate'),
+        ),
+        isNull(titles.deletedAt),
+      ),
+    )
+    .orderBy(desc(titles.popularity), titles.id)
+    .offset(sql.placeholder('offset'))
+    .limit(sql.placeholder('limit'))
+    .prepare('list_releases'),
+);
+
+/** Lists the Brazilian releases from `startDate` to `endDate` inclusive, the most popular first. */
+export async function listReleasesBetween(
+  {database, locale}: CatalogContext,
+  range: {startDate: IsoDate; endDate: IsoDate; limit: number; offset?: number},
+): Promise<TitleSummary[]> {
+  const rows = await getReleasesQuery(database).execute({offset: 0, ...range});
+  return rows.map(row => toTitleSummary(row, locale));
+}
