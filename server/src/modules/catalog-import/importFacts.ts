@@ -1,0 +1,67 @@
+import {chunk} from 'es-toolkit';
+import {upsertRows} from '../../db/bulkQueries.js';
+import {titleFacts} from '../../db/schema/catalog.js';
+import type {JobContext} from '../../jobs/job.js';
+import type {ImportResult} from './importInBatches.js';
+import {mapFacts, type FactsRecord} from './mappers/mapFacts.js';
+import {describeRequestError} from './tmdb/createTmdbClient.js';
+import {fetchLabels, fetchStatements} from './wikidata/fetchStatements.js';
+
+const BATCH_SIZE = 100;
+const MAX_CONSECUTIVE_FAILURES = 2;
+
+/** Fetches Wikidata's facts, one request at a time. A failure is logged and keeps the stored facts. */
+export async function importFacts(
+  context: JobContext,
+  titleIds: string[],
+): Promise<ImportResult> {
+  let processedCount = 0;
+  let consecutiveFailureCount = 0;
+  for (const batchIds of chunk(titleIds, BATCH_SIZE)) {
+    const records = await fetchFacts(context, batchIds);
+    if (records) {
+      await saveFacts(context, records);
+      processedCount += records.length;
+      consecutiveFailureCount = 0;
+    } else if (++consecutiveFailureCount === MAX_CONSECUTIVE_FAILURES) {
+      break;
+    }
+  }
+  return {processedCount, skippedCount: titleIds.length - processedCount};
+}
+
+async function fetchFacts(
+  {catalogSources, logger}: JobContext,
+  titleIds: string[],
+): Promise<FactsRecord[] | null> {
+  try {
+    const statements = await fetchStatements(
+      catalogSources.WIKIDATA_SPARQL_URL,
+      titleIds,
+    );
+    const labels = await fetchLabels(
+      catalogSources.WIKIDATA_SPARQL_URL,
+      statements,
+    );
+    return mapFacts(titleIds, statements, labels);
+  } catch (error) {
+    logger.warn(
+      {titleCount: titleIds.length, reason: describeRequestError(error)},
+      'Wikidata query failed',
+    );
+    return null;
+  }
+}
+
+async function saveFacts(
+  {database, clock}: JobContext,
+  records: FactsRecord[],
+): Promise<void> {
+  const fetchedAt = clock.getCurrentTime();
+  await upsertRows(
+    database,
+    titleFacts,
+    [titleFacts.titleId],
+    records.map(record => ({...record, fetchedAt})),
+  );
+}

@@ -1,0 +1,38 @@
+import type {
+  credits,
+  franchises,
+  offers,
+  PersonRow,
+  seasons,
+  streamingServices,
+  titleDetails,
+  TitleRow,
+} from '../../../db/schema/catalog.js';
+
+export type FranchiseRecord = Omit<typeof franchises.$inferSelect, 'fetchedAt'>;
+export type SeasonRecord = Omit<typeof seasons.$inferSelect, 'titleId'>;
+export type StreamingServiceRecord = typeof streamingServices.$inferSelect;
+
+export interface CreditRecord extends Omit<
+  typeof credits.$inferSelect,
+  'titleId' | 'personId'
+> {
+  person: PersonRow;
+}
+
+export interface OfferRecord {
+  type: typeof offers.$inferSelect.type;
+  streamingService: StreamingServiceRecord;
+}
+
+/** Everything that is stored for one title. */
+export interface TitleRecord {
+  title: Omit<TitleRow, 'fetchedAt' | 'deletedAt'>;
+  details: Omit<typeof titleDetails.$inferSelect, 'titleId'>;
+  franchise: FranchiseRecord | null;
+  seasons: SeasonRecord[];
+  /** Null when the response has no credits; the stored ones are kept. */
+  credits: CreditRecord[] | null;
+  /** Null when the response has no providers; the stored offers are kept. */
+  offers: OfferRecord[] | null;
+}
