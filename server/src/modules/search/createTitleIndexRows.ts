@@ -78,7 +78,7 @@ export function createTitleIndexRows(source: TitleSource): TitleIndexRows {
   const date = year && `${year}${releaseDate?.slice('YYYY'.length) ?? ''}`;
   // Two spaces sort "Rocky" before "Rocky Balboa" whatever their ids are.
   const toNameKey = (text: string): string =>
-    `${normalizeName(text).slice(0, NAME_KEY_LENGTH)}  ${id}`;
+    `${normalizeName(text).slice(0, NAME_KEY_LENGTH).toWellFormed()}  ${id}`;
   return {
     document: {id, ...createDocument(uniq(names), fame, filterTokens)},
     browseEntry: {

@@ -1,4 +1,5 @@
 import {and, eq, gte, or, sql} from 'drizzle-orm';
+import {equalsAny} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
 import {credits, people, titles} from '../../db/schema/catalog.js';
 import {personDocuments} from '../../db/schema/search.js';
@@ -37,7 +38,7 @@ export async function indexPeople(
     .from(people)
     .where(
       and(
-        sql`${people.id} = ANY(${sql.param(personIds)})`,
+        equalsAny(people.id, personIds),
         or(gte(people.popularity, MIN_PERSON_POPULARITY), hasKnownTitle),
       ),
     )

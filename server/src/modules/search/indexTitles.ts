@@ -1,5 +1,6 @@
-import {and, eq, inArray, sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import {partition} from 'es-toolkit';
+import {equalsAny} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
 import {offers, titleDetails, titles} from '../../db/schema/catalog.js';
 import {browseEntries, titleDocuments} from '../../db/schema/search.js';
@@ -23,7 +24,7 @@ export async function indexTitles(
     })
     .from(titles)
     .leftJoin(titleDetails, eq(titleDetails.titleId, titles.id))
-    .where(sql`${titles.id} = ANY(${sql.param(titleIds)})`)
+    .where(equalsAny(titles.id, titleIds))
     // Concurrent calls lock rows in the same order, so they cannot deadlock.
     .orderBy(titles.id);
   const [current, deleted] = partition(
@@ -46,7 +47,7 @@ export async function indexTitles(
   if (deleted.length > 0) {
     const deletedIds = deleted.map(({title}) => title.id);
     for (const table of [titleDocuments, browseEntries]) {
-      await database.delete(table).where(inArray(table.id, deletedIds));
+      await database.delete(table).where(equalsAny(table.id, deletedIds));
     }
   }
 }

@@ -48,11 +48,9 @@ const personResultSchema = z
 export const searchResultsSchema = z
   .object({
     items: z.array(titleSummarySchema),
-    people: z
-      .array(personResultSchema)
-      .meta({
-        description: 'Filled on the first page of a query with no filters',
-      }),
+    people: z.array(personResultSchema).meta({
+      description: 'Filled on the first page of a query with no filters',
+    }),
     nextCursor: z.string().nullable(),
   })
   .meta({id: 'SearchResults'});

@@ -55,5 +55,5 @@ export function isNumeric(word: string): boolean {
 
 /** Quotes a token for a `tsvector` or `tsquery` literal. */
 export function quoteToken(token: string): string {
-  return `'${token.slice(0, MAX_TOKEN_LENGTH).replace(/['\\]/g, '$&$&')}'`;
+  return `'${token.slice(0, MAX_TOKEN_LENGTH).toWellFormed().replace(/['\\]/g, '$&$&')}'`;
 }

@@ -1,10 +1,8 @@
 import {getTableColumns, sql} from 'drizzle-orm';
-import {chunk, mapValues, snakeCase} from 'es-toolkit';
+import {mapValues, snakeCase} from 'es-toolkit';
+import {selectRows} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
 import type {browseEntries, DocumentTable} from '../../db/schema/search.js';
-
-/** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
-const ROWS_PER_STATEMENT = 1000;
 
 type IndexTable = DocumentTable | typeof browseEntries;
 
@@ -12,20 +10,17 @@ type IndexTable = DocumentTable | typeof browseEntries;
 export async function upsertChangedRows(
   database: Queryable,
   table: IndexTable,
-  rows: IndexTable['$inferInsert'][],
+  rows: IndexTable['$inferSelect'][],
 ): Promise<void> {
-  const newValues = mapValues(
-    getTableColumns(table),
-    (_column, name) => sql`excluded.${sql.identifier(snakeCase(name))}`,
-  );
-  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
-    await database
-      .insert(table)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: table.id,
-        set: newValues,
-        setWhere: sql`${table} IS DISTINCT FROM excluded`,
-      });
-  }
+  await database
+    .insert(table)
+    .select(selectRows(table, rows))
+    .onConflictDoUpdate({
+      target: table.id,
+      set: mapValues(
+        getTableColumns(table),
+        (_column, name) => sql`excluded.${sql.identifier(snakeCase(name))}`,
+      ),
+      setWhere: sql`${table} IS DISTINCT FROM excluded`,
+    });
 }
