@@ -1,9 +1,10 @@
 import {sql} from 'drizzle-orm';
-import {groupBy} from 'es-toolkit';
+import {groupBy, sortBy} from 'es-toolkit';
 import type {Queryable} from '../../db/database.js';
 import {userTrophies} from '../../db/schema/trophies.js';
 import type {CounterChange} from './calculateCounterChanges.js';
 import {TROPHIES} from './definitions/trophyDefinitions.js';
+import {TROPHY_TIERS} from './schemas.js';
 
 export interface TrophyUnlock {
   userId: string;
@@ -12,7 +13,7 @@ export interface TrophyUnlock {
 
 const TROPHIES_BY_COUNTER_ID = groupBy(TROPHIES, trophy => trophy.counterId);
 
-/** In one statement, applies `changes` to each user and unlocks the trophies whose thresholds they reach. */
+/** Applies `changes` to each user in one statement and returns the new unlocks, highest tier first. */
 export async function applyCounterChanges(
   transaction: Queryable,
   {userIds, now}: {userIds: string[]; now: Date},
@@ -25,7 +26,10 @@ export async function applyCounterChanges(
   const maximumIds = changes
     .filter(change => change.isMaximum)
     .map(change => change.counterId);
-  const trophies = counterIds.flatMap(id => TROPHIES_BY_COUNTER_ID[id] ?? []);
+  const trophies = sortBy(
+    counterIds.flatMap(id => TROPHIES_BY_COUNTER_ID[id] ?? []),
+    [trophy => -TROPHY_TIERS.indexOf(trophy.tier)],
+  );
   const isMaximum = sql`counter.counter_id = any(${sql.param(maximumIds)}::text[])`;
   const changedCounters = transaction.$with('changed_counters', {}).as(sql`
     insert into trophy_counters as counter (user_id, counter_id, value)
@@ -48,8 +52,9 @@ export async function applyCounterChanges(
         ${sql.param(trophies.map(trophy => trophy.id))}::text[],
         ${sql.param(trophies.map(trophy => trophy.counterId))}::text[],
         ${sql.param(trophies.map(trophy => trophy.threshold))}::int[]
-      ) trophy(trophy_id, counter_id, threshold) using (counter_id)
-      where value >= threshold`,
+      ) with ordinality trophy(trophy_id, counter_id, threshold) using (counter_id)
+      where value >= threshold
+      order by ordinality`,
     )
     .onConflictDoNothing()
     .returning({userId: userTrophies.userId, trophyId: userTrophies.trophyId})

@@ -111,7 +111,7 @@ export const CATALOG_METRICS: TrophyMetric[] = [
     id: 'scopedWatched',
     category: 'catalog',
     scopes: TITLE_SCOPES,
-    thresholds: {bronze: 5, silver: 20, gold: 50, diamond: 150},
+    thresholds: {bronze: 5, silver: 20, gold: 50, diamond: 100},
     measureEvent: countTitles('titleWatched'),
     texts: {
       pt: ['Maratona {modifier}', 'Assista a {count} {subject}'],

@@ -46,17 +46,17 @@ export const GENRE_SCOPES: GenreScope[] = [
     es: ['Sospechoso de siempre', 'títulos policiales', 'policial'],
   }),
   defineGenreScope(99, 'camera', {
-    pt: ['Fatos reais', 'documentários', 'documental'],
+    pt: ['Fatos reais', 'documentários', 'de documentários'],
     en: ['True story', 'documentaries', 'Documentary'],
-    es: ['Hechos reales', 'documentales', 'documental'],
+    es: ['Hechos reales', 'documentales', 'de documentales'],
   }),
   defineGenreScope(18, 'masks', {
-    pt: ['Caixa de lenços', 'dramas', 'dramática'],
+    pt: ['Caixa de lenços', 'dramas', 'de drama'],
     en: ['Tearjerker', 'dramas', 'Drama'],
-    es: ['Caja de pañuelos', 'dramas', 'dramática'],
+    es: ['Caja de pañuelos', 'dramas', 'de drama'],
   }),
   defineGenreScope(10751, 'ticket', {
-    pt: ['Censura livre', 'títulos para a família', 'da família'],
+    pt: ['Censura livre', 'títulos para a família', 'em família'],
     en: ['All ages admitted', 'family titles', 'Family'],
     es: ['Para todo público', 'títulos para toda la familia', 'familiar'],
   }),
@@ -101,7 +101,7 @@ export const GENRE_SCOPES: GenreScope[] = [
     es: ['Horario estelar', 'telenovelas', 'de telenovelas'],
   }),
   defineGenreScope(10749, 'heart', {
-    pt: ['Beijo de cinema', 'títulos de romance', 'romântica'],
+    pt: ['Beijo de cinema', 'títulos de romance', 'de romance'],
     en: ['Meet-cute', 'romance titles', 'Romance'],
     es: ['Beso de película', 'títulos románticos', 'romántica'],
   }),

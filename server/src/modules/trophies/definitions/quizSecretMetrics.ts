@@ -3,16 +3,19 @@ import type {MeasureEvent, TrophyMetric} from './definitionTypes.js';
 import {measureMatch} from './measures.js';
 
 const LATE_ANSWER_MS = 28_000;
+const MIN_PATTERN_LENGTH = 5;
 const COMEBACK_MISTAKE_COUNT = 3;
 
 /** Counts the matches in which every answer has the result that `getExpectedResult` gives. */
 function countResultPattern(
   getExpectedResult: (questionIndex: number, results: boolean[]) => boolean,
 ): MeasureEvent {
-  return measureMatch(({results}) =>
-    results.every(
-      (isCorrect, index) => isCorrect === getExpectedResult(index, results),
-    ),
+  return measureMatch(
+    ({results}) =>
+      results.length >= MIN_PATTERN_LENGTH &&
+      results.every(
+        (isCorrect, index) => isCorrect === getExpectedResult(index, results),
+      ),
   );
 }
 
