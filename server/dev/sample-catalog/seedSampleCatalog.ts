@@ -1,10 +1,7 @@
 import type {AppContext} from '../../src/context.js';
 import {importCatalog} from '../../src/modules/catalog-import/importCatalog.js';
 import {createImportContext} from '../../src/modules/catalog-import/importContext.js';
-import {importFacts} from '../../src/modules/catalog-import/importFacts.js';
-import {importPeople} from '../../src/modules/catalog-import/importPeople.js';
 import {importTitles} from '../../src/modules/catalog-import/importTitles.js';
-import {collectPeople} from '../fake-sources/collectPeople.js';
 import {
   getFakeSourceConfig,
   startFakeSources,
@@ -12,18 +9,19 @@ import {
 import {loadSampleCatalog} from './loadSampleCatalog.js';
 import {seedEditorialContent} from './seedEditorialContent.js';
 
-/** Imports the sample catalog from the fake sources. A repeated run applies today's date and edits to the data files. */
+/**
+ * Imports the sample catalog from the fake sources. A repeated run adds new
+ * titles and refreshes the rows that are dated relative to today.
+ */
 export async function seedSampleCatalog({
   database,
   clock,
   logger,
 }: Pick<AppContext, 'database' | 'clock' | 'logger'>): Promise<void> {
   const catalog = await loadSampleCatalog();
-  const titleIds = catalog.titles.map(({id}) => id);
-  const peopleByName = collectPeople(catalog.titles);
-  const personIds = catalog.people.flatMap(
-    ({name}) => peopleByName.get(name)?.id ?? [],
-  );
+  const inventedTitleIds = catalog.titles
+    .filter(title => title.releaseOffsetDays !== undefined)
+    .map(({id}) => id);
 
   await seedEditorialContent(database, catalog, clock.getCurrentTime());
   const server = await startFakeSources(catalog, clock);
@@ -34,13 +32,8 @@ export async function seedSampleCatalog({
       logger,
       catalogSources: getFakeSourceConfig(server.url),
     });
-    // `importCatalog` alone would skip the rows that an earlier run stored.
-    await importTitles(context, titleIds);
-    await Promise.all([
-      importPeople(context, personIds),
-      importFacts(context, titleIds),
-    ]);
-    await importCatalog(context, titleIds.length);
+    await importTitles(context, inventedTitleIds);
+    await importCatalog(context, catalog.titles.length);
   } finally {
     await server.close();
   }
