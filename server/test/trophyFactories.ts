@@ -1,9 +1,11 @@
 import type supertest from 'supertest';
+import type {Match} from '../src/modules/matches/schemas.js';
 import type {
   Trophy,
   TrophyQuery,
   TrophyRoom,
 } from '../src/modules/trophies/schemas.js';
+import {CORRECT_OPTION_KEY, uploadOfflineMatch} from './matchFactories.js';
 import type {TestServer, TestUser} from './testServer.js';
 
 export async function getTrophyRoom(
@@ -37,4 +39,17 @@ export function markTitle(
     .put(`/interactions/${titleId}`)
     .send({...fields, updatedAt, clientTimestamp: updatedAt})
     .expect(200);
+}
+
+/** Uploads a practice match. In `results`, 0 is a wrong answer; the default is all correct. */
+export function uploadResults(
+  user: TestUser,
+  questionIds: string[],
+  results: number[] = [],
+): Promise<Match> {
+  const answers = questionIds.map((questionId, index) => ({
+    questionId,
+    optionKey: results[index] === 0 ? null : CORRECT_OPTION_KEY,
+  }));
+  return uploadOfflineMatch(user, {answers});
 }

@@ -25,13 +25,17 @@ async function insertEventKeys(
   if (titleEvents.length === 0) {
     return [];
   }
-  const keys = sql.param(titleEvents.map(getEventKey));
-  const titleIds = sql.param(titleEvents.map(event => event.titleId));
+  const records = titleEvents.map(event => ({
+    title_id: event.titleId,
+    key: getEventKey(event),
+  }));
+  // With array parameters, PostgreSQL would replan every execution.
+  const input = sql`json_to_recordset(${JSON.stringify(records)}) event(title_id text, key text)`;
   const insertedKeys = transaction.$with('inserted_keys').as(
     transaction
       .insert(trophyEventKeys)
       .select(
-        sql`select ${userId}::uuid, key from unnest(${keys}::text[]) key where key is not null`,
+        sql`select ${userId}::uuid, key from ${input} where key is not null`,
       )
       .onConflictDoNothing()
       .returning({eventKey: trophyEventKeys.eventKey}),
@@ -50,9 +54,7 @@ async function insertEventKeys(
       runtimeMinutes,
       newKeys: sql<string[]>`array_remove(array_agg(event_key), null)`,
     })
-    .from(
-      sql`unnest(${titleIds}::text[], ${keys}::text[]) event(title_id, key)`,
-    )
+    .from(input)
     .innerJoin(titles, sql`${id} = event.title_id`)
     .leftJoin(insertedKeys, sql`event_key = event.key`)
     .groupBy(id)
