@@ -3,9 +3,12 @@ import type {TitleFacts} from './loadTitleFacts.js';
 
 const SIMILAR_TITLE_COUNT = 60;
 
+const ASIAN_LANGUAGES = new Set(['ko', 'ja', 'zh', 'cn', 'th']);
+
 const DISTANCE_WEIGHTS = {
   type: 30,
   language: 25,
+  languageRegion: 20,
   animation: 15,
   genreAndDecade: 10,
   genres: 6,
@@ -27,6 +30,11 @@ function calculateDistance(title: TitleFacts, other: TitleFacts): number {
     DISTANCE_WEIGHTS.type * Number(title.type !== other.type),
     DISTANCE_WEIGHTS.language *
       Number(title.originalLanguage !== other.originalLanguage),
+    DISTANCE_WEIGHTS.languageRegion *
+      Number(
+        ASIAN_LANGUAGES.has(title.originalLanguage) !==
+          ASIAN_LANGUAGES.has(other.originalLanguage),
+      ),
     DISTANCE_WEIGHTS.animation *
       Number(title.isAnimation !== other.isAnimation),
     DISTANCE_WEIGHTS.genreAndDecade *

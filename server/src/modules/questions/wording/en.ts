@@ -15,6 +15,7 @@ function formatCastCredit(fact: FactText): string {
 
 export const englishWording: Wording = {
   formatRole,
+  formatCorrection: answer => `The answer is ${answer}.`,
   templates: {
     releaseYear: {
       formatPrompt: ({titleKind, titleName, person}) =>

@@ -20,6 +20,7 @@ function formatCastCredit(fact: FactText): string {
 
 export const spanishWording: Wording = {
   formatRole,
+  formatCorrection: answer => `La respuesta es ${answer}.`,
   templates: {
     releaseYear: {
       formatPrompt: ({titleKind, titleName, person}) =>

@@ -86,7 +86,7 @@ export function formatQuestion(
       `correctIndex must be below ${options.length}, received ${correctIndex}`,
     );
   }
-  const {templates, formatRole} = WORDINGS[locale];
+  const {templates, formatRole, formatCorrection} = WORDINGS[locale];
   const {formatExplanation} = templates[template];
   const answerFact = toFactText(question, answer, locale);
   const explanation = formatExplanation(answerFact);
@@ -101,7 +101,7 @@ export function formatQuestion(
         : explanation;
     }
     return personId || value
-      ? `${formatExplanation(fact)} ${explanation}`
+      ? `${formatExplanation(fact)} ${formatCorrection(formatOption(template, answerFact))}`
       : explanation;
   };
 

@@ -20,6 +20,7 @@ function formatCastCredit(fact: FactText): string {
 
 export const portugueseWording: Wording = {
   formatRole,
+  formatCorrection: answer => `A resposta é ${answer}.`,
   templates: {
     releaseYear: {
       formatPrompt: ({titleKind, titleName, person}) =>
@@ -57,9 +58,9 @@ export const portugueseWording: Wording = {
     },
     sourceAuthor: {
       formatPrompt: ({title}) =>
-        `Quem escreveu a obra que deu origem a ${title}?`,
+        `Quem escreveu a obra em que se baseia ${title}?`,
       formatExplanation: ({value, title}) =>
-        `Uma obra de ${value} deu origem a ${title}.`,
+        `${title} se baseia em uma obra de ${value}.`,
     },
     actorTitle: {
       formatPrompt: ({titleKind, person, isVoiceRole}) =>

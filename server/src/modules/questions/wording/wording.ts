@@ -22,4 +22,5 @@ export interface Wording {
   templates: Record<QuestionTemplate, TemplateWording>;
   /** States a role without its title, for two roles of the same cast. */
   formatRole(fact: FactText): string;
+  formatCorrection(answer: string): string;
 }

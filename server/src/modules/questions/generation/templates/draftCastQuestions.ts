@@ -6,7 +6,7 @@ import {
   type QuestionDraft,
 } from '../questionDraft.js';
 import {isLatinScript, listKeywords} from '../words.js';
-import {hasCredit, isRelatedTitle} from './titleRelations.js';
+import {hasCredit, isRelatedTitle, sharesDirector} from './titleRelations.js';
 
 const LEAD_ROLE_COUNT = 2;
 const ROLE_COUNT = 4;
@@ -68,13 +68,14 @@ function draftFilmographyQuestion(
     template: 'actorTitle',
     subjectId: credit.personId,
     answer: createCreditOption(title, credit),
-    // A related title can have a cameo that the stored cast omits.
+    // A sequel or the director's other work can have a cameo that the stored cast omits.
     listDistractors: offerTitles(
       title,
       source =>
         source.cast.length > 0 &&
         !hasCredit(source, credit) &&
-        !isRelatedTitle(title, source),
+        !isRelatedTitle(title, source) &&
+        !sharesDirector(title, source),
     ),
   };
 }

@@ -14,7 +14,7 @@ const RECENT_YEAR_STEP = 2;
 const CLASSIC_YEAR_STEP = 3;
 const MAX_YEAR_DISTANCE = CLASSIC_YEAR_STEP * (OPTION_COUNT - 1);
 
-/** Evenly spaced ascending years, none in the future, with the answer at any index. */
+/** Evenly spaced ascending years, with the answer at any index and every distractor before `currentYear`. */
 function createYearLayout(
   {id, year}: TitleFacts,
   currentYear: number,
@@ -22,7 +22,7 @@ function createYearLayout(
   const step = year >= FIRST_RECENT_YEAR ? RECENT_YEAR_STEP : CLASSIC_YEAR_STEP;
   const laterYearCount = Math.min(
     createSeededRandom(id).pickIndex(OPTION_COUNT),
-    Math.floor((currentYear - year) / step),
+    Math.floor((currentYear - 1 - year) / step),
   );
   const correctIndex = OPTION_COUNT - 1 - Math.max(0, laterYearCount);
   return {

@@ -7,6 +7,12 @@ export function hasCredit(title: TitleFacts, person: Credit): boolean {
   return title.credits.some(({name}) => name === person.name);
 }
 
+export function sharesDirector(title: TitleFacts, other: TitleFacts): boolean {
+  return title.credits.some(
+    credit => credit.role === 'director' && hasCredit(other, credit),
+  );
+}
+
 export function isSameFranchise(title: TitleFacts, other: TitleFacts): boolean {
   return title.franchiseId !== null && title.franchiseId === other.franchiseId;
 }
