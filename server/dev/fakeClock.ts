@@ -18,3 +18,17 @@ export function createFakeClock(startTime: Date | string): FakeClock {
     },
   };
 }
+
+/** A clock that also moves in real time, as a device's does. */
+export function createRunningClock(startTime: Date | string): FakeClock {
+  let offsetMs = new Date(startTime).getTime() - Date.now();
+  return {
+    getCurrentTime: () => new Date(Date.now() + offsetMs),
+    setTime: time => {
+      offsetMs = new Date(time).getTime() - Date.now();
+    },
+    advanceTime: durationMs => {
+      offsetMs += durationMs;
+    },
+  };
+}

@@ -47,6 +47,7 @@ async function runMaintenanceStatement(
 /** On failure, throws an error whose message names the fix. */
 export async function createDatabaseIfAbsent(
   databaseUrl: string,
+  templateName = 'template0',
 ): Promise<void> {
   try {
     await useConnection(databaseUrl, client => client.query('SELECT 1'));
@@ -56,7 +57,7 @@ export async function createDatabaseIfAbsent(
     }
     await runMaintenanceStatement(
       databaseUrl,
-      `CREATE DATABASE ${getQuotedDatabaseName(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,
+      `CREATE DATABASE ${getQuotedDatabaseName(databaseUrl)} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
     );
   }
 }

@@ -10,20 +10,23 @@ import {createLogger} from '../src/logger.js';
 
 export interface TestDatabase {
   database: Database;
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
 
 /** Creates a migrated database with a random name on the server in `DATABASE_URL`. */
-export async function createTestDatabase(): Promise<TestDatabase> {
-  const url = getLocalDatabaseUrl(
-    `matine_test_${randomBytes(6).toString('hex')}`,
-  );
-  await createDatabaseIfAbsent(url);
+export async function createTestDatabase(
+  templateName?: string,
+): Promise<TestDatabase> {
+  const name = `matine_test_${randomBytes(6).toString('hex')}`;
+  const url = getLocalDatabaseUrl(name);
+  await createDatabaseIfAbsent(url, templateName);
   const database = connectDatabase(url, createLogger('silent'));
   await migrateDatabase(database);
   return {
     database,
+    name,
     url,
     drop: async () => {
       await database.$client.end();

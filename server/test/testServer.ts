@@ -15,6 +15,7 @@ import {runJob} from '../src/jobs/runJob.js';
 import {createLogger} from '../src/logger.js';
 import {findOrCreateUser} from '../src/modules/account/findOrCreateUser.js';
 import {createSession} from '../src/modules/auth/createSession.js';
+import {createAbsentSources} from './absentSources.js';
 import {createTestDatabase, deleteAllRows} from './testDatabase.js';
 
 /** A Monday, at noon in São Paulo. */
@@ -35,17 +36,6 @@ export interface TestServer extends AppContext {
   /** Creates a user and a session; the same `email` again gives a second device. */
   signIn(user?: Partial<typeof users.$inferInsert>): Promise<TestUser>;
   runJob(jobName: string, catalogSources?: CatalogSourceConfig): Promise<void>;
-}
-
-/** Sources that answer 404, so that no test can reach TMDB or Wikidata. */
-function createAbsentSources(serverUrl: string): CatalogSourceConfig {
-  const url = `${serverUrl}/absent`;
-  return {
-    TMDB_REQUESTS_PER_SECOND: 1000,
-    TMDB_API_URL: url,
-    TMDB_EXPORT_URL: url,
-    WIKIDATA_SPARQL_URL: url,
-  };
 }
 
 /** Starts the app on a database of its own. Each test begins with no rows, at `TEST_START_TIME`. */
