@@ -1,0 +1,13 @@
+import type {InfiniteData} from '@tanstack/react-query';
+
+/** Options for `useInfiniteQuery` over a route that returns `nextCursor`. */
+export const cursorPaging = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: {nextCursor: string | null}) => page.nextCursor,
+};
+
+export function getPagedItems<Item>(
+  data: InfiniteData<{items: Item[]}, unknown>,
+): Item[] {
+  return data.pages.flatMap(page => page.items);
+}
