@@ -1,0 +1,41 @@
+import type {ComponentType} from 'react';
+import type {ViewProps} from 'react-native';
+import type {FileSharing} from './FileSharing';
+import type {PushGateway} from './PushGateway';
+import type {ReminderScheduler} from './ReminderScheduler';
+import type {WidgetStore} from './WidgetStore';
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface LinearGradientProps extends ViewProps {
+  colors: string[];
+  locations?: number[];
+  start: {x: number; y: number};
+  end: {x: number; y: number};
+}
+
+/** The player fills its parent and plays while it is mounted. */
+export interface TrailerPlayerProps {
+  youtubeKey: string;
+  isMuted: boolean;
+  hasControls?: boolean;
+  /** Reports the played fraction, from 0 to 1, about once a second. */
+  onProgress?(fraction: number): void;
+  onEnd(): void;
+  onError(): void;
+}
+
+/** What only a phone can do. The entry point hands in the implementations. */
+export interface DeviceAdapters {
+  pushGateway: PushGateway;
+  reminderScheduler: ReminderScheduler;
+  secureStorage: SecureStorage;
+  fileSharing: FileSharing;
+  widgetStore: WidgetStore;
+  TrailerPlayer: ComponentType<TrailerPlayerProps>;
+  LinearGradient: ComponentType<LinearGradientProps>;
+}

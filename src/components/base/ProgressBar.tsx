@@ -1,0 +1,42 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {useAnimatedFraction} from '@/hooks/useAnimatedFraction';
+import {createThemedStyles} from '@/styles/theme';
+import {radii} from '@/styles/tokens';
+import {Gradient} from './Gradient';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  height?: number;
+}
+
+/** Decorative: the text beside it states the value. */
+export function ProgressBar({
+  fraction,
+  height = 8,
+}: ProgressBarProps): ReactNode {
+  const styles = useStyles();
+  const animatedFraction = useAnimatedFraction(fraction);
+  const widthStyle = useAnimatedStyle(() => ({
+    width: `${animatedFraction.get() * 100}%`,
+  }));
+  return (
+    <View aria-hidden style={[styles.track, {height}]}>
+      <Animated.View style={[styles.fill, widthStyle]}>
+        <Gradient style={StyleSheet.absoluteFill} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: {
+    alignSelf: 'stretch',
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+    overflow: 'hidden',
+  },
+  fill: {height: '100%', borderRadius: radii.pill, overflow: 'hidden'},
+}));

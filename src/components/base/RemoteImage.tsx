@@ -1,0 +1,37 @@
+import {Image, type ImageProps} from 'expo-image';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {useImageUrl} from '@/hooks/useImageUrl';
+import type {ImageKind} from '@/utils/getImageUrl';
+
+const FADE_DURATION_MS = 180;
+
+interface RemoteImageProps extends Omit<ImageProps, 'source'> {
+  path: string | null;
+  kind: ImageKind;
+  /** The displayed width in points, which selects the size to download. */
+  width: number;
+}
+
+/** A decorative catalog image that fills its parent, or nothing when `path` is null. */
+export function RemoteImage({
+  path,
+  kind,
+  width,
+  ...imageProps
+}: RemoteImageProps): ReactNode {
+  const url = useImageUrl(path, kind, width);
+  if (url === null) {
+    return null;
+  }
+  return (
+    <Image
+      source={url}
+      recyclingKey={url}
+      accessibilityLabel=""
+      transition={FADE_DURATION_MS}
+      style={StyleSheet.absoluteFill}
+      {...imageProps}
+    />
+  );
+}

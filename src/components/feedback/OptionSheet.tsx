@@ -1,0 +1,84 @@
+import {CheckCircleIcon} from '@solar-icons/react-native/bold/check-circle';
+import type {ReactNode} from 'react';
+import {ScrollView} from 'react-native';
+import {createThemedStyles, useColors} from '@/styles/theme';
+import {spacing} from '@/styles/tokens';
+import {AppText} from '../base/AppText';
+import type {Option} from '../base/SegmentedControl';
+import {Touchable} from '../base/Touchable';
+import {Sheet, type SheetProps} from './Sheet';
+
+const ROW_HEIGHT = 52;
+/** The half row shows that the list scrolls. */
+const MAX_VISIBLE_ROW_COUNT = 8.5;
+
+interface OptionSheetProps<Value> extends Pick<
+  SheetProps,
+  'isOpen' | 'heading' | 'onClose'
+> {
+  options: Option<Value>[];
+  selectedValue: Value | undefined;
+  onSelect(value: Value): void;
+}
+
+/** A single choice from a list. Choosing closes the sheet. */
+export function OptionSheet<Value extends string | number>({
+  options,
+  selectedValue,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+
+  function selectOption(value: Value): void {
+    onSelect(value);
+    sheetProps.onClose();
+  }
+
+  return (
+    <Sheet
+      contentHeight={
+        Math.min(options.length, MAX_VISIBLE_ROW_COUNT) * ROW_HEIGHT +
+        spacing.md
+      }
+      {...sheetProps}>
+      <ScrollView role="radiogroup" contentContainerStyle={styles.list}>
+        {options.map(({value, label}) => {
+          const isSelected = value === selectedValue;
+          return (
+            <Touchable
+              key={value}
+              label={label}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => selectOption(value)}
+              style={[styles.row, isSelected && styles.selectedRow]}>
+              <AppText
+                variant={isSelected ? 'bodyStrong' : 'body'}
+                style={styles.label}>
+                {label}
+              </AppText>
+              {isSelected && (
+                <CheckCircleIcon size={22} color={colors.accent} />
+              )}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  list: {paddingHorizontal: spacing.sm, paddingBottom: spacing.md},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: ROW_HEIGHT,
+    paddingHorizontal: 12,
+    borderRadius: 16,
+  },
+  selectedRow: {backgroundColor: colors.raisedSurface},
+  label: {flex: 1},
+}));

@@ -1,0 +1,23 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {Banner} from './Banner';
+import type {QueryState} from './QueryContent';
+
+/** Marks cached data while the device is offline or after a refresh has failed. */
+export function OutdatedTag({query}: {query: QueryState<unknown>}): ReactNode {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  if (query.data === undefined || (isOnline && query.error === null)) {
+    return null;
+  }
+  return (
+    <Banner
+      message={t('outdated')}
+      action={{
+        label: t(query.isFetching ? 'refreshing' : 'refresh'),
+        onPress: query.refetch,
+      }}
+    />
+  );
+}

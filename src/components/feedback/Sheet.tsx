@@ -1,0 +1,115 @@
+import {CloseIcon} from '@solar-icons/react-native/linear/close';
+import {useEffect, useRef, type ComponentRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import RBSheet from 'react-native-raw-bottom-sheet';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createThemedStyles} from '@/styles/theme';
+import {radii, sizes, spacing} from '@/styles/tokens';
+import {AppText} from '../base/AppText';
+import {IconButton} from '../base/IconButton';
+
+const SLIDE_DURATION_MS = 220;
+const HANDLE_AND_HEADER_HEIGHT = 78;
+
+export interface SheetProps {
+  isOpen: boolean;
+  heading: string;
+  /** The sheet shrinks to fit a small screen or the keyboard, so the content must scroll. */
+  contentHeight: number;
+  /** When false, only the close button and Android's back button call `onClose`. */
+  isDismissible?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function Sheet({
+  isOpen,
+  heading,
+  contentHeight,
+  isDismissible = true,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const slideDurationMs = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
+  const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
+
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    if (isOpen) {
+      sheet?.open();
+      return () => sheet?.close();
+    }
+  }, [isOpen]);
+
+  // After a drag, RBSheet calls the `onClose` of its first render.
+  const onDismissRef = useRef<() => void>(undefined);
+  useEffect(() => {
+    onDismissRef.current = isOpen ? onClose : undefined;
+  }, [isOpen, onClose]);
+
+  return (
+    <RBSheet
+      ref={sheetRef}
+      height={HANDLE_AND_HEADER_HEIGHT + contentHeight + insets.bottom}
+      openDuration={slideDurationMs}
+      closeDuration={slideDurationMs}
+      draggable={isDismissible}
+      closeOnPressMask={isDismissible}
+      onClose={() => onDismissRef.current?.()}
+      customModalProps={{
+        'aria-label': heading,
+        onRequestClose: onClose,
+        statusBarTranslucent: true,
+        navigationBarTranslucent: true,
+      }}
+      customStyles={{
+        wrapper: [styles.scrim, {paddingTop: insets.top + spacing.md}],
+        container: [styles.sheet, {paddingBottom: insets.bottom}],
+        draggableIcon: styles.handle,
+      }}>
+      <View
+        style={[styles.header, !isDismissible && styles.headerWithoutHandle]}>
+        <AppText
+          role="heading"
+          variant="section"
+          numberOfLines={1}
+          style={styles.heading}>
+          {heading}
+        </AppText>
+        <IconButton
+          icon={CloseIcon}
+          label={t('close')}
+          onPress={() => onClose()}
+        />
+      </View>
+      {children}
+    </RBSheet>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  scrim: {backgroundColor: colors.scrim},
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    maxWidth: sizes.maxContentWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {backgroundColor: colors.border},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+  },
+  headerWithoutHandle: {marginTop: 25},
+  heading: {flex: 1},
+}));

@@ -1,0 +1,74 @@
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import type {TitleSummary} from '@/services/api/generated/api';
+import {getTintGradient} from '@/styles/colorUtils';
+import {createThemedStyles} from '@/styles/theme';
+import {radii} from '@/styles/tokens';
+import {getInitials} from '@/utils/getInitials';
+import {AppText} from '../base/AppText';
+import {Gradient} from '../base/Gradient';
+import {RemoteImage} from '../base/RemoteImage';
+
+export const POSTER_HEIGHT_RATIO = 1.5;
+const MIN_WIDTH_FOR_NAME = 84;
+
+interface PosterProps {
+  title: Pick<TitleSummary, 'name' | 'posterPath'>;
+  width: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A title's poster, or a tinted tile with its name when the image is missing or fails to load. */
+export function Poster({
+  title: {name, posterPath},
+  width,
+  style,
+}: PosterProps): ReactNode {
+  const styles = useStyles();
+  const [failedPath, setFailedPath] = useState<string | null>(null);
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.poster,
+        {width, height: width * POSTER_HEIGHT_RATIO},
+        style,
+      ]}>
+      {posterPath === null || posterPath === failedPath ? (
+        <>
+          <Gradient
+            colors={getTintGradient(name)}
+            direction="diagonal"
+            style={StyleSheet.absoluteFill}
+          />
+          <AppText
+            variant="captionStrong"
+            color="onColor"
+            align="center"
+            numberOfLines={5}
+            allowFontScaling={false}
+            style={styles.name}>
+            {width < MIN_WIDTH_FOR_NAME ? getInitials(name) : name}
+          </AppText>
+        </>
+      ) : (
+        <RemoteImage
+          path={posterPath}
+          kind="poster"
+          width={width}
+          onError={() => setFailedPath(posterPath)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  poster: {
+    justifyContent: 'center',
+    borderRadius: radii.poster,
+    backgroundColor: colors.raisedSurface,
+    overflow: 'hidden',
+  },
+  name: {paddingHorizontal: 6},
+}));

@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {useOpenTitle} from '@/hooks/useStackNavigation';
+import type {TitleSummary} from '@/services/api/generated/api';
+import {AppText} from '../base/AppText';
+import {Touchable} from '../base/Touchable';
+import {Poster} from './Poster';
+
+interface PosterCardProps {
+  title: TitleSummary;
+  width: number;
+  /** The line under the name; the year by default. */
+  caption?: string;
+}
+
+/** A captioned poster that opens the title. */
+export function PosterCard({
+  title,
+  width,
+  caption = title.year?.toString(),
+}: PosterCardProps): ReactNode {
+  const openTitle = useOpenTitle();
+  return (
+    <Touchable
+      label={caption ? `${title.name}, ${caption}` : title.name}
+      onPress={() => openTitle(title.id)}
+      style={{width}}>
+      <Poster title={title} width={width} />
+      <AppText variant="captionStrong" numberOfLines={2} style={styles.name}>
+        {title.name}
+      </AppText>
+      <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+        {caption}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({name: {marginTop: 6}});

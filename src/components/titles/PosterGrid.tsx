@@ -1,0 +1,94 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useGridLayout, useScreenLayout} from '@/hooks/useScreenLayout';
+import type {TitleSummary} from '@/services/api/generated/api';
+import {spacing} from '@/styles/tokens';
+import {splitIntoRows} from '@/utils/splitIntoRows';
+import {
+  loadNextPage,
+  PagingFooter,
+  type PagingState,
+} from '../feedback/PagingFooter';
+import {SkeletonBlock} from '../feedback/Skeleton';
+import {POSTER_HEIGHT_RATIO} from './Poster';
+import {PosterCard} from './PosterCard';
+
+/** Keeps three columns on a 360-point phone. */
+const MIN_POSTER_WIDTH = 104;
+const SKELETON_ROW_COUNT = 3;
+
+interface PosterGridProps<Title> extends Omit<
+  FlashListProps<Title[]>,
+  'data' | 'renderItem'
+> {
+  titles: Title[];
+  getCaption?(title: Title): string | undefined;
+  /** The infinite query that supplies `titles`. */
+  paging?: PagingState;
+}
+
+/** A page's virtualized grid of titles. Its header spans the full width. */
+export function PosterGrid<Title extends TitleSummary>({
+  titles,
+  getCaption,
+  paging,
+  ...listProps
+}: PosterGridProps<Title>): ReactNode {
+  const {bottomPadding} = useScreenLayout();
+  const {columnCount, columnWidth} = useGridLayout(MIN_POSTER_WIDTH);
+  return (
+    <FlashList
+      data={splitIntoRows(titles, columnCount)}
+      renderItem={({item: rowTitles}) => (
+        <View style={styles.row}>
+          {rowTitles.map((title, columnIndex) => (
+            <PosterCard
+              key={columnIndex}
+              title={title}
+              width={columnWidth}
+              caption={getCaption?.(title)}
+            />
+          ))}
+        </View>
+      )}
+      onEndReached={paging && (() => loadNextPage(paging))}
+      onEndReachedThreshold={1}
+      ListFooterComponent={paging && <PagingFooter paging={paging} />}
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{paddingBottom: bottomPadding}}
+      {...listProps}
+    />
+  );
+}
+
+export function PosterGridSkeleton(): ReactNode {
+  const {columnCount, columnWidth} = useGridLayout(MIN_POSTER_WIDTH);
+  return (
+    <View style={[styles.row, styles.wrapped]}>
+      {Array.from({length: columnCount * SKELETON_ROW_COUNT}, (_, index) => (
+        <View key={index} style={styles.skeletonCard}>
+          <SkeletonBlock
+            width={columnWidth}
+            height={columnWidth * POSTER_HEIGHT_RATIO}
+          />
+          <SkeletonBlock width={columnWidth * 0.7} height={12} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: 14,
+  },
+  wrapped: {flexWrap: 'wrap'},
+  skeletonCard: {gap: spacing.sm, marginBottom: spacing.md},
+});
