@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import type {TitleSummary, WatchlistItem} from '@/services/api/generated/api';
+import {selectWatchlist} from '@/store/selectors';
+import {playSelectionHaptic} from '@/utils/haptics';
+import {toTitleSummary} from '@/utils/toTitleSummary';
+import {useShowToast} from './useShowToast';
+import {useAppSelector} from './useStore';
+import {useEnqueueWrite} from './useWriteQueue';
+
+/** @param availability When known, it puts a title added offline in the right section. */
+export function useWatchlistToggle(
+  title: TitleSummary,
+  availability?: Pick<WatchlistItem, 'streamingServices' | 'hasRentOrBuy'>,
+): {isListed: boolean; toggleListed(): void} {
+  const {t} = useTranslation();
+  const enqueueWrite = useEnqueueWrite();
+  const showToast = useShowToast();
+  const isListed = useAppSelector(state =>
+    selectWatchlist(state).has(title.id),
+  );
+
+  function toggleListed(): void {
+    const write = {
+      type: 'watchlist',
+      title: toTitleSummary(title),
+      ...availability,
+    } as const;
+    playSelectionHaptic();
+    enqueueWrite({...write, deleted: isListed});
+    if (isListed) {
+      showToast({
+        tone: 'success',
+        message: t('removedFromWatchlist', {name: title.name}),
+        undoWrite: {...write, deleted: false},
+      });
+    }
+  }
+
+  return {isListed, toggleListed};
+}

@@ -1,0 +1,8 @@
+import type {QueryKey} from '@tanstack/react-query';
+
+/** The first element of the key of every query that the user's own writes and matches change. */
+export const USER_DATA_KEY = 'userData';
+
+export function getTitleQueryKey(titleId: string): QueryKey {
+  return ['title', titleId];
+}

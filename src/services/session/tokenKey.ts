@@ -1,0 +1,2 @@
+/** The bearer token's key in secure storage. */
+export const TOKEN_KEY = 'sessionToken';

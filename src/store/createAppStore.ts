@@ -1,0 +1,66 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+} from '@reduxjs/toolkit';
+import {
+  REMEMBER_REHYDRATED,
+  rememberEnhancer,
+  rememberReducer,
+} from 'redux-remember';
+import {i18n} from '@/i18n/i18n';
+import {chunkedStorage} from '@/services/cache/chunkedStorage';
+import {applyLocale} from '@/services/session/applyLocale';
+import {restoreSession} from '@/services/session/restoreSession';
+import {
+  deserializeSlice,
+  serializeSlice,
+  STORAGE_KEY_PREFIX,
+} from './persistedFormat';
+import {PERSISTED_SLICES, rootReducer, type RootState} from './rootReducer';
+import {selectLocale} from './selectors';
+import type {AppDispatch, ThunkDependencies} from './storeTypes';
+import {showToast} from './toastsSlice';
+
+/** Short, so that an edit reaches the disk before the user can close the app. */
+export const PERSIST_THROTTLE_MS = 20;
+
+export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+
+export function createAppStore(dependencies: ThunkDependencies): AppStore {
+  const listeners = createListenerMiddleware<RootState, AppDispatch>();
+  listeners.startListening({
+    type: REMEMBER_REHYDRATED,
+    effect: (_action, {dispatch}) => dispatch(restoreSession()),
+  });
+  listeners.startListening({
+    predicate: (_action, state) =>
+      state.appStatus.isReady && selectLocale(state) !== i18n.language,
+    effect: (_action, {dispatch}) => dispatch(applyLocale()),
+  });
+
+  const persistence = rememberEnhancer(chunkedStorage, PERSISTED_SLICES, {
+    prefix: STORAGE_KEY_PREFIX,
+    persistThrottle: PERSIST_THROTTLE_MS,
+    serialize: serializeSlice,
+    unserialize: deserializeSlice,
+    errorHandler: () => {
+      store.dispatch(
+        showToast({tone: 'error', message: i18n.t('storageFailed')}),
+      );
+    },
+  });
+
+  const store: AppStore = configureStore({
+    reducer: rememberReducer(rootReducer),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: dependencies},
+        // These development checks walk the whole watchlist on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+    enhancers: getDefaultEnhancers => getDefaultEnhancers().concat(persistence),
+  });
+  return store;
+}

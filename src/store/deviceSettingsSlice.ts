@@ -1,0 +1,24 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Locale, ThemePreference} from '@/services/api/generated/api';
+
+/** These apply while no account is signed in. Without a `locale`, the device's language applies. */
+export interface DeviceSettings {
+  theme?: ThemePreference;
+  locale?: Locale;
+}
+
+export const deviceSettingsSlice = createSlice({
+  name: 'deviceSettings',
+  initialState: (): DeviceSettings => ({}),
+  reducers: {
+    updateDeviceSettings: (
+      state,
+      {payload}: PayloadAction<DeviceSettings>,
+    ) => ({
+      theme: payload.theme ?? state.theme,
+      locale: payload.locale ?? state.locale,
+    }),
+  },
+});
+
+export const {updateDeviceSettings} = deviceSettingsSlice.actions;
