@@ -1,10 +1,10 @@
 import {sql} from 'drizzle-orm';
 import {compact, mapValues, orderBy, sumBy, uniq} from 'es-toolkit';
-import type {Queryable} from '../../db/database.js';
+import type {Database} from '../../db/database.js';
 import {personDocuments, titleDocuments} from '../../db/schema/search.js';
 import {createWordCorrector} from './createWordCorrector.js';
 import {listNamePatterns} from './listNamePatterns.js';
-import {prepareOnce} from './prepareOnce.js';
+import {memoizePerDatabase} from '../catalog/memoizePerDatabase.js';
 import {BASE_FAME} from './rankDocuments.js';
 import type {SearchFilters} from './schemas.js';
 import {bindParameter, selectDocuments} from './selectDocuments.js';
@@ -19,7 +19,7 @@ const WEIGHT_PER_TYPO = 0.01;
 const STATEMENTS = mapValues(
   {titles: titleDocuments, people: personDocuments},
   (table, subject) =>
-    prepareOnce(database =>
+    memoizePerDatabase(database =>
       database
         .select({fame: sql<number>`fame`, names: sql<string>`names`})
         .from(
@@ -39,7 +39,7 @@ function matchSimilarWords(word: string): string {
 
 /** Returns the phrases that `phrase` is most likely a misspelling of, taken from similar names. */
 export async function findCorrections(
-  database: Queryable,
+  database: Database,
   subject: keyof typeof STATEMENTS,
   phrase: string,
   filters: SearchFilters = {},

@@ -1,4 +1,4 @@
-import type {Queryable} from '../../db/database.js';
+import type {Database} from '../../db/database.js';
 import type {Locale} from '../../i18n/locale.js';
 import {findCorrections} from './findCorrections.js';
 import {normalizeName} from './normalizeName.js';
@@ -9,7 +9,7 @@ import {toFilterTokens} from './tokens.js';
 
 /** With no match, tries a misspelled person's name, and then the query without its last word. */
 export async function searchCatalog(
-  database: Queryable,
+  database: Database,
   locale: Locale,
   request: SearchRequest,
 ): Promise<SearchResults> {

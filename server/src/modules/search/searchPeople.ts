@@ -1,14 +1,14 @@
 import {eq, sql} from 'drizzle-orm';
-import type {Queryable} from '../../db/database.js';
+import type {Database} from '../../db/database.js';
 import {people} from '../../db/schema/catalog.js';
 import {personDocuments} from '../../db/schema/search.js';
-import {prepareOnce} from './prepareOnce.js';
+import {memoizePerDatabase} from '../catalog/memoizePerDatabase.js';
 import {createRankingParameters, rankDocuments} from './rankDocuments.js';
 import type {PersonResult} from './schemas.js';
 
 const MAX_PERSON_COUNT = 8;
 
-const getStatement = prepareOnce(database =>
+const getStatement = memoizePerDatabase(database =>
   database
     .select({id: people.id, name: people.name, profilePath: people.profilePath})
     .from(rankDocuments(personDocuments))
@@ -19,7 +19,7 @@ const getStatement = prepareOnce(database =>
 
 /** Returns the best matches for any of the normalized `phrases`. */
 export async function searchPeople(
-  database: Queryable,
+  database: Database,
   phrases: string[],
 ): Promise<PersonResult[]> {
   if (phrases.length === 0) {

@@ -1,6 +1,6 @@
 import {eq, sql} from 'drizzle-orm';
 import {z} from 'zod';
-import type {Queryable} from '../../db/database.js';
+import type {Database} from '../../db/database.js';
 import {titles} from '../../db/schema/catalog.js';
 import {titleDocuments} from '../../db/schema/search.js';
 import type {Locale} from '../../i18n/locale.js';
@@ -9,7 +9,7 @@ import {browseTitles} from './browseTitles.js';
 import {decodeCursor, encodeCursor} from './cursor.js';
 import {findCorrections, MAX_CORRECTION_COUNT} from './findCorrections.js';
 import {normalizeName} from './normalizeName.js';
-import {prepareOnce} from './prepareOnce.js';
+import {memoizePerDatabase} from '../catalog/memoizePerDatabase.js';
 import {createRankingParameters, rankDocuments} from './rankDocuments.js';
 import {
   PAGE_SIZE,
@@ -29,7 +29,7 @@ const cursorSchema = z.object({
   offset: z.int().min(0).max(10_000_000).multipleOf(PAGE_SIZE),
 });
 
-const getStatement = prepareOnce(database =>
+const getStatement = memoizePerDatabase(database =>
   database
     .select({title: titleSummaryColumns, fame: sql<number>`ranked.fame`})
     .from(rankDocuments(titleDocuments))
@@ -39,7 +39,7 @@ const getStatement = prepareOnce(database =>
 );
 
 async function findPage(
-  database: Queryable,
+  database: Database,
   locale: Locale,
   filters: SearchFilters,
   {phrases, offset}: z.infer<typeof cursorSchema>,
@@ -64,7 +64,7 @@ async function findPage(
 
 /** Returns one page of the titles that match `query`, or of all titles when it is empty. */
 export async function searchTitles(
-  database: Queryable,
+  database: Database,
   locale: Locale,
   {query, sort, cursor, ...filters}: SearchRequest,
 ): Promise<TitlePage> {
