@@ -1,0 +1,39 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {hide as hideSplashScreen} from 'expo-splash-screen';
+import type {ReactNode} from 'react';
+import {useSessionStatus} from '@/hooks/useAccount';
+import {SignInScreen} from '@/screens/auth/SignInScreen';
+import {VerifyCodeScreen} from '@/screens/auth/VerifyCodeScreen';
+import {useColors} from '@/styles/theme';
+import {linking} from './linking';
+import type {RootParamList} from './routeTypes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+export function RootNavigator(): ReactNode {
+  const {background} = useColors();
+  const sessionStatus = useSessionStatus();
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{...DefaultTheme, colors: {...DefaultTheme.colors, background}}}
+      documentTitle={{enabled: false}}
+      onReady={hideSplashScreen}>
+      {/* `lastUnhandled` opens a deep link received while signed out, once the user signs in. */}
+      <Stack.Navigator
+        screenOptions={{headerShown: false}}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+        {sessionStatus === 'signedIn' || sessionStatus === 'guest' ? (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        ) : (
+          <>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

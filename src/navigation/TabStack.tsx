@@ -1,0 +1,69 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactNode} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {ErrorFallback} from '@/components/feedback/ErrorFallback';
+import {useSessionStatus} from '@/hooks/useAccount';
+import {HasTabBarContext} from '@/hooks/useScreenLayout';
+import {SignInPrompt} from '@/screens/auth/SignInPrompt';
+import {
+  FIRST_ROUTE_BY_TAB,
+  FULL_SCREEN_ROUTES,
+  GUEST_ROUTES,
+} from './routeRules';
+import type {TabName} from './routeTypes';
+import {STACK_SCREENS} from './stackScreens';
+
+const Stack = createNativeStackNavigator();
+
+interface ScreenGuardProps {
+  routeName: string;
+  isFirstRoute: boolean;
+  children: ReactNode;
+}
+
+function ScreenGuard({
+  routeName,
+  isFirstRoute,
+  children,
+}: ScreenGuardProps): ReactNode {
+  const isAllowed =
+    useSessionStatus() === 'signedIn' || GUEST_ROUTES.has(routeName);
+  return (
+    <HasTabBarContext value={!FULL_SCREEN_ROUTES.has(routeName)}>
+      <ErrorBoundary
+        fallbackRender={({resetErrorBoundary}) => (
+          <ErrorFallback
+            hasBackButton={!isFirstRoute}
+            onRetry={resetErrorBoundary}
+          />
+        )}>
+        {isAllowed ? children : <SignInPrompt hasBackButton={!isFirstRoute} />}
+      </ErrorBoundary>
+    </HasTabBarContext>
+  );
+}
+
+/** Each tab keeps its own history over the same set of screens. */
+export function TabStack({
+  route: tabRoute,
+}: {
+  route: {name: TabName};
+}): ReactNode {
+  const firstRouteName = FIRST_ROUTE_BY_TAB[tabRoute.name];
+  return (
+    <Stack.Navigator
+      initialRouteName={firstRouteName}
+      screenOptions={{headerShown: false}}
+      screenLayout={({route, children}) => (
+        <ScreenGuard
+          routeName={route.name}
+          isFirstRoute={route.name === firstRouteName}>
+          {children}
+        </ScreenGuard>
+      )}>
+      {Object.entries(STACK_SCREENS).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,31 @@
+import type {StackParamList, TabName} from './routeTypes';
+
+type RouteName = keyof StackParamList;
+
+export const FIRST_ROUTE_BY_TAB = {
+  HomeTab: 'Home',
+  SearchTab: 'Search',
+  PlayTab: 'PlayHub',
+  WatchlistTab: 'Watchlist',
+  ProfileTab: 'Profile',
+} as const satisfies Record<TabName, RouteName>;
+
+/** These hide the tab bar. */
+export const FULL_SCREEN_ROUTES: ReadonlySet<string> = new Set<RouteName>([
+  'Gallery',
+  'Video',
+  'Match',
+  'PracticeMatch',
+  'Result',
+  'AnswerReview',
+]);
+
+/** On any other route, a guest sees the sign-in prompt. */
+export const GUEST_ROUTES: ReadonlySet<string> = new Set<RouteName>([
+  'PlayHub',
+  'PracticeMatch',
+  'Result',
+  'AnswerReview',
+  'Settings',
+  'Credits',
+]);

@@ -1,0 +1,42 @@
+import {TicketIcon} from '@solar-icons/react-native/bold/ticket';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@/components/base/Button';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {DetailHeader} from '@/components/layout/DetailHeader';
+import {Screen} from '@/components/layout/Screen';
+import {ScrollContent} from '@/components/layout/ScrollContent';
+import {TabHeader} from '@/components/layout/TabHeader';
+import {useGuestMode} from '@/hooks/useSignIn';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
+
+/** What a guest sees instead of a screen that needs an account. */
+export function SignInPrompt({
+  hasBackButton,
+}: {
+  hasBackButton: boolean;
+}): ReactNode {
+  const {t} = useTranslation('auth');
+  const navigation = useStackNavigation();
+  const {exitGuestMode} = useGuestMode();
+  return (
+    <Screen glowColor="violet">
+      {hasBackButton ? <DetailHeader /> : <TabHeader heading="Matinê" />}
+      <ScrollContent>
+        <EmptyState
+          icon={TicketIcon}
+          message={t('prompt.heading')}
+          caption={t('prompt.caption')}>
+          <Button label={t('prompt.signIn')} onPress={exitGuestMode} />
+          {!hasBackButton && (
+            <Button
+              label={t('prompt.openSettings')}
+              variant="link"
+              onPress={() => navigation.navigate('Settings')}
+            />
+          )}
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}

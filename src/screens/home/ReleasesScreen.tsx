@@ -1,0 +1,11 @@
+import type {ReactNode} from 'react';
+import {DetailHeader} from '@/components/layout/DetailHeader';
+import {Screen} from '@/components/layout/Screen';
+
+export function ReleasesScreen(): ReactNode {
+  return (
+    <Screen>
+      <DetailHeader heading="Releases" />
+    </Screen>
+  );
+}
