@@ -1,0 +1,21 @@
+import type {WatchlistItem} from '@/services/api/generated/api';
+import {createTitleSummary} from './catalogFactories';
+
+export function createWatchlistItem(
+  overrides: Partial<WatchlistItem> = {},
+): WatchlistItem {
+  const {title = createTitleSummary(), streamingServices = []} = overrides;
+  return {
+    titleId: title.id,
+    title,
+    state: streamingServices.length > 0 ? 'available' : 'waiting',
+    streamingServices,
+    hasRentOrBuy: false,
+    availableSince: null,
+    releaseDateBR: title.releaseDateBR,
+    deleted: false,
+    addedAt: '2027-01-01T12:00:00.000Z',
+    updatedAt: '2027-01-01T12:00:00.000Z',
+    ...overrides,
+  };
+}

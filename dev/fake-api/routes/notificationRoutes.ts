@@ -1,0 +1,5 @@
+import type {FakeRoutes} from '../FakeRoutes';
+
+export function createNotificationRoutes(): FakeRoutes {
+  return {};
+}

@@ -1,0 +1,24 @@
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{languageCode: 'pt'}]),
+}));
+
+require('react-native-reanimated').setUpTests();
+require('@testing-library/react-native').configure({asyncUtilTimeout: 20_000});
+
+beforeEach(() => require('@react-native-async-storage/async-storage').clear());
