@@ -1,14 +1,11 @@
 import {and, desc, eq, isNotNull, sql, type SQL} from 'drizzle-orm';
 import {alias, type PgColumn} from 'drizzle-orm/pg-core';
 import {titles} from '../../db/schema/catalog.js';
-import {
-  interactions,
-  ratings,
-  type RatingRow,
-} from '../../db/schema/library.js';
+import {interactions, ratings} from '../../db/schema/library.js';
 import type {RequestContext} from '../../http/defineRoute.js';
 import {titleSummaryColumns, toTitleSummary} from '../catalog/titleSummary.js';
-import type {LibraryList, LibraryPage, Rating} from './schemas.js';
+import type {LibraryList, LibraryPage} from './schemas.js';
+import {toRating} from './toRating.js';
 
 const PAGE_SIZE = 30;
 
@@ -42,16 +39,6 @@ function matchRowsAfterCursor(
   return sql`(${listedAt}, ${titleId}) < (${new Date(Number(timeMs))}, ${lastTitleId})`;
 }
 
-function toRating(row: Pick<RatingRow, keyof Rating> | null): Rating | null {
-  return row?.stars
-    ? {
-        stars: row.stars,
-        review: row.review,
-        updatedAt: row.updatedAt.toISOString(),
-      }
-    : null;
-}
-
 export async function listLibraryTitles(
   {database, userId, locale}: RequestContext,
   list: LibraryList,
@@ -62,6 +49,7 @@ export async function listLibraryTitles(
     .select({
       listedAt,
       title: titleSummaryColumns,
+      // Drizzle reads a left join as absent when its first column is null.
       rating: {
         updatedAt: ownRatings.updatedAt,
         stars: ownRatings.stars,

@@ -1,18 +1,15 @@
 import type {RatingRow} from '../../db/schema/library.js';
 import type {Rating} from './schemas.js';
 
-/** A row read as JSON has its time as text. */
-interface StoredRating extends Pick<RatingRow, 'stars' | 'review'> {
-  updatedAt: Date | string;
-}
-
-/** Returns null for a deleted rating. */
-export function toRating({
-  stars,
-  review,
-  updatedAt,
-}: StoredRating): Rating | null {
-  return stars === null
-    ? null
-    : {stars, review, updatedAt: new Date(updatedAt).toISOString()};
+/** Returns null for an absent or deleted rating. */
+export function toRating(
+  row: Pick<RatingRow, keyof Rating> | null,
+): Rating | null {
+  return row?.stars
+    ? {
+        stars: row.stars,
+        review: row.review,
+        updatedAt: row.updatedAt.toISOString(),
+      }
+    : null;
 }

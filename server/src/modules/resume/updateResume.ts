@@ -20,7 +20,9 @@ export function updateResume(
       .onConflictDoUpdate({
         target: resumeStates.userId,
         set: {lastTitleId, updatedAt},
-        setWhere: lt(resumeStates.updatedAt, updatedAt),
+        setWhere: editTimes.updatedAt
+          ? lt(resumeStates.updatedAt, updatedAt)
+          : undefined,
       });
   });
 }

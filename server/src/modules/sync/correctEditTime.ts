@@ -14,18 +14,23 @@ export function correctEditTime(
   previousEdits: ReceivedEditRow[],
 ): Date {
   const clientTimeMs = edit.clientUpdatedAt.getTime();
-  const sameClockEdits = previousEdits.filter(
-    ({clockOffsetMs}) =>
-      Math.abs(clockOffsetMs - edit.clockOffsetMs) <= MAX_REQUEST_LATENCY_MS,
-  );
-  const firstAttempt = sameClockEdits.find(
-    ({clientUpdatedAt}) => clientUpdatedAt.getTime() === clientTimeMs,
+  const isSameSession = (other: ReceivedEditRow): boolean =>
+    other.tokenHash === edit.tokenHash;
+  const isSameClock = (other: ReceivedEditRow): boolean =>
+    Math.abs(other.clockOffsetMs - edit.clockOffsetMs) <=
+    MAX_REQUEST_LATENCY_MS;
+
+  // A retry can follow a new sign-in or an adjustment of the device's clock.
+  const firstAttempt = previousEdits.find(
+    other =>
+      other.clientUpdatedAt.getTime() === clientTimeMs &&
+      (isSameSession(other) || isSameClock(other)),
   );
   if (firstAttempt) {
     return firstAttempt.updatedAt;
   }
   const [earlierEdits, laterEdits] = partition(
-    sameClockEdits.filter(({tokenHash}) => tokenHash === edit.tokenHash),
+    previousEdits.filter(other => isSameSession(other) && isSameClock(other)),
     ({clientUpdatedAt}) => clientUpdatedAt < edit.clientUpdatedAt,
   );
   return new Date(

@@ -44,13 +44,22 @@ async function getPreviousEdits(
   );
 }
 
-function getNextEditTime(now: Date, previousEdits: ReceivedEditRow[]): Date {
-  return new Date(
+function assignEditTimes(
+  receipt: Omit<ReceivedEditRow, 'clientUpdatedAt' | 'updatedAt'>,
+  deviceTime: string | undefined,
+  previousEdits: ReceivedEditRow[],
+): ReceivedEditRow {
+  if (deviceTime) {
+    const edit = {...receipt, clientUpdatedAt: new Date(deviceTime)};
+    return {...edit, updatedAt: correctEditTime(edit, previousEdits)};
+  }
+  const updatedAt = new Date(
     Math.max(
-      now.getTime(),
+      receipt.receivedAt.getTime(),
       ...previousEdits.map(edit => edit.updatedAt.getTime() + 1),
     ),
   );
+  return {...receipt, clockOffsetMs: 0, clientUpdatedAt: updatedAt, updatedAt};
 }
 
 /**
@@ -78,19 +87,16 @@ export async function receiveEdits<Edit extends DeviceEdit>(
     if (!previousEdits) {
       continue;
     }
-    const row = {
+    const receipt = {
       userId,
       titleId: edit.titleId,
-      clientUpdatedAt: new Date(edit.updatedAt ?? clientTimestamp ?? now),
       tokenHash,
       clockOffsetMs,
       receivedAt: now,
     };
-    const updatedAt = edit.updatedAt
-      ? correctEditTime(row, previousEdits)
-      : getNextEditTime(now, previousEdits);
-    rows.push({...row, updatedAt});
-    correctedEdits.push({...edit, updatedAt});
+    const row = assignEditTimes(receipt, edit.updatedAt, previousEdits);
+    rows.push(row);
+    correctedEdits.push({...edit, updatedAt: row.updatedAt});
   }
   await transaction
     .insert(receivedEdits)
