@@ -10,12 +10,12 @@ interface TriviaTemplates {
   authoredSourceMaterial(name: string, authors: string): string;
 }
 
-/** No Portuguese template puts "em" before a location, because its contraction depends on the location's gender. */
+/** Locations follow a colon, because their articles ("no Japão", "in the Alps") are unknown. */
 export const TRIVIA_TEMPLATES: Record<Locale, TriviaTemplates> = {
   pt: {
     filmingLocations: locations =>
-      `As locações das filmagens incluem ${locations}.`,
-    setting: locations => `A história tem como cenário ${locations}.`,
+      `Onde aconteceram as filmagens: ${locations}.`,
+    setting: locations => `Onde a história se passa: ${locations}.`,
     budget: amount => `A produção custou ${amount}.`,
     revenue: amount => `A bilheteria mundial chegou a ${amount}.`,
     budgetAndRevenue: (budget, revenue) =>
@@ -25,8 +25,8 @@ export const TRIVIA_TEMPLATES: Record<Locale, TriviaTemplates> = {
       `A história é baseada em “${name}”, de ${authors}.`,
   },
   en: {
-    filmingLocations: locations => `Filming locations include ${locations}.`,
-    setting: locations => `The story is set in ${locations}.`,
+    filmingLocations: locations => `Where it was filmed: ${locations}.`,
+    setting: locations => `Where the story is set: ${locations}.`,
     budget: amount => `It cost ${amount} to make.`,
     revenue: amount => `It grossed ${amount} worldwide.`,
     budgetAndRevenue: (budget, revenue) =>
@@ -36,9 +36,8 @@ export const TRIVIA_TEMPLATES: Record<Locale, TriviaTemplates> = {
       `The story is based on “${name}” by ${authors}.`,
   },
   es: {
-    filmingLocations: locations =>
-      `Las locaciones del rodaje incluyen ${locations}.`,
-    setting: locations => `La historia transcurre en ${locations}.`,
+    filmingLocations: locations => `Dónde se filmó: ${locations}.`,
+    setting: locations => `Dónde transcurre la historia: ${locations}.`,
     budget: amount => `La producción costó ${amount}.`,
     revenue: amount => `La taquilla mundial llegó a ${amount}.`,
     budgetAndRevenue: (budget, revenue) =>
