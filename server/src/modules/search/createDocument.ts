@@ -1,6 +1,7 @@
 import {range, uniq} from 'es-toolkit';
 import {TIER_MIN_FAMES, type titleDocuments} from '../../db/schema/search.js';
 import {listSpellings} from './listSpellings.js';
+import {removeLeadingArticle} from './stopWords.js';
 import {
   MAX_STORED_PREFIX_LENGTH,
   quoteToken,
@@ -9,8 +10,6 @@ import {
   toTypoTokens,
 } from './tokens.js';
 
-const LEADING_ARTICLE = /^(o|a|os|as|um|uma|the|an|el|la|los|las|un|una) /;
-
 type SearchDocument = Omit<typeof titleDocuments.$inferSelect, 'id'>;
 
 function toWordTokens(word: string): string[] {
@@ -18,6 +17,11 @@ function toWordTokens(word: string): string[] {
     word.slice(0, index + 1),
   );
   return [word, ...prefixes.map(toPrefixToken), ...toTypoTokens(word)];
+}
+
+/** Lets "starwars" and "divertidamente" find the sequels too. */
+function joinFirstWords(spelling: string): string {
+  return removeLeadingArticle(spelling).split(' ', 2).join('');
 }
 
 export function createDocument(
@@ -29,12 +33,13 @@ export function createDocument(
   const words = uniq(spellings.flatMap(spelling => spelling.split(' ')));
   const tokens = uniq([
     ...words.flatMap(toWordTokens),
+    ...spellings.map(joinFirstWords),
     ...spellings.map(toNameToken),
     ...filterTokens,
   ]);
   const rankedSpellings = uniq([
     ...spellings,
-    ...spellings.map(spelling => spelling.replace(LEADING_ARTICLE, '')),
+    ...spellings.map(removeLeadingArticle),
   ]);
   return {
     fame,

@@ -1,12 +1,12 @@
 import measureEditDistance from 'damerau-levenshtein';
-import {memoize, minBy} from 'es-toolkit';
+import {memoize, minBy, sumBy, uniq} from 'es-toolkit';
 import {
   isNumeric,
   ONE_TYPO_MIN_LENGTH,
   TWO_TYPOS_MIN_LENGTH,
 } from './tokens.js';
 
-export interface WordCorrection {
+interface WordCorrection {
   word: string;
   typoCount: number;
 }
@@ -24,6 +24,13 @@ function countTypos(
     return Infinity;
   }
   const maxTypoCount = typedWord.length >= TWO_TYPOS_MIN_LENGTH ? 2 : 1;
+  // Each absent letter needs a typo of its own, which rules out most words cheaply.
+  if (
+    sumBy([...typedWord], letter => Number(!word.includes(letter))) >
+    maxTypoCount
+  ) {
+    return Infinity;
+  }
   // The last word may be unfinished, so it is also compared with prefixes of about its length.
   const prefixes =
     isLastWord && !isShort
@@ -32,7 +39,7 @@ function countTypos(
         )
       : [];
   const typoCount = Math.min(
-    ...[...new Set([word, ...prefixes])]
+    ...uniq([word, ...prefixes])
       .filter(
         target => Math.abs(target.length - typedWord.length) <= maxTypoCount,
       )

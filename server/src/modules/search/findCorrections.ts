@@ -9,6 +9,7 @@ import {BASE_FAME} from './rankDocuments.js';
 import type {SearchFilters} from './schemas.js';
 import {bindParameter, selectDocuments} from './selectDocuments.js';
 import {splitTrailingYear} from './splitTrailingYear.js';
+import {listRequiredWords} from './stopWords.js';
 import {quoteToken, toFilterTokens, toTypoTokens} from './tokens.js';
 import {matchAll, matchAny, matchPrefix} from './tsquery.js';
 
@@ -29,7 +30,7 @@ const STATEMENTS = mapValues(
     ),
 );
 
-/** A word too short for typo tokens must keep its first letter, as in "do" for "dos". */
+/** A word too short for typo tokens must keep its first letter, as in "pit" for "pitt". */
 function matchSimilarWords(word: string): string {
   const tokens = toTypoTokens(word);
   return tokens.length > 0
@@ -45,7 +46,7 @@ export async function findCorrections(
   filters: SearchFilters = {},
 ): Promise<string[]> {
   const {text, year} = splitTrailingYear(phrase);
-  const words = text.split(' ');
+  const words = listRequiredWords(text);
   if (words.flatMap(toTypoTokens).length === 0) {
     return [];
   }
@@ -69,7 +70,10 @@ export async function findCorrections(
     if (typoCount === 0 || typoCount === Infinity) {
       return [];
     }
-    const correctedText = correctedWords.map(({word}) => word).join(' ');
+    const correctedText = text.replace(
+      /\S+/g,
+      word => correctedWords[words.indexOf(word)]?.word ?? word,
+    );
     const pattern = listNamePatterns(
       correctedText,
       WEIGHT_PER_TYPO ** typoCount,

@@ -4,6 +4,7 @@ import type {Queryable} from '../../db/database.js';
 import {credits, people, titles} from '../../db/schema/catalog.js';
 import {personDocuments} from '../../db/schema/search.js';
 import {createDocument} from './createDocument.js';
+import {normalizeName} from './normalizeName.js';
 import {upsertChangedRows} from './upsertChangedRows.js';
 
 const FAME_PER_POPULARITY = 100;
@@ -34,8 +35,14 @@ export async function indexPeople(
     )
     .limit(1);
   const rows = await database
-    .select({id: people.id, name: people.name, popularity: people.popularity})
+    .select({
+      id: people.id,
+      name: people.name,
+      fame: sql<number>`round(${people.popularity} * ${FAME_PER_POPULARITY})`,
+      indexed: {fame: personDocuments.fame, names: personDocuments.names},
+    })
     .from(people)
+    .leftJoin(personDocuments, eq(personDocuments.id, people.id))
     .where(
       and(
         equalsAny(people.id, personIds),
@@ -44,9 +51,13 @@ export async function indexPeople(
     )
     // Concurrent calls lock rows in the same order, so they cannot deadlock.
     .orderBy(people.id);
-  const documents = rows.map(({id, name, popularity}) => ({
-    id,
-    ...createDocument([name], Math.round(popularity * FAME_PER_POPULARITY)),
-  }));
+  // A person is passed once for each of their titles, so most are already current.
+  const documents = rows
+    .filter(
+      ({name, fame, indexed}) =>
+        indexed?.fame !== fame ||
+        !indexed.names.startsWith(`| ${normalizeName(name)} |`),
+    )
+    .map(({id, name, fame}) => ({id, ...createDocument([name], fame)}));
   await upsertChangedRows(database, personDocuments, documents);
 }

@@ -3,20 +3,32 @@ import {APOSTROPHES, normalizeName} from './normalizeName.js';
 
 const AMPERSAND_WORDS = [' e ', ' and ', ' y '];
 const JOINING_PUNCTUATION = /[-.·*]/g;
-const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x xi xii xiii'.split(' ');
-const EQUIVALENT_NUMERALS = new Map(
-  ROMAN_NUMERALS.flatMap((roman, index) => [
-    [roman, String(index + 1)],
-    [String(index + 1), roman],
-  ]),
+
+/** Maps consecutive `numerals` to their digits, and the digits back. */
+function mapNumerals(
+  firstValue: number,
+  numerals: string,
+): Map<string, string> {
+  return new Map(
+    numerals.split(' ').flatMap((numeral, index) => [
+      [numeral, String(firstValue + index)],
+      [String(firstValue + index), numeral],
+    ]),
+  );
+}
+
+const ROMAN_NUMERALS = mapNumerals(1, 'i ii iii iv v vi vii viii ix x xi xii');
+const PORTUGUESE_NUMERALS = mapNumerals(
+  2,
+  'dois tres quatro cinco seis sete oito nove dez onze doze treze',
 );
 
-/** The first word is left alone: in "I, Robot" and "X-Men" it is not a number. */
-function swapNumerals(spelling: string): string {
-  return spelling.replace(
-    /(?<= )\S+/g,
-    word => EQUIVALENT_NUMERALS.get(word) ?? word,
-  );
+function swapNumerals(spelling: string): string[] {
+  return [
+    // The first word is left alone: in "I, Robot" and "X-Men" it is not a number.
+    spelling.replace(/(?<= )\S+/g, word => ROMAN_NUMERALS.get(word) ?? word),
+    spelling.replace(/\S+/g, word => PORTUGUESE_NUMERALS.get(word) ?? word),
+  ];
 }
 
 /** Returns the normalized forms in which people type these names, such as "rocky 2" and "spiderman". */
@@ -28,5 +40,5 @@ export function listSpellings(names: string[]): string[] {
     ...AMPERSAND_WORDS.map(word => name.replaceAll('&', word)),
   ]);
   const spellings = compact(uniq(variants).map(normalizeName));
-  return uniq([...spellings, ...spellings.map(swapNumerals)]);
+  return uniq([...spellings, ...spellings.flatMap(swapNumerals)]);
 }

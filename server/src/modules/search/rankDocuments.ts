@@ -1,9 +1,10 @@
 import {sql, type SQL} from 'drizzle-orm';
 import type {DocumentTable} from '../../db/schema/search.js';
+import {listInterpretations} from './listInterpretations.js';
 import {listNamePatterns} from './listNamePatterns.js';
 import type {SearchFilters} from './schemas.js';
 import {bindParameter, selectDocuments} from './selectDocuments.js';
-import {splitTrailingYear} from './splitTrailingYear.js';
+import {listRequiredWords} from './stopWords.js';
 import {quoteToken, toFilterTokens, toNameToken} from './tokens.js';
 import {matchAll, matchAny, matchPrefix} from './tsquery.js';
 
@@ -52,11 +53,9 @@ export function rankDocuments(table: DocumentTable): SQL {
 /** The last word may be unfinished. */
 function matchWords(text: string): string {
   return matchAll(
-    text
-      .split(' ')
-      .map((word, index, words) =>
-        index === words.length - 1 ? matchPrefix(word) : quoteToken(word),
-      ),
+    listRequiredWords(text).map((word, index, words) =>
+      index === words.length - 1 ? matchPrefix(word) : quoteToken(word),
+    ),
   );
 }
 
@@ -66,24 +65,18 @@ export function createRankingParameters({
   offset = 0,
   limit,
 }: RankingRequest): Record<string, unknown> {
-  // "blade runner 2049" is a name and "matrix 1999" is a name and a year, so both are tried.
-  const alternatives = phrases.flatMap((phrase, index) => {
-    const weight = index === 0 ? 1 : CORRECTION_WEIGHT;
-    const {text, year} = splitTrailingYear(phrase);
-    return [
-      {text: phrase, year: null, weight},
-      ...(year ? [{text, year, weight}] : []),
-    ];
-  });
+  const interpretations = phrases.flatMap((phrase, index) =>
+    listInterpretations(phrase, index === 0 ? 1 : CORRECTION_WEIGHT),
+  );
   const createQuery = (matchText: (text: string) => string): string =>
     matchAny(
-      alternatives.map(({text, year}) =>
+      interpretations.map(({text, year}) =>
         matchAll([matchText(text), ...toFilterTokens({year}).map(quoteToken)]),
       ),
     );
   const nameQuery = createQuery(text => quoteToken(toNameToken(text)));
   const filterTerms = toFilterTokens(filters).map(quoteToken);
-  const patterns = alternatives
+  const patterns = interpretations
     .flatMap(({text, weight}) => listNamePatterns(text, weight))
     .sort((first, second) => second.weight - first.weight);
   return {

@@ -5,6 +5,7 @@ import {normalizeName} from './normalizeName.js';
 import type {SearchRequest, SearchResults} from './schemas.js';
 import {searchPeople} from './searchPeople.js';
 import {searchTitles} from './searchTitles.js';
+import {isStopWord} from './stopWords.js';
 import {toFilterTokens} from './tokens.js';
 
 /** With no match, tries a misspelled person's name, and then the query without its last word. */
@@ -32,14 +33,15 @@ export async function searchCatalog(
         await findCorrections(database, 'people', phrase),
       )
     : [];
-  const shorterQuery = phrase.split(' ').slice(0, -1).join(' ');
-  if (similarPeople.length > 0 || !shorterQuery) {
+  const leadingWords = phrase.split(' ').slice(0, -1);
+  const lastWord = leadingWords.at(-1);
+  if (similarPeople.length > 0 || !lastWord || isStopWord(lastWord)) {
     return {...page, people: similarPeople};
   }
   return {
     ...(await searchTitles(database, locale, {
       ...filters,
-      query: shorterQuery,
+      query: leadingWords.join(' '),
     })),
     people: [],
   };

@@ -28,7 +28,12 @@ describe('matching', () => {
     ['agua', "Quincas Berro d'Água"],
     ['velozes e furiosos', 'Velozes & Furiosos'],
     ['velozes & furiosos', 'Velozes e Furiosos'],
-    ['toystory', 'Toy Story'],
+    ['toystory', 'Toy Story 3'],
+    ['super man', 'Superman'],
+    ['dois filhos de francisco', '2 Filhos de Francisco'],
+    ['11 homens', 'Onze Homens e um Segredo'],
+    ['filme titanic', 'Titanic'],
+    ['de volta pro futuro', 'De Volta para o Futuro'],
     ['et', 'E.T.: O Extraterrestre'],
     ['i', 'Interestelar'],
     ['intere', 'Interestelar'],
@@ -78,10 +83,10 @@ describe('matching', () => {
     expect(await searchNames('matrix dublado')).toEqual(['Matrix']);
   });
 
-  it('finds nothing for punctuation alone', async () => {
-    await insertTitles({Matrix: 0});
+  it.each(['_?!', 'the zzzz'])('finds nothing for "%s"', async query => {
+    await insertTitles({'The Matrix': 0});
 
-    expect(await searchNames('_?!')).toEqual([]);
+    expect(await searchNames(query)).toEqual([]);
   });
 });
 
@@ -93,6 +98,8 @@ describe('ranking', () => {
     ['toy story iii', 'Toy Story 3', 'Toy Story'],
     ['blade runner 2049', 'Blade Runner 2049', 'Blade Runner'],
     ['origem', 'A Origem', 'Origem do Mal'],
+    ['o titanic', 'Titanic', 'Titanic 2'],
+    ['shrek 1', 'Shrek', 'Shrek 2'],
   ])(
     'puts for "%s" the exact title before a more famous one',
     async (query, expectedName, otherName) => {
@@ -137,7 +144,7 @@ describe('typos', () => {
     ['natrix', 'Matrix'],
     ['vimgador', 'Vingadores: Ultimato'],
     ['imtirestelar', 'Interestelar'],
-    ['senhor das aneis', 'O Senhor dos Anéis'],
+    ['rey leao', 'O Rei Leão'],
   ])('corrects "%s" to "%s"', async (query, name) => {
     await insertTitles({[name]: 0, Up: 0});
 

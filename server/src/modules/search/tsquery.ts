@@ -1,11 +1,12 @@
+import {uniq} from 'es-toolkit';
 import {MAX_STORED_PREFIX_LENGTH, quoteToken, toPrefixToken} from './tokens.js';
 
 export function matchAll(terms: string[]): string {
-  return `(${terms.join(' & ')})`;
+  return `(${uniq(terms).join(' & ')})`;
 }
 
 export function matchAny(terms: string[]): string {
-  return `(${terms.join(' | ')})`;
+  return `(${uniq(terms).join(' | ')})`;
 }
 
 export function matchPrefix(prefix: string): string {
