@@ -101,11 +101,14 @@ it.each([
   ['deleted', {deletedAt: new Date('2027-01-10')}],
   ['unreleased', {year: 2027, releaseDate: '2027-06-01'}],
   ['barely voted', {voteCount: 30}],
-])('keeps no question about a %s title', async (_description, changes) => {
-  await regenerateWithChanges(changes);
+])(
+  'keeps no question about a title that is %s',
+  async (_description, changes) => {
+    await regenerateWithChanges(changes);
 
-  expect(await getQuestion('director')).toBeUndefined();
-});
+    expect(await getQuestion('director')).toBeUndefined();
+  },
+);
 
 it('weighs the votes of a Brazilian title', async () => {
   await regenerateWithChanges({

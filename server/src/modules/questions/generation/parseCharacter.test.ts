@@ -16,6 +16,7 @@ it.each([
 
 it.each([
   ['Woody (voice)', 'Woody'],
+  ['Capt. Crewe', 'Crewe'],
   ['Bruce Wayne / Batman', 'Bruce Wayne'],
   ["Lt. Pete 'Maverick' Mitchell", 'Pete Mitchell'],
   ["Scarlett O'Hara", "Scarlett O'Hara"],

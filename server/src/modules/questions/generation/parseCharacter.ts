@@ -9,8 +9,11 @@ const SELF_ROLE =
 /** Numbered extras, possessives and phrases: "Cop #2", "Ana's Boss", "The Stranger". */
 const DESCRIPTION =
   /[\d#"“&:]|['’]s\b|s['’]\s|^['‘]|^an?\s|\b(the|of|in|at|with|and)\b/i;
+const ABBREVIATED_RANK =
+  /\b((capt|cpt|lt|sgt|cm?dr|cpl|pvt)\.?|(col|maj|gen|det)\.)\s/gi;
+/** Removed only before a full name: "Agent Smith" stays. */
 const RANK_PREFIX =
-  /^((captain|capt|cpt|lieutenant|lt|sergeant|sgt|staff|colonel|col|major|maj|gen|commander|cmdr|admiral|corporal|cpl|private|pvt|detective|det|inspector|officer|sheriff|deputy|chief|special|fbi|cia|agent|president|senator|judge|doctor|coach|mr|mrs|ms|miss)\.?\s)+(?=\S+\s\S)/i;
+  /^((captain|lieutenant|sergeant|staff|colonel|major|general|commander|admiral|corporal|private|detective|inspector|officer|sheriff|deputy|chief|special|fbi|cia|agent|president|senator|judge|doctor|coach|mr|mrs|ms|miss)\.?\s)+(?=\S+\s\S)/i;
 
 /** TMDB does not translate roles, so a description would appear in English in every locale. */
 const DESCRIPTIVE_WORDS = createWordSet(`
@@ -53,6 +56,7 @@ function isProperName(name: string): boolean {
 export function parseCharacter(credit: string): Character {
   const names = credit
     .replace(ANNOTATION, '')
+    .replace(ABBREVIATED_RANK, '')
     .split(ALIAS_SEPARATOR)
     .map(name => name.replace(/\s+/g, ' ').trim().replace(RANK_PREFIX, ''));
   const firstName = names[0]?.replace(NICKNAME, '') ?? '';
