@@ -19,6 +19,10 @@ jest.mock('expo-localization', () => ({
 }));
 
 require('react-native-reanimated').setUpTests();
-require('@testing-library/react-native').configure({asyncUtilTimeout: 20_000});
+require('@testing-library/react-native').configure({asyncUtilTimeout: 15_000});
 
-beforeEach(() => require('@react-native-async-storage/async-storage').clear());
+beforeEach(async () => {
+  // The fake API answers over a real socket, so its updates cannot be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await require('@react-native-async-storage/async-storage').clear();
+});

@@ -132,7 +132,6 @@ export async function renderApp({
 
 afterEach(async () => {
   if (runningApp) {
-    await screen.unmount();
     stopRuntime(runningApp.runtime);
     runningApp.api.close();
     runningApp = undefined;

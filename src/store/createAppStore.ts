@@ -60,7 +60,9 @@ export function createAppStore(dependencies: ThunkDependencies): AppStore {
         immutableCheck: false,
         serializableCheck: false,
       }).prepend(listeners.middleware),
-    enhancers: getDefaultEnhancers => getDefaultEnhancers().concat(persistence),
+    // Outermost, so that its rehydration action passes through the listeners.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers().prepend(persistence),
   });
   return store;
 }
