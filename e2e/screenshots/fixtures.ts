@@ -15,7 +15,7 @@ const MESSAGES_DIRECTORY = fileURLToPath(
 const SAFE_AREA_INSETS = {top: 47, bottom: 24};
 const IMAGE_FADE_MS = 300;
 
-interface Fixtures {
+export interface CaptureFixtures {
   /** Returns the app's text in the project's language, for a key such as `auth:sendCode`. */
   translate: (key: string, values?: object) => string;
   /** Saves `screenshots/PROJECT/NAME.png`, and fails on a serious accessibility finding. */
@@ -57,7 +57,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<CaptureFixtures>({
   device: async ({device, server, locale}, provide) => {
     const devTools = await device.page.context().newCDPSession(device.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
