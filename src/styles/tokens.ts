@@ -62,6 +62,8 @@ export const gradients = {
   action: ['#9333EA', '#DB2F68'],
   /** For rings and marks, never under text. */
   mark: [sharedColors.violet, sharedColors.pink],
+  /** Keeps a light status bar legible over artwork. */
+  statusBarScrim: ['#05040DCC', '#05040D00'],
 };
 
 export const spacing = {

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
+import {Gradient} from '@/components/base/Gradient';
 import {PageFade} from '@/components/base/PageFade';
 import {Wordmark} from '@/components/base/Wordmark';
 import {KeyboardAvoidingContent} from '@/components/layout/KeyboardAvoidingContent';
@@ -15,7 +16,7 @@ import {useSessionStatus} from '@/hooks/useAccount';
 import {useIsKeyboardVisible} from '@/hooks/useIsKeyboardVisible';
 import {useGuestMode} from '@/hooks/useSignIn';
 import type {RootParamList} from '@/navigation/routeTypes';
-import {sizes, spacing} from '@/styles/tokens';
+import {gradients, sizes, spacing} from '@/styles/tokens';
 import {EmailForm} from './EmailForm';
 
 export function SignInScreen({
@@ -36,6 +37,11 @@ export function SignInScreen({
                 source={require('@/assets/images/sign-in-collage.jpg')}
                 accessibilityLabel=""
                 style={StyleSheet.absoluteFill}
+              />
+              <Gradient
+                direction="vertical"
+                colors={gradients.statusBarScrim}
+                style={styles.statusBarScrim}
               />
               <PageFade start={0.3} />
             </View>
@@ -86,6 +92,7 @@ const styles = StyleSheet.create({
     bottom: -spacing.xl,
     left: 0,
   },
+  statusBarScrim: {height: 140},
   form: {
     alignSelf: 'center',
     width: '100%',
