@@ -1,5 +1,9 @@
+import {createPlayHub, createPracticePack} from '../factories/quizFactories';
 import type {FakeRoutes} from '../FakeRoutes';
 
 export function createQuizRoutes(): FakeRoutes {
-  return {};
+  return {
+    'GET /play': () => createPlayHub(),
+    'GET /practice-pack': () => createPracticePack(),
+  };
 }

@@ -1,12 +1,15 @@
 import {
   deleteRating,
+  reportQuestion,
   saveRating,
+  submitAnswer,
   syncWatchlist,
   updateAccount,
   updateInteraction,
   updateResume,
   type Reward,
 } from '@/services/api/generated/api';
+import {uploadPracticeMatch} from '@/services/quiz/uploadPracticeMatch';
 import type {PendingWrite} from './writes';
 
 /** Resolves to what the write earned, for the types that can earn something. */
@@ -48,5 +51,13 @@ export async function sendWrite(write: PendingWrite): Promise<Reward | null> {
     case 'account':
       await updateAccount(write.changes);
       return null;
+    case 'answer':
+      await submitAnswer(write.matchId, write.answer);
+      return null;
+    case 'questionReport':
+      await reportQuestion(write.matchId, write.report);
+      return null;
+    case 'practiceMatch':
+      return uploadPracticeMatch(write.upload, write.updatedAt);
   }
 }

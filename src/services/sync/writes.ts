@@ -1,5 +1,8 @@
 import type {
   AccountChanges,
+  AnswerRequest,
+  OfflineMatchUpload,
+  QuestionReport,
   Rating,
   StreamingService,
   TitleSummary,
@@ -28,7 +31,11 @@ export type Write =
       rating: Pick<Rating, 'stars' | 'review'> | null;
     }
   | {type: 'resume'; title: TitleSummary}
-  | {type: 'account'; changes: AccountChanges};
+  | {type: 'account'; changes: AccountChanges}
+  | {type: 'answer'; matchId: string; answer: AnswerRequest}
+  | {type: 'questionReport'; matchId: string; report: QuestionReport}
+  /** `totalXp` is the player's XP after the match, as far as the device knew it. */
+  | {type: 'practiceMatch'; upload: OfflineMatchUpload; totalXp: number};
 
 export type PendingWrite = Write & {
   id: string;

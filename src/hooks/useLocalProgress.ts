@@ -1,0 +1,27 @@
+import type {Progress} from '@/services/api/generated/api';
+import {
+  applyPracticeWrites,
+  INITIAL_PROGRESS,
+} from '@/services/quiz/practiceProgress';
+import {useSessionStatus} from './useAccount';
+import {useDeviceDate} from './useCurrentTime';
+import {useLevels} from './usePracticePack';
+import {usePendingWrites} from './useWriteQueue';
+
+/** Overlays unsent practice matches on `serverProgress`. A guest's progress consists of those matches alone. */
+export function useLocalProgress<ServerProgress extends Progress | undefined>(
+  serverProgress: ServerProgress,
+): Progress | ServerProgress {
+  const isGuest = useSessionStatus() === 'guest';
+  const today = useDeviceDate();
+  const writes = usePendingWrites().filter(
+    write => write.type === 'practiceMatch',
+  );
+  const hasOverlay = isGuest || writes.length > 0;
+  const levels = useLevels(hasOverlay);
+  const progress = isGuest ? INITIAL_PROGRESS : serverProgress;
+
+  return hasOverlay && progress && levels
+    ? applyPracticeWrites(progress, writes, levels, today)
+    : serverProgress;
+}
