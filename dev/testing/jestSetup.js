@@ -11,6 +11,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(async () => 'file:///capture.png'),
+}));
 jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));
