@@ -1,7 +1,6 @@
 import {authJobs} from '../modules/auth/jobs.js';
 import {catalogJobs} from '../modules/catalog/jobs.js';
 import {catalogImportJobs} from '../modules/catalog-import/jobs.js';
-import {matchJobs} from '../modules/matches/jobs.js';
 import {notificationJobs} from '../modules/notifications/jobs.js';
 import {questionJobs} from '../modules/questions/jobs.js';
 import {searchJobs} from '../modules/search/jobs.js';
@@ -17,6 +16,5 @@ export const jobs: Job[] = [
   ...watchlistJobs,
   ...notificationJobs,
   ...questionJobs,
-  ...matchJobs,
   ...trophyJobs,
 ];
