@@ -7,7 +7,7 @@ export const offsetPageQuerySchema = z.object({
     .optional(),
 });
 
-export interface Page<Item> {
+interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }

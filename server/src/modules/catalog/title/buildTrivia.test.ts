@@ -44,22 +44,20 @@ it('writes a sentence for each kind of fact', async () => {
   });
 
   expect(await getTrivia(titleId)).toEqual([
-    'As locações das filmagens incluem Jordânia e Noruega.',
-    'A história tem como cenário Arrakis.',
+    'Onde aconteceram as filmagens: Jordânia e Noruega.',
+    'Onde a história se passa: Arrakis.',
     'A história é baseada em “Duna”, de Frank Herbert.',
   ]);
 });
 
 it("lists the editors' trivia first", async () => {
   const titleId = await insertTitle(database, {details: {budget: 9e6}});
-  await database
-    .insert(editorTrivia)
-    .values({
-      titleId,
-      textPt: 'Choveu.',
-      textEn: 'It rained.',
-      textEs: 'Llovió.',
-    });
+  await database.insert(editorTrivia).values({
+    titleId,
+    textPt: 'Choveu.',
+    textEn: 'It rained.',
+    textEs: 'Llovió.',
+  });
 
   expect(await getTrivia(titleId, 'en')).toEqual([
     'It rained.',

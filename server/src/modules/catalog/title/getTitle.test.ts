@@ -213,12 +213,10 @@ it('opens a title deleted upstream only for a user who listed it', async () => {
   const titleId = await insertTitle(database);
   const [owner, otherUser] = [await server.signIn(), await server.signIn()];
   const now = server.clock.getCurrentTime();
-  await owner.api
-    .post('/watchlist/sync')
-    .send({
-      clientTimestamp: now,
-      changes: [{titleId, deleted: false, updatedAt: now}],
-    });
+  await owner.api.post('/watchlist/sync').send({
+    clientTimestamp: now,
+    changes: [{titleId, deleted: false, updatedAt: now}],
+  });
 
   await database.update(titles).set({deletedAt: now});
 

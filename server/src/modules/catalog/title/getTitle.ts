@@ -5,6 +5,7 @@ import {NOT_FOUND} from '../../../http/commonErrors.js';
 import type {RequestContext} from '../../../http/defineRoute.js';
 import type {Locale} from '../../../i18n/locale.js';
 import {countQuestions} from '../../questions/countQuestions.js';
+import {toRating} from '../../ratings/toRating.js';
 import {toCountry} from '../countries.js';
 import {toGenres} from '../genres.js';
 import {sortVideos} from '../sortVideos.js';
@@ -45,13 +46,7 @@ function toViewer({interaction, rating}: TitleRecord): TitleDetails['viewer'] {
   return {
     favorite: interaction?.favorite ?? false,
     watched: interaction?.watched ?? false,
-    rating: rating?.stars
-      ? {
-          stars: rating.stars,
-          review: rating.review,
-          updatedAt: rating.updatedAt.toISOString(),
-        }
-      : null,
+    rating: toRating(rating),
   };
 }
 
