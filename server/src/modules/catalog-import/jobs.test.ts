@@ -1,4 +1,3 @@
-import {range} from 'es-toolkit';
 import {describe, expect, it} from 'vitest';
 import {createSparqlBody} from '../../../dev/fake-sources/createFakeWikidataRouter.js';
 import {
@@ -45,16 +44,14 @@ async function insertWatchlistedTitle(titleId) {
   const now = clock.getCurrentTime();
   await insertTitle(database, {id: titleId});
   await setOffers(database, titleId, ['netflix']);
-  await database
-    .insert(watchlistItems)
-    .values({
-      userId,
-      titleId,
-      addedAt: now,
-      lastCheckedAt: now,
-      updatedAt: now,
-      revision: 1,
-    });
+  await database.insert(watchlistItems).values({
+    userId,
+    titleId,
+    addedAt: now,
+    lastCheckedAt: now,
+    updatedAt: now,
+    revision: 1,
+  });
 }
 
 describe('refresh-providers', () => {
@@ -101,7 +98,7 @@ describe('refresh-providers', () => {
   it('requests a title on no watchlist once per cycle', async () => {
     await insertTitle(database, {id: 'movie:1'});
 
-    for (const _dayIndex of range(PROVIDER_CYCLE_DAYS)) {
+    for (let dayIndex = 0; dayIndex < PROVIDER_CYCLE_DAYS; dayIndex++) {
       await runJob('refresh-providers');
       clock.advanceTime(DAY_MS);
     }
