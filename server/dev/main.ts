@@ -7,6 +7,7 @@ import {createLogger} from '../src/logger.js';
 import {systemClock} from '../src/time/clock.js';
 import {createDevApp, createDevContext} from './createDevApp.js';
 import {DEMO_CODE, DEMO_EMAIL} from './demo/demoLogin.js';
+import {seedDemoData} from './demo/seedDemoData.js';
 import {consoleMailer} from './fakeMailer.js';
 import {createDatabaseIfAbsent, getLocalDatabaseUrl} from './localDatabases.js';
 import {seedSampleCatalog} from './sample-catalog/seedSampleCatalog.js';
@@ -32,6 +33,7 @@ const context = createDevContext({
 console.log('Loading the sample data…');
 await migrateDatabase(database);
 await seedSampleCatalog(context);
+await seedDemoData(context);
 
 const server = await startHttpServer(createDevApp(context), HOST, PORT).catch(
   exitWithMessage,

@@ -1,4 +1,5 @@
 import {createDevContext} from '../dev/createDevApp.js';
+import {seedDemoData} from '../dev/demo/seedDemoData.js';
 import {createFakeClock} from '../dev/fakeClock.js';
 import {createRecordingMailer} from '../dev/fakeMailer.js';
 import {seedSampleCatalog} from '../dev/sample-catalog/seedSampleCatalog.js';
@@ -19,6 +20,7 @@ export async function createE2eTemplate(): Promise<{
     logger: createLogger('error'),
   });
   await seedSampleCatalog(context);
+  await seedDemoData(context);
   // PostgreSQL copies a database only while nothing is connected to it.
   await database.$client.end();
   return {name, url};

@@ -31,7 +31,7 @@ async function getLevel(
 /** Gives the XP and the trophies that one title's `events` earn. */
 export async function rewardTitleEvents(
   transaction: Queryable,
-  {userId, now, locale}: RequestContext,
+  {userId, now, locale}: Pick<RequestContext, 'userId' | 'now' | 'locale'>,
   titleId: string,
   events: TrophyEvent[],
 ): Promise<Reward> {

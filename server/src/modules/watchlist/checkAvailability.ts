@@ -99,7 +99,7 @@ async function checkBatch(
 export async function checkAvailability({
   database,
   clock,
-}: JobContext): Promise<void> {
+}: Pick<JobContext, 'database' | 'clock'>): Promise<void> {
   let lastKey: ItemKey | undefined;
   do {
     lastKey = await database.transaction(transaction =>
