@@ -80,7 +80,10 @@ export async function renderQuestions(
     })
     .from(questions)
     .innerJoin(titles, eq(titles.id, questions.titleId))
-    .where(sql`${questions.id} = ANY(${sql.placeholder('questionIds')})`)
+    // The subquery hides the array's length, so that PostgreSQL reuses one plan.
+    .where(
+      sql`${questions.id} = ANY(ARRAY(SELECT unnest(${sql.placeholder('questionIds')}::text[])))`,
+    )
     .prepare('render_questions')
     .execute({questionIds});
   const rowsById = new Map(rows.map(row => [row.id, row]));

@@ -32,7 +32,7 @@ async function queryCandidates(
   const {rows} = await queryable.execute<Candidate>(sql`
     WITH sampled_titles AS (
       SELECT shuffled.title_id
-      FROM (SELECT title_id FROM (${filter.titleIdQuery}) scope ORDER BY md5(title_id || ${seed})) shuffled
+      FROM (SELECT title_id FROM (${filter.titleIdQuery}) scope ORDER BY hashtext(title_id || ${seed})) shuffled
       WHERE EXISTS (SELECT FROM questions WHERE title_id = shuffled.title_id AND ${filter.condition} OFFSET 0)
       LIMIT ${titleCount}
     )
@@ -40,7 +40,7 @@ async function queryCandidates(
       (SELECT true FROM answered_questions WHERE user_id = ${userId} AND question_id = questions.id) IS NOT NULL AS "isAnswered"
     FROM questions
     WHERE title_id = ANY(ARRAY(SELECT title_id FROM sampled_titles)) AND ${filter.condition}
-    ORDER BY "isAnswered", md5(id || ${seed})
+    ORDER BY "isAnswered", hashtext(id || ${seed})
     LIMIT ${Math.max(MIN_CANDIDATE_COUNT, count * CANDIDATES_PER_QUESTION)}
   `);
   return rows;
