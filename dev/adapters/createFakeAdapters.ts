@@ -3,24 +3,34 @@ import {
   createFakeFileSharing,
   type FakeFileSharing,
 } from './createFakeFileSharing';
+import {
+  createFakePushGateway,
+  type FakePushGateway,
+} from './createFakePushGateway';
+import {
+  createFakeReminderScheduler,
+  type FakeReminderScheduler,
+} from './createFakeReminderScheduler';
+import {
+  createFakeWidgetStore,
+  type FakeWidgetStore,
+} from './createFakeWidgetStore';
 import {fakeSecureStorage} from './fakeSecureStorage';
 import {FakeTrailerPlayer} from './FakeTrailerPlayer';
 import {SvgLinearGradient} from './SvgLinearGradient';
 
 export interface FakeAdapters extends DeviceAdapters {
+  pushGateway: FakePushGateway;
+  reminderScheduler: FakeReminderScheduler;
+  widgetStore: FakeWidgetStore;
   fileSharing: FakeFileSharing;
 }
 
 export function createFakeAdapters(): FakeAdapters {
   return {
-    pushGateway: {
-      requestPermission: async () => true,
-      registerToken: async () => {},
-      unregisterToken: async () => {},
-      onMessage: () => () => {},
-    },
-    reminderScheduler: {replaceReminders: async () => {}},
-    widgetStore: {saveSnapshot: async () => {}},
+    pushGateway: createFakePushGateway(),
+    reminderScheduler: createFakeReminderScheduler(),
+    widgetStore: createFakeWidgetStore(),
     secureStorage: fakeSecureStorage,
     fileSharing: createFakeFileSharing(),
     TrailerPlayer: FakeTrailerPlayer,

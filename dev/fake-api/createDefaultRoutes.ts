@@ -5,6 +5,7 @@ import {createHistoryRoutes} from './routes/historyRoutes';
 import {createHomeRoutes} from './routes/homeRoutes';
 import {createNotificationRoutes} from './routes/notificationRoutes';
 import {createProgressRoutes} from './routes/progressRoutes';
+import {createPushRoutes} from './routes/pushRoutes';
 import {createQuizRoutes} from './routes/quizRoutes';
 import {createTitleRoutes} from './routes/titleRoutes';
 import {createWatchlistRoutes} from './routes/watchlistRoutes';
@@ -17,6 +18,7 @@ export function createDefaultRoutes(): FakeRoutes {
     ...createHomeRoutes(),
     ...createNotificationRoutes(),
     ...createProgressRoutes(),
+    ...createPushRoutes(),
     ...createQuizRoutes(),
     ...createTitleRoutes(),
     ...createWatchlistRoutes(),

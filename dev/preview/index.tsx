@@ -7,11 +7,17 @@ import {fonts} from '@/styles/tokens';
 import {createFakeAdapters} from '../adapters/createFakeAdapters';
 import {applyPreviewStyles} from './applyPreviewStyles';
 import {browserFileSharing} from './browserFileSharing';
+import {SimulatedTrailerPlayer} from './SimulatedTrailerPlayer';
+import {startMessagePolling} from './startMessagePolling';
 
 /** The end-to-end server has the exported preview at its root and the API under this path. */
 const SAME_ORIGIN_API_URL = '/api';
 
-const adapters = {...createFakeAdapters(), fileSharing: browserFileSharing};
+const adapters = {
+  ...createFakeAdapters(),
+  fileSharing: browserFileSharing,
+  TrailerPlayer: SimulatedTrailerPlayer,
+};
 const runtime = createAppRuntime(
   adapters,
   process.env.EXPO_PUBLIC_API_URL ?? SAME_ORIGIN_API_URL,
@@ -28,5 +34,6 @@ function Preview(): ReactNode {
 
 // End-to-end tests and the browser's console read what the fakes have recorded.
 Object.assign(window, {fakeAdapters: adapters});
+startMessagePolling(adapters.pushGateway);
 applyPreviewStyles();
 registerRootComponent(Preview);
