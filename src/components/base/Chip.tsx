@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ComponentRef, ReactNode, Ref} from 'react';
 import {ScrollView, View} from 'react-native';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, sizes, spacing} from '@/styles/tokens';
@@ -45,11 +45,17 @@ export function Chip({
   );
 }
 
+interface ChipRowProps {
+  ref?: Ref<ComponentRef<typeof ScrollView>>;
+  children: ReactNode;
+}
+
 /** A full-width row of chips that scrolls sideways. */
-export function ChipRow({children}: {children: ReactNode}): ReactNode {
+export function ChipRow({ref, children}: ChipRowProps): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
