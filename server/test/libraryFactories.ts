@@ -49,12 +49,10 @@ export async function signInDevice(
     deleted: boolean,
     updatedAt = getDeviceTime(),
   ): supertest.Test =>
-    api
-      .post('/watchlist/sync')
-      .send({
-        clientTimestamp: getDeviceTime(),
-        changes: [{titleId, deleted, updatedAt}],
-      });
+    api.post('/watchlist/sync').send({
+      clientTimestamp: getDeviceTime(),
+      changes: [{titleId, deleted, updatedAt}],
+    });
   const pullWatchlist = async (since?: number): Promise<WatchlistDelta> =>
     (await api.get('/watchlist').query({since}).expect(200)).body;
   return {
@@ -76,17 +74,15 @@ export async function insertNumberedTitles(
   titleCount: number,
 ): Promise<string[]> {
   const titleIds = range(1, titleCount + 1).map(number => `movie:${number}`);
-  await database
-    .insert(titles)
-    .values(
-      titleIds.map(id => ({
-        id,
-        type: 'movie' as const,
-        name: localizeText(id),
-        originalName: id,
-        originalLanguage: 'en',
-        fetchedAt: clock.getCurrentTime(),
-      })),
-    );
+  await database.insert(titles).values(
+    titleIds.map(id => ({
+      id,
+      type: 'movie' as const,
+      name: localizeText(id),
+      originalName: id,
+      originalLanguage: 'en',
+      fetchedAt: clock.getCurrentTime(),
+    })),
+  );
   return titleIds;
 }

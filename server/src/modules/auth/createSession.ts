@@ -10,12 +10,10 @@ export async function createSession(
   userId: string,
 ): Promise<SignInResult> {
   const token = randomBytes(32).toString('base64url');
-  await context.database
-    .insert(sessions)
-    .values({
-      tokenHash: hashText(token),
-      userId,
-      createdAt: context.clock.getCurrentTime(),
-    });
+  await context.database.insert(sessions).values({
+    tokenHash: hashText(token),
+    userId,
+    createdAt: context.clock.getCurrentTime(),
+  });
   return {token, ...(await getAccount(context, userId))};
 }

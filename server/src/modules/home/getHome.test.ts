@@ -129,14 +129,12 @@ it('caches each language separately', async () => {
 it('shows a new story while the catalog sections are cached', async () => {
   await getHome();
 
-  await database
-    .insert(stories)
-    .values({
-      id: 'new',
-      title: 'New',
-      body: 'Text',
-      publishedAt: clock.getCurrentTime(),
-    });
+  await database.insert(stories).values({
+    id: 'new',
+    title: 'New',
+    body: 'Text',
+    publishedAt: clock.getCurrentTime(),
+  });
 
   expect((await getHome()).stories).toMatchObject([{id: 'new'}]);
 });

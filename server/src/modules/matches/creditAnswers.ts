@@ -16,10 +16,12 @@ function appendAnswers(
   newAnswers: MatchAnswer[],
 ): MatchState {
   const answers = [...match.answers, ...newAnswers];
+  const isFinished =
+    match.status === 'active' && answers.length === match.questionIds.length;
   return {
     ...match,
     answers,
-    status: answers.length === match.questionIds.length ? 'finished' : 'active',
+    status: isFinished ? 'finished' : match.status,
     questionServedAt: null,
     correctCount: answers.filter(answer => answer.isCorrect).length,
     score: sumBy(answers, answer => answer.points),
@@ -71,7 +73,7 @@ export async function creditAnswers(
 
   return saveMatch(context, {
     ...match,
-    ...(isFinished && {finishedAt: now, finalXp: xp}),
+    ...(match.status !== 'active' && {finishedAt: now, finalXp: xp}),
     unlockedTrophyIds: [...match.unlockedTrophyIds, ...trophyIds],
   });
 }

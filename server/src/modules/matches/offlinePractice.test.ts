@@ -151,3 +151,15 @@ it('serves a new version of the pack as soon as it is published', async () => {
 
   expect(pack.questions).toHaveLength(6);
 });
+
+it('gives an abandoned upload its XP and no streak date', async () => {
+  const match = await uploadOfflineMatch(user, {
+    answers: answers.slice(0, 2),
+    abandoned: true,
+  });
+
+  expect(match).toMatchObject({
+    status: 'abandoned',
+    result: {xpGained: 4, streakDays: 0},
+  });
+});

@@ -62,11 +62,18 @@ const offlineMatchUploadSchema = z
     id: z.uuid(),
     offline: z.literal(true),
     deviceDate: deviceDateSchema,
-    answers: z
-      .array(offlineAnswerSchema)
-      .min(MIN_QUESTION_COUNT)
-      .max(MAX_QUESTION_COUNT),
+    answers: z.array(offlineAnswerSchema).min(1).max(MAX_QUESTION_COUNT),
+    abandoned: z
+      .boolean()
+      .optional()
+      .describe(
+        'True when the player quit: the match gives its XP and credits no streak date.',
+      ),
   })
+  .refine(
+    ({answers, abandoned}) => abandoned || answers.length >= MIN_QUESTION_COUNT,
+    `a finished match must have at least ${MIN_QUESTION_COUNT} answers`,
+  )
   .meta({id: 'OfflineMatchUpload'});
 
 export const matchRequestSchema = z

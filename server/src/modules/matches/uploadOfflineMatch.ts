@@ -26,7 +26,7 @@ function scoreOfflineAnswer(
   };
 }
 
-/** Stores a match that was finished on the device, rescored as practice. */
+/** Stores a match that was played on the device, rescored as practice. */
 export async function uploadOfflineMatch(
   context: PlayerContext,
   upload: OfflineMatchUpload,
@@ -42,6 +42,7 @@ export async function uploadOfflineMatch(
     id: upload.id,
     mode: 'practice',
     offline: true,
+    status: upload.abandoned ? 'abandoned' : 'active',
     date: getPracticeDate(upload.deviceDate, context.now),
     questionIds,
   });

@@ -8,15 +8,13 @@ const {database, clock, signIn} = await setUpTestServer();
 const FUTURE_TIME = '2027-01-12T12:00:00.000Z';
 
 async function insertStory(overrides) {
-  await database
-    .insert(stories)
-    .values({
-      id: 'story',
-      title: 'Title',
-      body: 'Text',
-      publishedAt: new Date(0),
-      ...overrides,
-    });
+  await database.insert(stories).values({
+    id: 'story',
+    title: 'Title',
+    body: 'Text',
+    publishedAt: new Date(0),
+    ...overrides,
+  });
 }
 
 async function getResponse(path) {

@@ -12,12 +12,10 @@ async function addWatchlistTitle(
   const titleId = await insertTitle(database);
   await setOffers(database, titleId, streamingServiceIds);
   const now = clock.getCurrentTime();
-  await api
-    .post('/watchlist/sync')
-    .send({
-      clientTimestamp: now,
-      changes: [{titleId, deleted, updatedAt: now}],
-    });
+  await api.post('/watchlist/sync').send({
+    clientTimestamp: now,
+    changes: [{titleId, deleted, updatedAt: now}],
+  });
   return titleId;
 }
 
