@@ -143,11 +143,12 @@ export function SettingsGroup({
         </AppText>
       )}
       <Card style={styles.card}>
-        {Children.toArray(children).map((row, rowIndex) => (
-          <View key={rowIndex} style={rowIndex > 0 && styles.divider}>
-            {row}
-          </View>
-        ))}
+        <View style={styles.rows}>
+          {Children.map(
+            children,
+            row => row && <View style={styles.divider}>{row}</View>,
+          )}
+        </View>
       </Card>
     </View>
   );
@@ -161,6 +162,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   heading: {marginLeft: spacing.xs},
   card: {padding: 0},
+  // The card clips the first row's divider.
+  rows: {marginTop: -1},
   divider: {borderTopWidth: 1, borderTopColor: colors.border},
   row: {
     flexDirection: 'row',

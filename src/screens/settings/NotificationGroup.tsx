@@ -1,0 +1,69 @@
+import {CalendarIcon} from '@solar-icons/react-native/bold/calendar';
+import {CupStarIcon} from '@solar-icons/react-native/bold/cup-star';
+import {DangerCircleIcon} from '@solar-icons/react-native/bold/danger-circle';
+import {FireIcon} from '@solar-icons/react-native/bold/fire';
+import {GamepadIcon} from '@solar-icons/react-native/bold/gamepad';
+import {TvIcon} from '@solar-icons/react-native/bold/tv';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  SettingsGroup,
+  SettingsRow,
+  SettingsSwitchRow,
+} from '@/components/base/SettingsRow';
+import {useNotificationSettings} from '@/hooks/useNotificationSettings';
+import type {NotificationPrefs} from '@/services/api/generated/api';
+import {NOTIFICATION_TYPES} from '@/services/notifications/notificationTypes';
+
+const ICONS_BY_TYPE = {
+  availability: {icon: TvIcon, iconColor: 'green'},
+  release: {icon: CalendarIcon, iconColor: 'pink'},
+  streak: {icon: FireIcon, iconColor: 'flame'},
+  daily: {icon: GamepadIcon, iconColor: 'violet'},
+  trophy: {icon: CupStarIcon, iconColor: 'amber'},
+} as const;
+
+export function NotificationGroup({
+  prefs,
+}: {
+  prefs: NotificationPrefs;
+}): ReactNode {
+  const {t} = useTranslation('settings');
+  const {permission, requestPermission, openSystemSettings, setTypeEnabled} =
+    useNotificationSettings();
+  // The toggles follow the account, so a new phone can have one on before it has the permission.
+  const hasEnabledType = NOTIFICATION_TYPES.some(type => prefs[type]);
+  return (
+    <SettingsGroup heading={t('notifications')}>
+      {permission === 'denied' && (
+        <SettingsRow
+          role="link"
+          icon={DangerCircleIcon}
+          iconColor="warning"
+          label={t('permission.openSettings')}
+          description={t('permission.denied')}
+          onPress={openSystemSettings}
+        />
+      )}
+      {permission === 'missing' && hasEnabledType && (
+        <SettingsRow
+          icon={DangerCircleIcon}
+          iconColor="warning"
+          label={t('permission.allow')}
+          description={t('permission.missing')}
+          onPress={requestPermission}
+        />
+      )}
+      {NOTIFICATION_TYPES.map(type => (
+        <SettingsSwitchRow
+          key={type}
+          {...ICONS_BY_TYPE[type]}
+          label={t(`notificationType.${type}.label`)}
+          description={t(`notificationType.${type}.description`)}
+          isOn={prefs[type]}
+          onChange={isOn => setTypeEnabled(type, isOn)}
+        />
+      ))}
+    </SettingsGroup>
+  );
+}
