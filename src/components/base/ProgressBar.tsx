@@ -6,6 +6,8 @@ import {createThemedStyles} from '@/styles/theme';
 import {radii} from '@/styles/tokens';
 import {Gradient} from './Gradient';
 
+const DEFAULT_HEIGHT = 8;
+
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
@@ -15,7 +17,7 @@ interface ProgressBarProps {
 /** Decorative: the text beside it states the value. */
 export function ProgressBar({
   fraction,
-  height = 8,
+  height = DEFAULT_HEIGHT,
 }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const animatedFraction = useAnimatedFraction(fraction);
@@ -27,6 +29,21 @@ export function ProgressBar({
       <Animated.View style={[styles.fill, widthStyle]}>
         <Gradient style={StyleSheet.absoluteFill} />
       </Animated.View>
+    </View>
+  );
+}
+
+/** For a recycled list row, where an animation would start from the previous item's value. */
+export function StaticProgressBar({
+  fraction,
+  height = DEFAULT_HEIGHT,
+}: ProgressBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.track, {height}]}>
+      {fraction > 0 && (
+        <Gradient style={[styles.fill, {width: `${fraction * 100}%`}]} />
+      )}
     </View>
   );
 }
