@@ -1,11 +1,63 @@
-import type {ReactNode} from 'react';
+import {GalleryIcon} from '@solar-icons/react-native/bold/gallery';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {OutdatedTag} from '@/components/feedback/OutdatedTag';
+import {QueryContent} from '@/components/feedback/QueryContent';
+import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {DetailHeader} from '@/components/layout/DetailHeader';
+import {LightStatusBar} from '@/components/layout/LightStatusBar';
 import {Screen} from '@/components/layout/Screen';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useTitle} from '@/hooks/useTitle';
+import type {ScreenProps} from '@/navigation/routeTypes';
+import {ThemeContext} from '@/styles/theme';
+import {AmbientBackdrop} from './AmbientBackdrop';
+import {GalleryViewer} from './gallery/GalleryViewer';
+import {MissingContent} from './MissingContent';
+import {LANDSCAPE_ASPECT_RATIO} from './Thumbnail';
 
-export function GalleryScreen(): ReactNode {
+/** The viewer is dark in both themes. */
+export function GalleryScreen({route}: ScreenProps<'Gallery'>): ReactNode {
+  const {t} = useTranslation('title');
+  const {contentWidth, screenHeight} = useScreenLayout();
+  const query = useTitle(route.params.titleId);
+  const [requestedIndex, setRequestedIndex] = useState(route.params.imageIndex);
+  const paths = query.data?.galleryPaths ?? [];
+  // A deep link can have an index that is out of range.
+  const imageIndex = requestedIndex in paths ? requestedIndex : 0;
   return (
-    <Screen>
-      <DetailHeader heading="Gallery" />
-    </Screen>
+    <ThemeContext value="dark">
+      <LightStatusBar />
+      <Screen
+        isFullWidth
+        background={<AmbientBackdrop path={paths[imageIndex]} />}>
+        <DetailHeader heading={query.data?.name ?? t('gallery.heading')} />
+        <OutdatedTag query={query} />
+        <QueryContent
+          query={query}
+          skeleton={
+            <SkeletonBlock
+              height={contentWidth / LANDSCAPE_ASPECT_RATIO}
+              style={{marginTop: screenHeight / 4}}
+            />
+          }>
+          {title =>
+            paths.length > 0 ? (
+              <GalleryViewer
+                title={title}
+                imageIndex={imageIndex}
+                onIndexChange={setRequestedIndex}
+              />
+            ) : (
+              <MissingContent
+                titleId={title.id}
+                icon={GalleryIcon}
+                message={t('gallery.empty')}
+              />
+            )
+          }
+        </QueryContent>
+      </Screen>
+    </ThemeContext>
   );
 }

@@ -1,0 +1,45 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {PageFade} from '@/components/base/PageFade';
+import {RemoteImage} from '@/components/base/RemoteImage';
+import {useBackdropLayout} from './hero/heroLayout';
+
+/** The blur hides all detail, so the smallest image size is enough. */
+const IMAGE_WIDTH = 80;
+const BLUR_RADIUS = 50;
+const HEIGHT_BELOW_BACKDROP = 280;
+
+interface AmbientBackdropProps {
+  path?: string | null;
+  isHidden?: boolean;
+}
+
+/** A blurred backdrop that tints the top of a `Screen` and fades into it. */
+export function AmbientBackdrop({
+  path = null,
+  isHidden = false,
+}: AmbientBackdropProps): ReactNode {
+  const height = useBackdropLayout().height + HEIGHT_BELOW_BACKDROP;
+  const opacityStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isHidden ? 0 : 1),
+  }));
+  return (
+    <Animated.View aria-hidden style={[styles.frame, {height}, opacityStyle]}>
+      <View style={styles.image}>
+        <RemoteImage
+          path={path}
+          kind="backdrop"
+          width={IMAGE_WIDTH}
+          blurRadius={BLUR_RADIUS}
+        />
+      </View>
+      <PageFade start={0.1} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden'},
+  image: {flex: 1, margin: -BLUR_RADIUS, opacity: 0.42},
+});

@@ -1,0 +1,65 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState, type ReactNode} from 'react';
+import type {ScrollViewProps} from 'react-native';
+import {OutdatedTag} from '@/components/feedback/OutdatedTag';
+import type {QueryState} from '@/components/feedback/QueryContent';
+import {useRecordTitleView} from '@/hooks/useRecordTitleView';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {TitleActions} from './hero/TitleActions';
+import {TitleHero} from './hero/TitleHero';
+import {UpcomingRelease} from './hero/UpcomingRelease';
+import {listTitleSections} from './listTitleSections';
+import type {RatableTitleProps} from './TitleProps';
+
+const VIEWABILITY_CONFIG = {minimumViewTime: 50};
+
+interface TitleSectionListProps
+  extends
+    RatableTitleProps,
+    Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> {
+  query: QueryState<unknown>;
+}
+
+export function TitleSectionList({
+  title,
+  query,
+  onRate,
+  ...scrollProps
+}: TitleSectionListProps): ReactNode {
+  const {bottomPadding} = useScreenLayout();
+  const [lastReachedIndex, setLastReachedIndex] = useState(0);
+  useRecordTitleView(title);
+  return (
+    <FlashList
+      data={listTitleSections(title)}
+      keyExtractor={({name}) => name}
+      // A section has state, so its cell must not be recycled for another section.
+      getItemType={({name}) => name}
+      ListHeaderComponent={
+        <>
+          <TitleHero title={title} />
+          <UpcomingRelease date={title.releaseDateBR} />
+          <TitleActions title={title} onRate={onRate} />
+          <OutdatedTag query={query} />
+        </>
+      }
+      renderItem={({item: {Component}, index}) => (
+        <Component
+          title={title}
+          isReached={index <= lastReachedIndex}
+          onRate={onRate}
+        />
+      )}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({viewableItems}) =>
+        setLastReachedIndex(previousIndex =>
+          Math.max(previousIndex, viewableItems.at(-1)?.index ?? 0),
+        )
+      }
+      maintainVisibleContentPosition={{disabled: true}}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{paddingBottom: bottomPadding}}
+      {...scrollProps}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SegmentedControl} from '@/components/base/SegmentedControl';
+import {SectionHeader} from '@/components/layout/Section';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {spacing} from '@/styles/tokens';
+import type {TitleProps} from '../TitleProps';
+import {CreditRow} from './CreditRow';
+import {useCredits} from './useCredits';
+
+const CREDIT_GROUPS = ['cast', 'crew'] as const;
+
+export function CreditList({title}: TitleProps): ReactNode {
+  const {t} = useTranslation('title');
+  const {bottomPadding} = useScreenLayout();
+  const credits = useCredits(title);
+  const [group, setGroup] = useState<keyof typeof credits>(
+    credits.cast.length > 0 ? 'cast' : 'crew',
+  );
+  return (
+    <>
+      {credits.cast.length > 0 && credits.crew.length > 0 && (
+        <View style={styles.selector}>
+          <SegmentedControl
+            options={CREDIT_GROUPS.map(value => ({
+              value,
+              label: t(`credits.${value}`),
+            }))}
+            selectedValue={group}
+            onSelect={selectedGroup => setGroup(selectedGroup)}
+          />
+        </View>
+      )}
+      <FlashList
+        key={group}
+        data={credits[group]}
+        ListHeaderComponent={
+          <SectionHeader
+            heading={t(`credits.${group}`)}
+            caption={t('credits.personCount', {count: credits[group].length})}
+          />
+        }
+        renderItem={({item}) => <CreditRow credit={item} />}
+        contentContainerStyle={{paddingBottom: bottomPadding}}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm},
+});

@@ -1,0 +1,89 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '@/components/base/AppText';
+import {Card} from '@/components/base/Card';
+import {SkeletonBlock} from '@/components/feedback/Skeleton';
+import {useFormatters} from '@/hooks/useFormatters';
+import type {Episode} from '@/services/api/generated/api';
+import {radii, spacing} from '@/styles/tokens';
+import {joinDetails} from '@/utils/joinDetails';
+import {Thumbnail} from '../Thumbnail';
+
+const STILL_WIDTH = 116;
+const SKELETON_HEIGHT = 88;
+
+interface EpisodeCardProps {
+  titleId: string;
+  episode: Episode;
+  /** The whole synopsis shows by default. */
+  synopsisLineCount?: number;
+}
+
+export function EpisodeCard({
+  titleId,
+  episode,
+  synopsisLineCount,
+}: EpisodeCardProps): ReactNode {
+  const {t} = useTranslation('title');
+  const {formatDate, formatRuntime} = useFormatters();
+  const {episodeNumber, name, synopsis, airDate, runtimeMinutes} = episode;
+  const numberedName = t('seasons.episodeName', {episodeNumber});
+  const details = joinDetails([
+    airDate && formatDate(airDate, {dateStyle: 'medium'}),
+    formatRuntime(runtimeMinutes ?? 0),
+  ]);
+  return (
+    <Card accessible style={styles.card}>
+      <View style={styles.summary}>
+        <Thumbnail
+          path={episode.stillPath}
+          kind="still"
+          width={STILL_WIDTH}
+          tintSeed={titleId}
+          fallbackText={String(episodeNumber)}
+        />
+        <View style={styles.texts}>
+          {name !== null && (
+            <AppText variant="overline" color="accent">
+              {numberedName}
+            </AppText>
+          )}
+          <AppText variant="bodyStrong">{name ?? numberedName}</AppText>
+          {details !== '' && (
+            <AppText variant="caption" color="secondaryText">
+              {details}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {synopsis !== null && (
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={synopsisLineCount}
+          style={styles.synopsis}>
+          {synopsis}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+export function EpisodeCardSkeletons({count}: {count: number}): ReactNode {
+  return Array.from({length: count}, (_, index) => (
+    <SkeletonBlock
+      key={index}
+      height={SKELETON_HEIGHT}
+      borderRadius={radii.card}
+      style={styles.card}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  card: {marginHorizontal: spacing.gutter, marginTop: spacing.sm, padding: 10},
+  summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  texts: {flex: 1},
+  synopsis: {margin: 2, marginTop: spacing.sm},
+});

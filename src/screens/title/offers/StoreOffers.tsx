@@ -1,0 +1,59 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import type {TitleOffers} from '@/services/api/generated/api';
+import {spacing} from '@/styles/tokens';
+import {OfferGroup} from './OfferGroup';
+import {useOwnServices} from './useOwnServices';
+
+const STORE_OFFER_TYPES = ['rent', 'buy'] as const;
+const LOGO_SIZE = 32;
+const LOGO_GAP = 6;
+/** The gutters, the card's padding and both labels. */
+const WIDTH_WITHOUT_LOGOS = 220;
+
+/** Rent and buy offers: side by side when all their logos fit, else one row each. */
+export function StoreOffers({offers}: {offers: TitleOffers}): ReactNode {
+  const {contentWidth} = useScreenLayout();
+  const {sortOwnServicesFirst} = useOwnServices();
+  const offerTypes = STORE_OFFER_TYPES.filter(type => offers[type].length > 0);
+  const logoCount = offers.rent.length + offers.buy.length;
+  const fitsOneRow =
+    WIDTH_WITHOUT_LOGOS + logoCount * (LOGO_SIZE + LOGO_GAP) <= contentWidth;
+  return (
+    <View style={fitsOneRow && styles.singleRow}>
+      {offerTypes.map((type, index) => (
+        <OfferGroup
+          key={type}
+          type={type}
+          startsRow={index === 0 || !fitsOneRow}>
+          <View style={styles.logos}>
+            {sortOwnServicesFirst(offers[type]).map(service => (
+              <StreamingServiceLogo
+                key={service.id}
+                streamingService={service}
+                size={LOGO_SIZE}
+              />
+            ))}
+          </View>
+        </OfferGroup>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  singleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  logos: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: LOGO_GAP,
+    paddingVertical: spacing.sm,
+  },
+});

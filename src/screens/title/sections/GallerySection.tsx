@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Touchable} from '@/components/base/Touchable';
+import {HorizontalList} from '@/components/layout/HorizontalList';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {Thumbnail} from '../Thumbnail';
+import type {TitleProps} from '../TitleProps';
+import {TitleSection} from './TitleSection';
+
+const THUMBNAIL_WIDTH = 220;
+
+export function GallerySection({title}: TitleProps): ReactNode {
+  const {t} = useTranslation('title');
+  const navigation = useStackNavigation();
+  const total = title.galleryPaths.length;
+
+  function openImage(imageIndex: number): void {
+    navigation.push('Gallery', {titleId: title.id, imageIndex});
+  }
+
+  return (
+    <TitleSection heading={t('gallery.heading')} onSeeAll={() => openImage(0)}>
+      <HorizontalList
+        data={title.galleryPaths}
+        renderItem={({item: path, index}) => (
+          <Touchable
+            label={t('gallery.image', {position: index + 1, total})}
+            onPress={() => openImage(index)}>
+            <Thumbnail
+              path={path}
+              width={THUMBNAIL_WIDTH}
+              tintSeed={title.name}
+            />
+          </Touchable>
+        )}
+      />
+    </TitleSection>
+  );
+}

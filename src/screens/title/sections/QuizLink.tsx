@@ -1,0 +1,30 @@
+import {GamepadIcon} from '@solar-icons/react-native/bold/gamepad';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {LinkCard} from '@/components/base/LinkCard';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useColors} from '@/styles/theme';
+import type {TitleProps} from '../TitleProps';
+
+const MIN_QUESTION_COUNT = 5;
+
+export function QuizLink({title: {id, questionCount}}: TitleProps): ReactNode {
+  const {t} = useTranslation('title');
+  const colors = useColors();
+  const navigation = useStackNavigation();
+  const isPlayable = questionCount >= MIN_QUESTION_COUNT;
+  return (
+    <LinkCard
+      leading={<GamepadIcon size={26} color={colors.accent} />}
+      heading={t('quiz.heading')}
+      caption={
+        isPlayable
+          ? t('quiz.questionCount', {questionCount})
+          : t('quiz.notEnoughQuestions')
+      }
+      trailing={isPlayable ? undefined : false}
+      disabled={!isPlayable}
+      onPress={() => navigation.push('QuizBuilder', {titleId: id})}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import {useIsFocused} from '@react-navigation/native';
+import {DangerCircleIcon} from '@solar-icons/react-native/linear/danger-circle';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAdapters} from '@/adapters/AdaptersContext';
+import {AppText} from '@/components/base/AppText';
+import {Button} from '@/components/base/Button';
+import {useIsForeground} from '@/hooks/useIsForeground';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {createThemedStyles, useColors} from '@/styles/theme';
+import {spacing} from '@/styles/tokens';
+import {Thumbnail} from '../Thumbnail';
+import type {TitleProps} from '../TitleProps';
+
+/** YouTube's terms require this height, and nothing drawn over the player. */
+const MIN_PLAYER_HEIGHT = 200;
+
+interface VideoPlayerProps extends TitleProps {
+  youtubeKey: string;
+  onEnd(): void;
+}
+
+export function VideoPlayer({
+  title,
+  youtubeKey,
+  onEnd,
+}: VideoPlayerProps): ReactNode {
+  const {t} = useTranslation(['title', 'common']);
+  const styles = useStyles();
+  const colors = useColors();
+  const {TrailerPlayer} = useAdapters();
+  const {contentWidth} = useScreenLayout();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+  const [hasFailed, setHasFailed] = useState(false);
+  const isPlayable = isOnline && !hasFailed;
+  return (
+    <Thumbnail
+      path={title.backdropPath}
+      width={contentWidth}
+      tintSeed={title.name}
+      style={styles.frame}>
+      {isPlayable && isFocused && isForeground && (
+        <View style={StyleSheet.absoluteFill}>
+          <TrailerPlayer
+            youtubeKey={youtubeKey}
+            isMuted={false}
+            hasControls
+            onEnd={onEnd}
+            onError={() => setHasFailed(true)}
+          />
+        </View>
+      )}
+      {!isPlayable && (
+        <View style={[StyleSheet.absoluteFill, styles.failure]}>
+          <DangerCircleIcon size={32} color={colors.onColor} />
+          <AppText
+            role="alert"
+            variant="bodyStrong"
+            color="onColor"
+            align="center">
+            {t(isOnline ? 'videos.failed' : 'videos.offline')}
+          </AppText>
+          {isOnline && (
+            <Button
+              label={t('common:retry')}
+              variant="white"
+              isCompact
+              onPress={() => setHasFailed(false)}
+            />
+          )}
+        </View>
+      )}
+    </Thumbnail>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  frame: {minHeight: MIN_PLAYER_HEIGHT, borderRadius: 0},
+  failure: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    backgroundColor: colors.scrim,
+  },
+}));
