@@ -14,6 +14,7 @@ export const FIRST_ROUTE_BY_TAB = {
 export const FULL_SCREEN_ROUTES: ReadonlySet<string> = new Set<RouteName>([
   'Gallery',
   'Video',
+  'QuizBuilder',
   'Match',
   'PracticeMatch',
   'Result',

@@ -2,6 +2,7 @@ import {combineSlices} from '@reduxjs/toolkit';
 import {appStatusSlice} from './appStatusSlice';
 import {deviceSettingsSlice} from './deviceSettingsSlice';
 import {pendingWritesSlice} from './pendingWritesSlice';
+import {practiceSlice} from './practiceSlice';
 import {sessionSlice} from './sessionSlice';
 import {toastsSlice} from './toastsSlice';
 import {viewedTitlesSlice} from './viewedTitlesSlice';
@@ -11,6 +12,7 @@ export const rootReducer = combineSlices(
   appStatusSlice,
   deviceSettingsSlice,
   pendingWritesSlice,
+  practiceSlice,
   sessionSlice,
   toastsSlice,
   viewedTitlesSlice,
@@ -22,6 +24,7 @@ export type RootState = ReturnType<typeof rootReducer>;
 export const PERSISTED_SLICES: (keyof RootState)[] = [
   'deviceSettings',
   'pendingWrites',
+  'practice',
   'session',
   'viewedTitles',
   'watchlist',

@@ -1,11 +1,24 @@
 import type {ReactNode} from 'react';
-import {DetailHeader} from '@/components/layout/DetailHeader';
-import {Screen} from '@/components/layout/Screen';
+import {useServerMatch} from '@/hooks/useServerMatch';
+import {usePendingWrites} from '@/hooks/useWriteQueue';
+import type {ScreenProps} from '@/navigation/routeTypes';
+import {MatchPage} from './match/MatchPage';
 
-export function MatchScreen(): ReactNode {
+function ServerMatch({matchId}: {matchId: string}): ReactNode {
+  const hasUnsentAnswer = usePendingWrites().some(
+    write => write.type === 'answer' && write.matchId === matchId,
+  );
   return (
-    <Screen>
-      <DetailHeader heading="Match" />
-    </Screen>
+    <MatchPage
+      state={useServerMatch(matchId)}
+      hasUnsentAnswer={hasUnsentAnswer}
+    />
+  );
+}
+
+export function MatchScreen({route}: ScreenProps<'Match'>): ReactNode {
+  // A deep link can change the parameters of a mounted screen.
+  return (
+    <ServerMatch key={route.params.matchId} matchId={route.params.matchId} />
   );
 }

@@ -1,11 +1,7 @@
 import type {ReactNode} from 'react';
-import {DetailHeader} from '@/components/layout/DetailHeader';
-import {Screen} from '@/components/layout/Screen';
+import {usePracticeMatch} from '@/hooks/usePracticeMatch';
+import {MatchPage} from './match/MatchPage';
 
 export function PracticeMatchScreen(): ReactNode {
-  return (
-    <Screen>
-      <DetailHeader heading="PracticeMatch" />
-    </Screen>
-  );
+  return <MatchPage state={usePracticeMatch()} />;
 }

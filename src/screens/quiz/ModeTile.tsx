@@ -1,0 +1,68 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '@/components/base/AppText';
+import {TouchableCard} from '@/components/base/Card';
+import {Gradient} from '@/components/base/Gradient';
+import type {TouchableProps} from '@/components/base/Touchable';
+import type {MatchMode} from '@/services/api/generated/api';
+import {applyOpacity} from '@/styles/colorUtils';
+import {useColors} from '@/styles/theme';
+import {MODE_APPEARANCE} from './modeAppearance';
+
+interface ModeTileProps extends TouchableProps {
+  mode: MatchMode;
+  heading: string;
+  caption: string;
+  /** Drawn in the upper right corner. */
+  badge?: ReactNode;
+}
+
+export function ModeTile({
+  mode,
+  heading,
+  caption,
+  badge,
+  style,
+  ...touchableProps
+}: ModeTileProps): ReactNode {
+  const {Icon, colorName} = MODE_APPEARANCE[mode];
+  const color = useColors()[colorName];
+  return (
+    <TouchableCard style={[styles.tile, style]} {...touchableProps}>
+      <Gradient
+        colors={[applyOpacity(color, 0.2), applyOpacity(color, 0)]}
+        locations={[0, 0.75]}
+        direction="diagonal"
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.watermark}>
+        <Icon size={96} color={color} />
+      </View>
+      <View style={styles.icons}>
+        <Icon size={30} color={color} />
+        {badge}
+      </View>
+      <AppText variant="subtitle">{heading}</AppText>
+      <AppText variant="caption" color="secondaryText">
+        {caption}
+      </AppText>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {flex: 1, padding: 14, paddingRight: 10},
+  watermark: {
+    position: 'absolute',
+    top: -12,
+    right: -16,
+    opacity: 0.13,
+    transform: [{rotate: '14deg'}],
+  },
+  icons: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    marginBottom: 22,
+  },
+});

@@ -1,0 +1,99 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SegmentedControl} from '@/components/base/SegmentedControl';
+import {KeyboardAvoidingContent} from '@/components/layout/KeyboardAvoidingContent';
+import {TitlePicker} from '@/components/titles/TitlePicker';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import type {QuizScopes} from '@/services/api/generated/api';
+import {spacing} from '@/styles/tokens';
+import {DEFAULT_QUESTION_COUNT} from './builderLimits';
+import type {MatchSettings} from './MatchSetup';
+import {TileScopeSetup} from './TileScopeSetup';
+import {TitleScopeSetup} from './TitleScopeSetup';
+import {WatchedScopeSetup} from './WatchedScopeSetup';
+
+const SCOPE_TYPES = ['genre', 'decade', 'title', 'watched'] as const;
+
+interface BuilderFormProps {
+  scopes: QuizScopes;
+  initialTitleId: string | undefined;
+}
+
+export function BuilderForm({
+  scopes,
+  initialTitleId,
+}: BuilderFormProps): ReactNode {
+  const {t} = useTranslation('quiz');
+  const {bottomPadding} = useScreenLayout();
+  const [scopeType, setScopeType] = useState<(typeof SCOPE_TYPES)[number]>(
+    initialTitleId ? 'title' : 'genre',
+  );
+  const [titleId, setTitleId] = useState(initialTitleId);
+  const [settings, setSettings] = useState<MatchSettings>({
+    questionCount: DEFAULT_QUESTION_COUNT,
+    mode: 'competitive',
+  });
+  const settingsProps = {settings, onSettingsChange: setSettings};
+
+  const genreOptions = scopes.genres.map(({genreId, name, questionCount}) => ({
+    scope: {genreId},
+    name,
+    watermark: name.slice(0, 2),
+    questionCount,
+  }));
+  const decadeOptions = scopes.decades.map(({decade, questionCount}) => ({
+    scope: {decade},
+    name: t('builder.decade', {decade}),
+    watermark: String(decade).slice(2),
+    questionCount,
+  }));
+
+  return (
+    <KeyboardAvoidingContent>
+      <View style={styles.scopeTypes}>
+        <SegmentedControl
+          options={SCOPE_TYPES.map(value => ({
+            value,
+            label: t(`builder.scope.${value}`),
+          }))}
+          selectedValue={scopeType}
+          onSelect={value => setScopeType(value)}
+        />
+      </View>
+      <View style={[styles.setup, {paddingBottom: bottomPadding}]}>
+        {scopeType === 'genre' && (
+          <TileScopeSetup options={genreOptions} {...settingsProps} />
+        )}
+        {scopeType === 'decade' && (
+          <TileScopeSetup options={decadeOptions} {...settingsProps} />
+        )}
+        {scopeType === 'title' &&
+          (titleId === undefined ? (
+            <TitlePicker onSelect={title => setTitleId(title.id)} />
+          ) : (
+            <TitleScopeSetup
+              titleId={titleId}
+              onClear={() => setTitleId(undefined)}
+              {...settingsProps}
+            />
+          ))}
+        {scopeType === 'watched' && (
+          <WatchedScopeSetup
+            availableCount={scopes.watchedQuestionCount}
+            {...settingsProps}
+          />
+        )}
+      </View>
+    </KeyboardAvoidingContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  scopeTypes: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: 12,
+  },
+  setup: {flex: 1},
+});

@@ -1,0 +1,100 @@
+import {DangerCircleIcon} from '@solar-icons/react-native/bold/danger-circle';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Button} from '@/components/base/Button';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {useStartMatch} from '@/hooks/useStartMatch';
+import type {CustomMatchMode} from '@/services/api/generated/api';
+import {spacing} from '@/styles/tokens';
+import {MAX_QUESTION_COUNT, MIN_QUESTION_COUNT} from './builderLimits';
+import {ModeSelector} from './ModeSelector';
+import {QuestionCountCard} from './QuestionCountCard';
+
+export type QuizScope =
+  {genreId: number} | {decade: number} | {titleId: string} | {watched: true};
+
+export interface MatchSettings {
+  questionCount: number;
+  mode: CustomMatchMode;
+}
+
+export interface MatchSettingsProps {
+  settings: MatchSettings;
+  onSettingsChange(settings: MatchSettings): void;
+}
+
+interface MatchSetupProps extends MatchSettingsProps {
+  scope: QuizScope | undefined;
+  availableCount: number;
+  /** The scope's own controls, above the settings. */
+  children: ReactNode;
+}
+
+export function MatchSetup({
+  scope,
+  availableCount,
+  settings,
+  onSettingsChange,
+  children,
+}: MatchSetupProps): ReactNode {
+  const {t} = useTranslation('quiz');
+  const {startingMode, startMatch} = useStartMatch('replace');
+  const isPlayable =
+    scope !== undefined && availableCount >= MIN_QUESTION_COUNT;
+  const maxCount = Math.min(MAX_QUESTION_COUNT, availableCount);
+  const questionCount = Math.min(settings.questionCount, maxCount);
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        {children}
+        {isPlayable ? (
+          <View style={styles.settings}>
+            <QuestionCountCard
+              count={questionCount}
+              maxCount={maxCount}
+              onChange={count =>
+                onSettingsChange({...settings, questionCount: count})
+              }
+            />
+            <ModeSelector
+              selectedMode={settings.mode}
+              onSelect={mode => onSettingsChange({...settings, mode})}
+            />
+          </View>
+        ) : (
+          <EmptyState
+            icon={DangerCircleIcon}
+            message={t('builder.notEnough')}
+            caption={
+              scope && 'watched' in scope
+                ? t('builder.notEnoughWatched')
+                : t('builder.notEnoughCaption', {minCount: MIN_QUESTION_COUNT})
+            }
+          />
+        )}
+      </ScrollView>
+      <Button
+        label={t('builder.start')}
+        disabled={!isPlayable}
+        isBusy={startingMode !== null}
+        onPress={() =>
+          scope &&
+          startMatch({
+            mode: 'custom',
+            scope: {...scope, mode: settings.mode},
+            questionCount,
+          })
+        }
+        style={styles.startButton}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, paddingBottom: spacing.sm},
+  settings: {gap: 12, marginTop: 12, paddingHorizontal: spacing.gutter},
+  startButton: {marginHorizontal: spacing.gutter, marginTop: spacing.sm},
+});

@@ -1,0 +1,154 @@
+import {useEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, View} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {AppText} from '@/components/base/AppText';
+import {Card, TouchableCard} from '@/components/base/Card';
+import {applyOpacity} from '@/styles/colorUtils';
+import {createThemedStyles, useColors} from '@/styles/theme';
+import {radii, sizes, spacing} from '@/styles/tokens';
+import {VerdictIcon} from '../VerdictIcon';
+
+export const OPTION_LETTERS = ['A', 'B', 'C', 'D'];
+const REVEAL_DURATION_MS = 420;
+const PULSE_SCALE_GAIN = 0.035;
+const SHAKE_DISTANCE = 7;
+const SHAKE_COUNT = 3;
+
+export type OptionState =
+  'open' | 'selected' | 'correct' | 'wrong' | 'inactive';
+
+interface AnswerOptionProps {
+  index: number;
+  text: string;
+  state: OptionState;
+  isCompact: boolean;
+  onPress(): void;
+}
+
+/** Once revealed, the correct option pulses and a wrong choice shakes. */
+export function AnswerOption({
+  index,
+  text,
+  state,
+  isCompact,
+  onPress,
+}: AnswerOptionProps): ReactNode {
+  const {t} = useTranslation('quiz');
+  const styles = useStyles();
+  const colors = useColors();
+  const isRevealed = state === 'correct' || state === 'wrong';
+  const revealFraction = useSharedValue(0);
+  const revealStyle = useAnimatedStyle(() => {
+    const angle = revealFraction.get() * Math.PI;
+    return {
+      transform: [
+        {
+          scale:
+            state === 'correct' ? 1 + PULSE_SCALE_GAIN * Math.sin(angle) : 1,
+        },
+        {
+          translateX:
+            state === 'wrong'
+              ? SHAKE_DISTANCE * Math.sin(2 * SHAKE_COUNT * angle)
+              : 0,
+        },
+      ],
+    };
+  });
+
+  useEffect(() => {
+    if (isRevealed) {
+      revealFraction.set(withTiming(1, {duration: REVEAL_DURATION_MS}));
+    }
+  }, [isRevealed, revealFraction]);
+
+  const label = `${OPTION_LETTERS[index]}: ${text}`;
+  const style = [styles.option, isCompact && styles.compactOption];
+  const content = (
+    <>
+      <View style={styles.letter}>
+        <AppText
+          variant="captionStrong"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.3}>
+          {OPTION_LETTERS[index]}
+        </AppText>
+      </View>
+      <AppText
+        variant={isCompact ? 'bodyStrong' : 'subtitle'}
+        color={state === 'inactive' ? 'secondaryText' : 'text'}
+        style={styles.text}>
+        {text}
+      </AppText>
+    </>
+  );
+
+  if (state === 'open') {
+    return (
+      <TouchableCard label={label} onPress={onPress} style={style}>
+        {content}
+      </TouchableCard>
+    );
+  }
+  return (
+    <Animated.View style={revealStyle}>
+      <Card
+        accessible
+        role="button"
+        aria-disabled
+        aria-label={isRevealed ? t(`match.option.${state}`, {text}) : label}
+        style={[style, styles[state]]}>
+        {content}
+        {state === 'selected' && (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        )}
+        {isRevealed && (
+          <VerdictIcon isCorrect={state === 'correct'} size={24} />
+        )}
+      </Card>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+  },
+  compactOption: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    borderRadius: 16,
+  },
+  selected: {
+    borderColor: colors.accent,
+    backgroundColor: applyOpacity(colors.accent, 0.14),
+  },
+  correct: {
+    borderColor: colors.success,
+    backgroundColor: applyOpacity(colors.green, 0.2),
+  },
+  wrong: {
+    borderColor: colors.error,
+    backgroundColor: applyOpacity(colors.pink, 0.18),
+  },
+  inactive: {},
+  letter: {
+    width: 30,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.raisedSurface,
+  },
+  text: {flex: 1},
+}));

@@ -1,0 +1,83 @@
+import {ClapperboardOpenPlayIcon} from '@solar-icons/react-native/bold/clapperboard-open-play';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Line, Text as SvgText} from 'react-native-svg';
+import {Glow} from '@/components/base/Glow';
+import {Gradient} from '@/components/base/Gradient';
+import {RemoteImage} from '@/components/base/RemoteImage';
+import {getTintGradient} from '@/styles/colorUtils';
+import {useColors} from '@/styles/theme';
+import {fonts, radii} from '@/styles/tokens';
+import {useMatchLayout} from './useMatchLayout';
+
+const PERFORATION_INSET = 12;
+
+interface QuestionArtworkProps {
+  category: string;
+  imagePath: string | null;
+}
+
+/** The title's backdrop over a drawn film frame, which shows while there is no image. */
+export function QuestionArtwork({
+  category,
+  imagePath,
+}: QuestionArtworkProps): ReactNode {
+  const colors = useColors();
+  const {artworkWidth: width, artworkHeight: height} = useMatchLayout();
+  if (height === 0) {
+    return null;
+  }
+  return (
+    <View aria-hidden style={[styles.frame, {height}]}>
+      <Gradient
+        colors={getTintGradient(category)}
+        direction="diagonal"
+        style={StyleSheet.absoluteFill}
+      />
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <SvgText
+          x={width / 2}
+          y={height * 0.7}
+          textAnchor="middle"
+          fontFamily={fonts.extraBold}
+          fontSize={height * 0.55}
+          fill={colors.onColor}
+          opacity={0.08}>
+          {category.toUpperCase()}
+        </SvgText>
+        {[PERFORATION_INSET, height - PERFORATION_INSET].map(y => (
+          <Line
+            key={y}
+            x1={0}
+            x2={width}
+            y1={y}
+            y2={y}
+            stroke={colors.scrim}
+            strokeWidth={8}
+            strokeDasharray="12 10"
+            opacity={0.6}
+          />
+        ))}
+      </Svg>
+      <Glow
+        color={colors.onColor}
+        opacity={0.3}
+        style={{width: height * 1.4, height: height * 1.4}}
+      />
+      <View style={styles.icon}>
+        <ClapperboardOpenPlayIcon size={height * 0.5} color={colors.onColor} />
+      </View>
+      <RemoteImage path={imagePath} kind="backdrop" width={width} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sheet,
+    overflow: 'hidden',
+  },
+  icon: {transform: [{rotate: '-8deg'}]},
+});

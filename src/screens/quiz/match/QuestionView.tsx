@@ -1,0 +1,109 @@
+import {useRef, type ComponentRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import Animated, {FadeInRight} from 'react-native-reanimated';
+import {AppText} from '@/components/base/AppText';
+import type {MatchQuestion} from '@/services/api/generated/api';
+import type {MatchSession} from '@/services/quiz/quizTypes';
+import {spacing, type TextVariant} from '@/styles/tokens';
+import {joinDetails} from '@/utils/joinDetails';
+import {AnswerOption, type OptionState} from './AnswerOption';
+import {QuestionArtwork} from './QuestionArtwork';
+import {QuoteCard} from './QuoteCard';
+import {useMatchLayout} from './useMatchLayout';
+
+const DIFFICULTY_KEYS = ['easy', 'medium', 'hard'] as const;
+const MAX_SHORT_PROMPT_LENGTH = 56;
+
+function getPromptVariant(
+  {prompt, quote}: MatchQuestion,
+  isCompact: boolean,
+): TextVariant {
+  if (quote === null && prompt.length <= MAX_SHORT_PROMPT_LENGTH) {
+    return isCompact ? 'section' : 'headline';
+  }
+  return isCompact ? 'subtitle' : 'section';
+}
+
+function getOptionState(
+  {answer, outcome}: MatchSession,
+  optionIndex: number,
+): OptionState {
+  if (answer === null) {
+    return 'open';
+  }
+  if (outcome === null) {
+    return optionIndex === answer.optionIndex ? 'selected' : 'inactive';
+  }
+  if (optionIndex === outcome.correctIndex) {
+    return 'correct';
+  }
+  return optionIndex === outcome.optionIndex ? 'wrong' : 'inactive';
+}
+
+export function QuestionView({session}: {session: MatchSession}): ReactNode {
+  const {t} = useTranslation('quiz');
+  const {isCompact} = useMatchLayout();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const {question, outcome} = session;
+  const imagePath = question.imagePath ?? outcome?.title.backdropPath ?? null;
+  const difficultyKey = DIFFICULTY_KEYS[question.difficulty - 1];
+
+  // The feedback panel shrinks this view, and must not cover the options.
+  function revealOptions(): void {
+    if (outcome) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      alwaysBounceVertical={false}
+      onLayout={revealOptions}>
+      <Animated.View
+        entering={FadeInRight}
+        style={[styles.content, isCompact && styles.compactContent]}>
+        {question.quote === null ? (
+          <QuestionArtwork category={question.category} imagePath={imagePath} />
+        ) : (
+          <QuoteCard quote={question.quote} imagePath={imagePath} />
+        )}
+        <View style={styles.prompt}>
+          <AppText variant="overline" color="secondaryText">
+            {joinDetails([
+              question.category,
+              difficultyKey && t(`difficulty.${difficultyKey}`),
+              question.isRepeat && t('match.repeat'),
+            ])}
+          </AppText>
+          <AppText
+            role="heading"
+            variant={getPromptVariant(question, isCompact)}>
+            {question.prompt}
+          </AppText>
+        </View>
+        <View style={isCompact ? styles.compactOptions : styles.options}>
+          {question.options.map((text, optionIndex) => (
+            <AnswerOption
+              key={optionIndex}
+              index={optionIndex}
+              text={text}
+              state={getOptionState(session, optionIndex)}
+              isCompact={isCompact}
+              onPress={() => session.submitAnswer(optionIndex)}
+            />
+          ))}
+        </View>
+      </Animated.View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: 14, paddingHorizontal: spacing.gutter, paddingVertical: 12},
+  compactContent: {gap: spacing.sm, paddingVertical: 6},
+  prompt: {gap: 2},
+  options: {gap: 9},
+  compactOptions: {gap: 6},
+});

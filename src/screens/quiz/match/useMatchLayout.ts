@@ -1,0 +1,34 @@
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {spacing} from '@/styles/tokens';
+
+const MIN_REGULAR_HEIGHT = 700;
+/** What the header, a prompt, four options and the feedback panel take. */
+const CONTROLS_HEIGHT = {regular: 615, compact: 520};
+const MIN_ARTWORK_HEIGHT = 72;
+const MAX_ARTWORK_HEIGHT_RATIO = 9 / 16;
+
+interface MatchLayout {
+  /** True on a short phone, where type and options shrink. */
+  isCompact: boolean;
+  artworkWidth: number;
+  /** 0 when the screen has no room for artwork. */
+  artworkHeight: number;
+}
+
+export function useMatchLayout(): MatchLayout {
+  const {contentWidth, screenHeight, topPadding, bottomPadding} =
+    useScreenLayout();
+  const usableHeight = screenHeight - topPadding - bottomPadding;
+  const isCompact = usableHeight < MIN_REGULAR_HEIGHT;
+  const freeHeight =
+    usableHeight - CONTROLS_HEIGHT[isCompact ? 'compact' : 'regular'];
+  const artworkWidth = contentWidth - 2 * spacing.gutter;
+  return {
+    isCompact,
+    artworkWidth,
+    artworkHeight:
+      freeHeight < MIN_ARTWORK_HEIGHT
+        ? 0
+        : Math.min(freeHeight, artworkWidth * MAX_ARTWORK_HEIGHT_RATIO),
+  };
+}

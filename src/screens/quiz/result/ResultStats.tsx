@@ -1,0 +1,77 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '@/components/base/AppText';
+import {Card} from '@/components/base/Card';
+import {useCountUp} from '@/hooks/useCountUp';
+import {useFormatters} from '@/hooks/useFormatters';
+import type {MatchSummary} from '@/services/quiz/quizTypes';
+import {spacing} from '@/styles/tokens';
+
+interface StatProps {
+  value: number;
+  prefix?: string;
+  suffix?: string;
+  caption: string;
+}
+
+function Stat({
+  value,
+  prefix = '',
+  suffix = '',
+  caption,
+}: StatProps): ReactNode {
+  const {formatNumber} = useFormatters();
+  const displayedValue = useCountUp(value);
+  return (
+    <Card
+      accessible
+      role="img"
+      aria-label={`${prefix}${formatNumber(value)}${suffix} ${caption}`}
+      style={styles.stat}>
+      <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+        {prefix + formatNumber(displayedValue) + suffix}
+      </AppText>
+      <AppText variant="caption" color="secondaryText" align="center">
+        {caption}
+      </AppText>
+    </Card>
+  );
+}
+
+export function ResultStats({summary}: {summary: MatchSummary}): ReactNode {
+  const {t} = useTranslation('quiz');
+  const {progressChange, correctCount, answerResults} = summary;
+  return (
+    <View style={styles.row}>
+      {summary.isRanked ? (
+        <Stat value={summary.score} caption={t('result.points')} />
+      ) : (
+        <Stat
+          value={Math.round(
+            (100 * correctCount) / Math.max(1, answerResults.length),
+          )}
+          suffix="%"
+          caption={t('result.accuracy')}
+        />
+      )}
+      <Stat value={summary.xpGained} prefix="+" caption="XP" />
+      {progressChange && (
+        <Stat
+          value={progressChange.streakDays}
+          caption={t('result.streakDays', {count: progressChange.streakDays})}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 10},
+  stat: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 11,
+  },
+});

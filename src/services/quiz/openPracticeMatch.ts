@@ -1,0 +1,30 @@
+import {randomUUID} from 'expo-crypto';
+import {
+  selectActivePracticeMatch,
+  setPracticeMatch,
+} from '@/store/practiceSlice';
+import {selectLocale} from '@/store/selectors';
+import type {AppThunk} from '@/store/storeTypes';
+import {loadPracticePack} from './practicePack';
+import type {PracticeMatch} from './quizTypes';
+import {selectPracticeQuestions} from './selectPracticeQuestions';
+
+/** Resolves to the unfinished on-device match, starting one if there is none. */
+export function openPracticeMatch(): AppThunk<Promise<PracticeMatch>> {
+  return async (dispatch, getState) => {
+    const pack = await loadPracticePack(selectLocale(getState()));
+    const match = selectActivePracticeMatch(getState()) ?? {
+      id: randomUUID(),
+      questions: selectPracticeQuestions(
+        pack.questions,
+        getState().practice.seenQuestionIds,
+      ),
+      practiceXp: pack.practiceXp,
+      optionIndexes: [],
+      reports: [],
+      ending: null,
+    };
+    dispatch(setPracticeMatch(match));
+    return match;
+  };
+}
