@@ -17,6 +17,12 @@ const CANDIDATE_LIMIT = 40;
 export const MAX_CORRECTION_COUNT = 3;
 const WEIGHT_PER_TYPO = 0.01;
 
+interface CorrectionRequest {
+  phrase: string;
+  filters?: SearchFilters;
+  minFame?: number;
+}
+
 const STATEMENTS = mapValues(
   {titles: titleDocuments, people: personDocuments},
   (table, subject) =>
@@ -42,8 +48,7 @@ function matchSimilarWords(word: string): string {
 export async function findCorrections(
   database: Database,
   subject: keyof typeof STATEMENTS,
-  phrase: string,
-  filters: SearchFilters = {},
+  {phrase, filters = {}, minFame = 0}: CorrectionRequest,
 ): Promise<string[]> {
   const {text, year} = splitTrailingYear(phrase);
   const words = listRequiredWords(text);
@@ -61,28 +66,30 @@ export async function findCorrections(
   const correctors = words.map((word, index) =>
     createWordCorrector(word, index === words.length - 1),
   );
-  const corrections = candidates.flatMap(({fame, names}) => {
-    const nameWords = names.split(' ');
-    const correctedWords = correctors.map(correctWord =>
-      correctWord(nameWords),
-    );
-    const typoCount = sumBy(correctedWords, word => word.typoCount);
-    if (typoCount === 0 || typoCount === Infinity) {
-      return [];
-    }
-    const correctedText = text.replace(
-      /\S+/g,
-      word => correctedWords[words.indexOf(word)]?.word ?? word,
-    );
-    const pattern = listNamePatterns(
-      correctedText,
-      WEIGHT_PER_TYPO ** typoCount,
-    ).find(pattern => names.includes(pattern.text));
-    return {
-      phrase: compact([correctedText, year]).join(' '),
-      score: (fame + BASE_FAME) * (pattern?.weight ?? 0),
-    };
-  });
+  const corrections = candidates
+    .filter(({fame}) => fame >= minFame)
+    .flatMap(({fame, names}) => {
+      const nameWords = names.split(' ');
+      const correctedWords = correctors.map(correctWord =>
+        correctWord(nameWords),
+      );
+      const typoCount = sumBy(correctedWords, word => word.typoCount);
+      if (typoCount === 0 || typoCount === Infinity) {
+        return [];
+      }
+      const correctedText = text.replace(
+        /\S+/g,
+        word => correctedWords[words.indexOf(word)]?.word ?? word,
+      );
+      const pattern = listNamePatterns(
+        correctedText,
+        WEIGHT_PER_TYPO ** typoCount,
+      ).find(pattern => names.includes(pattern.text));
+      return {
+        phrase: compact([correctedText, year]).join(' '),
+        score: (fame + BASE_FAME) * (pattern?.weight ?? 0),
+      };
+    });
   return uniq(
     orderBy(corrections, ['score'], ['desc']).map(
       correction => correction.phrase,

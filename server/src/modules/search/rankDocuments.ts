@@ -9,20 +9,20 @@ import {quoteToken, toFilterTokens, toNameToken} from './tokens.js';
 import {matchAll, matchAny, matchPrefix} from './tsquery.js';
 
 /**
- * Matches are read whole names first, then by fame, and each run of this many
+ * Matches are read whole names first, then by fame, and each run of this many pages
  * is ranked on its own. That gives all pages one order without scoring every match.
  */
-const WINDOW_SIZE = 60;
+const PAGES_PER_WINDOW = 3;
 /** Lets the kind of match order the documents that have no votes. */
 export const BASE_FAME = 2;
 const CORRECTION_WEIGHT = 0.01;
 
-export interface RankingRequest {
+interface RankingRequest {
   /** The normalized query, followed by its spelling corrections. */
   phrases: string[];
   filters?: SearchFilters;
   offset?: number;
-  limit: number;
+  pageSize: number;
 }
 
 /** The subquery `ranked (id, fame, position)`. `createRankingParameters` fills its placeholders. */
@@ -36,7 +36,7 @@ export function rankDocuments(table: DocumentTable): SQL {
       LIMIT ${candidateLimit}
     ), scores AS (
       SELECT id, fame,
-        (row_number() OVER () - 1) / ${WINDOW_SIZE} AS window_index,
+        (row_number() OVER () - 1) / ${bindParameter('windowSize', 'integer')} AS window_index,
         (fame + ${BASE_FAME}) * (
           SELECT weight
           FROM unnest(${bindParameter('patterns', 'text[]')}, ${bindParameter('weights', 'real[]')}) AS patterns (pattern, weight)
@@ -63,7 +63,7 @@ export function createRankingParameters({
   phrases,
   filters = {},
   offset = 0,
-  limit,
+  pageSize,
 }: RankingRequest): Record<string, unknown> {
   const interpretations = phrases.flatMap((phrase, index) =>
     listInterpretations(phrase, index === 0 ? 1 : CORRECTION_WEIGHT),
@@ -79,6 +79,7 @@ export function createRankingParameters({
   const patterns = interpretations
     .flatMap(({text, weight}) => listNamePatterns(text, weight))
     .sort((first, second) => second.weight - first.weight);
+  const windowSize = pageSize * PAGES_PER_WINDOW;
   return {
     nameQuery: matchAll([nameQuery, ...filterTerms]),
     wordQuery: matchAll([
@@ -88,9 +89,10 @@ export function createRankingParameters({
     ]),
     patterns: patterns.map(pattern => pattern.text),
     weights: patterns.map(pattern => pattern.weight),
-    // The row after the window shows whether another page follows.
-    candidateLimit: (Math.floor(offset / WINDOW_SIZE) + 1) * WINDOW_SIZE + 1,
+    windowSize,
     offset,
-    limit,
+    // One more row shows whether another page follows.
+    candidateLimit: (Math.floor(offset / windowSize) + 1) * windowSize + 1,
+    limit: pageSize + 1,
   };
 }

@@ -30,7 +30,7 @@ export async function searchCatalog(
   const similarPeople = includesPeople
     ? await searchPeople(
         database,
-        await findCorrections(database, 'people', phrase),
+        await findCorrections(database, 'people', {phrase}),
       )
     : [];
   const leadingWords = phrase.split(' ').slice(0, -1);

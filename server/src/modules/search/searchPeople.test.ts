@@ -10,6 +10,7 @@ import {
   requestSearchPages,
 } from '../../../test/searchFactories.js';
 import {setUpTestServer} from '../../../test/testServer.js';
+import {people as peopleTable} from '../../db/schema/catalog.js';
 import {indexPeople} from './indexPeople.js';
 
 const server = await setUpTestServer();
@@ -44,6 +45,15 @@ it.each(['lazaro', 'ramos', 'lazaro ra', 'lasaro ramos'])(
     ]);
   },
 );
+
+it('finds a renamed person by the new name', async () => {
+  const id = await insertActor({name: 'Ellen Page'});
+  await database.update(peopleTable).set({name: 'Elliot Page'});
+
+  await indexPeople(database, [id]);
+
+  expect(await searchPersonIds({query: 'elliot'})).toEqual([id]);
+});
 
 it('lists the more popular person first', async () => {
   const secondId = await insertActor({name: 'Fernanda Lima', popularity: 2});

@@ -25,7 +25,8 @@ export async function searchPeople(
   if (phrases.length === 0) {
     return [];
   }
-  return getStatement(database).execute(
-    createRankingParameters({phrases, limit: MAX_PERSON_COUNT}),
+  const rows = await getStatement(database).execute(
+    createRankingParameters({phrases, pageSize: MAX_PERSON_COUNT}),
   );
+  return rows.slice(0, MAX_PERSON_COUNT);
 }

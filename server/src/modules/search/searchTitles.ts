@@ -18,8 +18,9 @@ import {
   type TitlePage,
 } from './schemas.js';
 
-/** A query that matches only titles below this fame may be a typo for a famous one. */
+/** A query whose few matches are all below this fame may be a typo for a title above it. */
 const CONFIDENT_MATCH_MIN_FAME = 100;
+const CONFIDENT_MATCH_COUNT = 4;
 
 const cursorSchema = z.object({
   phrases: z
@@ -45,7 +46,7 @@ async function findPage(
   {phrases, offset}: z.infer<typeof cursorSchema>,
 ): Promise<{page: TitlePage; isConfident: boolean}> {
   const rows = await getStatement(database).execute(
-    createRankingParameters({phrases, filters, offset, limit: PAGE_SIZE + 1}),
+    createRankingParameters({phrases, filters, offset, pageSize: PAGE_SIZE}),
   );
   const hasNextPage = rows.length > PAGE_SIZE;
   return {
@@ -58,7 +59,8 @@ async function findPage(
         : null,
     },
     isConfident:
-      hasNextPage || rows.some(row => row.fame >= CONFIDENT_MATCH_MIN_FAME),
+      rows.length >= CONFIDENT_MATCH_COUNT ||
+      rows.some(row => row.fame >= CONFIDENT_MATCH_MIN_FAME),
   };
 }
 
@@ -87,12 +89,11 @@ export async function searchTitles(
   if (cursor || isConfident) {
     return page;
   }
-  const corrections = await findCorrections(
-    database,
-    'titles',
+  const corrections = await findCorrections(database, 'titles', {
     phrase,
     filters,
-  );
+    minFame: page.items.length > 0 ? CONFIDENT_MATCH_MIN_FAME : 0,
+  });
   if (corrections.length === 0) {
     return page;
   }
