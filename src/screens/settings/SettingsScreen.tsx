@@ -9,6 +9,7 @@ import {useUser} from '@/hooks/useAccount';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {AccountSummary, SignInCard} from './AccountSummary';
 import {AppVersion} from './AppVersion';
+import {DeleteAccountRow} from './DeleteAccountRow';
 import {LanguageRow} from './LanguageRow';
 import {NotificationGroup} from './NotificationGroup';
 import {SignOutRow} from './SignOutRow';
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactNode {
         {user && (
           <SettingsGroup heading={t('account')}>
             <SignOutRow />
+            <DeleteAccountRow />
           </SettingsGroup>
         )}
         <AppVersion />

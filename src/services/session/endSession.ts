@@ -25,13 +25,17 @@ export function expireSession(): AppThunk {
   return endSession('expired');
 }
 
-/** Discards the account's unsent writes. It works offline too: revoking the token is best effort. */
-export function signOut(): AppThunk {
-  return async (dispatch, getState) => {
+/** Ends the session on this device alone, and discards the account's unsent writes. */
+export function discardSession(): AppThunk {
+  return (dispatch, getState) => {
     dispatch(removeWritesOfOwner(selectOwnerId(getState())));
-    await Promise.allSettled([
-      deleteSession(),
-      dispatch(endSession('signedOut')),
-    ]);
+    return dispatch(endSession('signedOut'));
+  };
+}
+
+/** It works offline too: revoking the token is best effort. */
+export function signOut(): AppThunk {
+  return async dispatch => {
+    await Promise.allSettled([deleteSession(), dispatch(discardSession())]);
   };
 }
