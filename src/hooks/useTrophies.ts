@@ -1,0 +1,25 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import {
+  getTrophies,
+  type GetTrophiesParams,
+  type TrophyRoom,
+} from '@/services/api/generated/api';
+import {cursorPaging} from '@/services/api/paging';
+import {USER_DATA_KEY} from '@/services/cache/queryKeys';
+
+export type TrophyFilters = Pick<GetTrophiesParams, 'category' | 'tier'>;
+
+export function useTrophies(
+  filters: TrophyFilters,
+): UseInfiniteQueryResult<InfiniteData<TrophyRoom>> {
+  return useInfiniteQuery({
+    queryKey: [USER_DATA_KEY, 'trophies', filters],
+    queryFn: ({pageParam: cursor, signal}) =>
+      getTrophies({...filters, cursor}, {signal}),
+    ...cursorPaging,
+  });
+}

@@ -1,0 +1,77 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {AppText} from '@/components/base/AppText';
+import {TouchableCard} from '@/components/base/Card';
+import {Poster} from '@/components/titles/Poster';
+import {StarRating} from '@/components/titles/StarRating';
+import {useFormatters} from '@/hooks/useFormatters';
+import {useOpenTitle} from '@/hooks/useStackNavigation';
+import type {Rating, TitleSummary} from '@/services/api/generated/api';
+import {spacing} from '@/styles/tokens';
+import {toDeviceDate} from '@/utils/calendarDates';
+import {joinDetails} from '@/utils/joinDetails';
+
+const MAX_REVIEW_LINE_COUNT = 6;
+
+interface RatingCardProps {
+  title: TitleSummary;
+  rating: Rating;
+  style: StyleProp<ViewStyle>;
+}
+
+export function RatingCard({
+  title,
+  rating: {stars, review, updatedAt},
+  style,
+}: RatingCardProps): ReactNode {
+  const {t} = useTranslation('rating');
+  const openTitle = useOpenTitle();
+  const {formatDate, formatTitleType} = useFormatters();
+  return (
+    <TouchableCard
+      label={[title.name, t('stars', {count: stars}), review]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => openTitle(title.id)}
+      style={[styles.card, style]}>
+      <Poster title={title} width={64} />
+      <View style={styles.texts}>
+        <AppText variant="subtitle" numberOfLines={2}>
+          {title.name}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {joinDetails([formatTitleType(title), title.year])}
+        </AppText>
+        <View style={styles.stars}>
+          <StarRating stars={stars} />
+          <AppText variant="caption" color="secondaryText">
+            {formatDate(toDeviceDate(new Date(updatedAt)), {
+              day: 'numeric',
+              month: 'short',
+              year: 'numeric',
+            })}
+          </AppText>
+        </View>
+        {review ? (
+          <AppText numberOfLines={MAX_REVIEW_LINE_COUNT} style={styles.review}>
+            {review}
+          </AppText>
+        ) : null}
+      </View>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', gap: 14, padding: 12},
+  texts: {flex: 1, justifyContent: 'center'},
+  stars: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: 6,
+  },
+  review: {marginTop: spacing.sm},
+});

@@ -1,0 +1,88 @@
+import {CrownIcon} from '@solar-icons/react-native/bold/crown';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '@/components/base/Button';
+import {PageFade} from '@/components/base/PageFade';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {PagedList} from '@/components/layout/PagedList';
+import {ScrollContent} from '@/components/layout/ScrollContent';
+import type {RankingQuery} from '@/hooks/useRanking';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
+import type {Ranking} from '@/services/api/generated/api';
+import {PinnedPosition, PlayInvitation} from './PinnedPosition';
+import {Podium, PODIUM_STEPS} from './Podium';
+import {RankingRow} from './RankingRow';
+import {TimeLeft} from './TimeLeft';
+
+interface RankingListProps {
+  /** Its `items` are those of every loaded page. */
+  ranking: Ranking;
+  query: RankingQuery;
+}
+
+export function RankingList({
+  ranking: {items, endsAt, currentUser},
+  query,
+}: RankingListProps): ReactNode {
+  const {t} = useTranslation('rankings');
+  const navigation = useStackNavigation();
+  const {bottomPadding} = useScreenLayout();
+  const [overlayHeight, setOverlayHeight] = useState(bottomPadding);
+
+  function openPlayHub(): void {
+    navigation.navigate('PlayTab', {screen: 'PlayHub', pop: true});
+  }
+
+  if (items.length === 0) {
+    return (
+      <ScrollContent>
+        <TimeLeft endsAt={endsAt} onEnd={query.refetch} />
+        <EmptyState
+          icon={CrownIcon}
+          message={t('empty.message')}
+          caption={t('empty.caption')}>
+          <Button label={t('play')} onPress={openPlayHub} />
+        </EmptyState>
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <PagedList
+        query={query}
+        data={items.slice(PODIUM_STEPS.length)}
+        renderItem={({item}) => <RankingRow entry={item} />}
+        ListHeaderComponent={
+          <>
+            <TimeLeft endsAt={endsAt} onEnd={query.refetch} />
+            <Podium entries={items} />
+          </>
+        }
+        contentContainerStyle={{paddingBottom: overlayHeight}}
+      />
+      <View
+        onLayout={event => setOverlayHeight(event.nativeEvent.layout.height)}
+        style={[styles.overlay, {paddingBottom: bottomPadding}]}>
+        <PageFade start={0} />
+        {currentUser ? (
+          <PinnedPosition entry={currentUser} />
+        ) : (
+          <PlayInvitation onPlay={openPlayHub} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    padding: 12,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SkeletonBlock} from '@/components/feedback/Skeleton';
+import {radii, spacing} from '@/styles/tokens';
+import {PODIUM_ORDER, PODIUM_STEPS} from './Podium';
+
+const ROW_COUNT = 6;
+
+export function RankingSkeleton(): ReactNode {
+  return (
+    <View style={styles.skeleton}>
+      <View style={styles.podium}>
+        {PODIUM_ORDER.map(index => {
+          const {avatarSize, height} = PODIUM_STEPS[index];
+          return (
+            <View key={index} style={styles.column}>
+              <SkeletonBlock
+                width={avatarSize}
+                height={avatarSize}
+                borderRadius={radii.pill}
+              />
+              <SkeletonBlock width="70%" height={14} />
+              <SkeletonBlock width="100%" height={height} />
+            </View>
+          );
+        })}
+      </View>
+      {Array.from({length: ROW_COUNT}, (_, index) => (
+        <SkeletonBlock key={index} height={40} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: {gap: spacing.md, padding: spacing.gutter, paddingTop: 60},
+  podium: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
+  column: {flex: 1, alignItems: 'center', gap: spacing.md},
+});
