@@ -1,11 +1,17 @@
 import {useAutomaticSync} from '@/hooks/useAutomaticSync';
 import {usePracticePackDownload} from '@/hooks/usePracticePack';
 import {usePushDelivery} from '@/hooks/usePushDelivery';
+import {useReminders} from '@/hooks/useReminders';
+import {useSystemTheme} from '@/hooks/useSystemTheme';
+import {useWidgetUpdates} from '@/hooks/useWidgetUpdates';
 
 /** Work that belongs to no screen. */
 export function BackgroundEffects(): null {
   useAutomaticSync();
   usePracticePackDownload();
   usePushDelivery();
+  useReminders();
+  useSystemTheme();
+  useWidgetUpdates();
   return null;
 }

@@ -33,6 +33,8 @@ export function createFakeAdapters(): FakeAdapters {
     widgetStore: createFakeWidgetStore(),
     secureStorage: fakeSecureStorage,
     fileSharing: createFakeFileSharing(),
+    // Neither Jest nor the preview has system UI to theme.
+    applySystemTheme: () => {},
     TrailerPlayer: FakeTrailerPlayer,
     LinearGradient: SvgLinearGradient,
   };

@@ -1,5 +1,6 @@
-import type {ComponentType} from 'react';
+import type {ComponentType, JSXElementConstructor} from 'react';
 import type {ViewProps} from 'react-native';
+import type {ThemePreference} from '@/services/api/generated/api';
 import type {FileSharing} from './FileSharing';
 import type {PushGateway} from './PushGateway';
 import type {ReminderScheduler} from './ReminderScheduler';
@@ -36,6 +37,8 @@ export interface DeviceAdapters {
   secureStorage: SecureStorage;
   fileSharing: FileSharing;
   widgetStore: WidgetStore;
+  /** Themes what the system draws: the keyboard, its dialogs and the window behind the app. */
+  applySystemTheme(preference: ThemePreference, backgroundColor: string): void;
   TrailerPlayer: ComponentType<TrailerPlayerProps>;
-  LinearGradient: ComponentType<LinearGradientProps>;
+  LinearGradient: JSXElementConstructor<LinearGradientProps>;
 }

@@ -6,6 +6,6 @@ export interface Reminder {
 }
 
 export interface ReminderScheduler {
-  /** Cancels every scheduled reminder and schedules these instead. */
+  /** Schedules these and cancels all others. One whose time has passed is left as it is, scheduled or not. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
 }

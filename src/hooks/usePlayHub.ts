@@ -4,10 +4,10 @@ import {USER_DATA_KEY} from '@/services/cache/queryKeys';
 import {useSessionStatus} from './useAccount';
 
 /** Makes no request for a guest. `useLocalProgress` adds unsent practice matches to its `progress`. */
-export function usePlayHub(): UseQueryResult<PlayHub> {
+export function usePlayHub(isEnabled = true): UseQueryResult<PlayHub> {
   return useQuery({
     queryKey: [USER_DATA_KEY, 'playHub'],
     queryFn: ({signal}) => getPlayHub({signal}),
-    enabled: useSessionStatus() === 'signedIn',
+    enabled: useSessionStatus() === 'signedIn' && isEnabled,
   });
 }

@@ -1,12 +1,13 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {hide as hideSplashScreen} from 'expo-splash-screen';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useSessionStatus} from '@/hooks/useAccount';
 import {SignInScreen} from '@/screens/auth/SignInScreen';
 import {VerifyCodeScreen} from '@/screens/auth/VerifyCodeScreen';
 import {useColors} from '@/styles/theme';
 import {linking} from './linking';
+import {NotificationLinks} from './NotificationLinks';
 import type {RootParamList} from './routeTypes';
 import {TabNavigator} from './TabNavigator';
 
@@ -15,12 +16,19 @@ const Stack = createNativeStackNavigator<RootParamList>();
 export function RootNavigator(): ReactNode {
   const {background} = useColors();
   const sessionStatus = useSessionStatus();
+  const [isReady, setIsReady] = useState(false);
+
+  function markReady(): void {
+    setIsReady(true);
+    hideSplashScreen();
+  }
+
   return (
     <NavigationContainer
       linking={linking}
       theme={{...DefaultTheme, colors: {...DefaultTheme.colors, background}}}
       documentTitle={{enabled: false}}
-      onReady={hideSplashScreen}>
+      onReady={markReady}>
       {/* `lastUnhandled` opens a deep link received while signed out, once the user signs in. */}
       <Stack.Navigator
         screenOptions={{headerShown: false}}
@@ -34,6 +42,7 @@ export function RootNavigator(): ReactNode {
           </>
         )}
       </Stack.Navigator>
+      {isReady && <NotificationLinks />}
     </NavigationContainer>
   );
 }

@@ -1,7 +1,7 @@
 import {Mutex} from 'async-mutex';
 import type {
   MessageListener,
-  NotificationPermission,
+  SystemNotifications,
   PushGateway,
 } from '@/adapters/PushGateway';
 import {
@@ -12,7 +12,7 @@ import {deliverPendingNotifications} from './deliverPendingNotifications';
 import {clearPushStorage, getOrCreatePushToken} from './pushStorage';
 
 /** The operating system's part of push delivery. */
-export interface NotificationCenter extends NotificationPermission {
+export interface NotificationCenter extends SystemNotifications {
   displayNotification(notification: AppNotification): Promise<void>;
   removeDisplayedNotifications(): Promise<void>;
 }
@@ -21,7 +21,7 @@ export interface NotificationCenter extends NotificationPermission {
 export function createPushGateway({
   displayNotification,
   removeDisplayedNotifications,
-  ...permission
+  ...systemNotifications
 }: NotificationCenter): PushGateway {
   // The foreground and the background task share this gateway and can overlap.
   const mutex = new Mutex();
@@ -60,7 +60,7 @@ export function createPushGateway({
   }
 
   return {
-    ...permission,
+    ...systemNotifications,
     registerToken: () => mutex.runExclusive(registerToken),
     unregisterToken: () => mutex.runExclusive(unregisterToken),
     fetchMessages: () => mutex.runExclusive(fetchMessages),
