@@ -26,6 +26,8 @@ function createProject(platform) {
   return {
     ...preset,
     displayName: platform,
+    // StatusBar keeps an immediate's handle between tests, and Node hangs when it clears a fake one.
+    fakeTimers: {doNotFake: ['setImmediate', 'clearImmediate']},
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     resolver: '<rootDir>/dev/testing/jestResolver.js',
     moduleNameMapper: {
