@@ -7,7 +7,7 @@ import {offsetPageQuerySchema} from './offsetPage.js';
 import {getPerson} from './people/getPerson.js';
 import {personDetailsSchema} from './people/schemas.js';
 import {listReleases} from './releases/listReleases.js';
-import {releasePageSchema} from './releases/schemas.js';
+import {releasePageSchema, releaseQuerySchema} from './releases/schemas.js';
 import {getSeason} from './title/getSeason.js';
 import {getTitle} from './title/getTitle.js';
 import {seasonSchema, titleDetailsSchema} from './title/schemas.js';
@@ -66,8 +66,8 @@ export const catalogRoutes: Route[] = [
     path: '/releases',
     operationId: 'listReleases',
     summary: "Lists this week's releases in Brazil",
-    query: offsetPageQuerySchema,
+    query: releaseQuerySchema,
     response: releasePageSchema,
-    handleRequest: (context, {query}) => listReleases(context, query.cursor),
+    handleRequest: (context, {query}) => listReleases(context, query),
   }),
 ];

@@ -35,3 +35,27 @@ it('ends its last page with the least popular release', async () => {
 
   expect(body).toMatchObject({items: [{id: titleIds[0]}], nextCursor: null});
 });
+
+it('sorts by date, and by popularity within a day', async () => {
+  const laterId = await insertTitle(database, {
+    releaseDateBR: '2027-01-14',
+    popularity: 90,
+  });
+  const obscureId = await insertTitle(database, {
+    releaseDateBR: '2027-01-12',
+    popularity: 1,
+  });
+  const popularId = await insertTitle(database, {
+    releaseDateBR: '2027-01-12',
+    popularity: 2,
+  });
+  const {api} = await signIn();
+
+  const {body} = await api.get('/releases').query({sort: 'date'});
+
+  expect(body.items.map(title => title.id)).toEqual([
+    popularId,
+    obscureId,
+    laterId,
+  ]);
+});

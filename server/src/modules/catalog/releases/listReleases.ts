@@ -2,17 +2,17 @@ import {getWeekRange, toBrazilDate} from '../../../time/brazilDate.js';
 import type {CatalogContext} from '../catalogCache.js';
 import {readOffsetPage} from '../offsetPage.js';
 import {listReleasesBetween} from './listReleasesBetween.js';
-import type {ReleasePage} from './schemas.js';
+import type {ReleasePage, ReleaseQuery} from './schemas.js';
 
 const PAGE_SIZE = 40;
 
 export async function listReleases(
   context: CatalogContext,
-  cursor?: string,
+  {cursor, sort}: ReleaseQuery,
 ): Promise<ReleasePage> {
   const week = getWeekRange(toBrazilDate(context.now));
   const page = await readOffsetPage(cursor, PAGE_SIZE, range =>
-    listReleasesBetween(context, {...week, ...range}),
+    listReleasesBetween(context, {...week, ...range, sort}),
   );
   return {...week, ...page};
 }

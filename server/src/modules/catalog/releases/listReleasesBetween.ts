@@ -8,6 +8,15 @@ import {
   toTitleSummary,
   type TitleSummary,
 } from '../titleSummary.js';
+import type {ReleaseQuery} from './schemas.js';
+
+interface ReleaseRange {
+  startDate: IsoDate;
+  endDate: IsoDate;
+  limit: number;
+  offset?: number;
+  sort?: ReleaseQuery['sort'];
+}
 
 const getReleasesQuery = memoizePerDatabase(database =>
   database
@@ -23,17 +32,25 @@ const getReleasesQuery = memoizePerDatabase(database =>
         isNull(titles.deletedAt),
       ),
     )
-    .orderBy(desc(titles.popularity), titles.id)
+    .orderBy(
+      sql`CASE WHEN ${sql.placeholder('sort')} = 'date' THEN ${titles.releaseDateBR} END`,
+      desc(titles.popularity),
+      titles.id,
+    )
     .offset(sql.placeholder('offset'))
     .limit(sql.placeholder('limit'))
     .prepare('list_releases'),
 );
 
-/** Lists the Brazilian releases from `startDate` to `endDate` inclusive, the most popular first. */
+/** Lists the Brazilian releases from `startDate` to `endDate` inclusive, by default the most popular first. */
 export async function listReleasesBetween(
   {database, locale}: CatalogContext,
-  range: {startDate: IsoDate; endDate: IsoDate; limit: number; offset?: number},
+  range: ReleaseRange,
 ): Promise<TitleSummary[]> {
-  const rows = await getReleasesQuery(database).execute({offset: 0, ...range});
+  const rows = await getReleasesQuery(database).execute({
+    offset: 0,
+    sort: 'popularity',
+    ...range,
+  });
   return rows.map(row => toTitleSummary(row, locale));
 }

@@ -1,5 +1,12 @@
 import {z} from 'zod';
+import {offsetPageQuerySchema} from '../offsetPage.js';
 import {titleSummarySchema} from '../titleSummary.js';
+
+export const releaseQuerySchema = offsetPageQuerySchema.extend({
+  sort: z.enum(['popularity', 'date']).default('popularity'),
+});
+
+export type ReleaseQuery = z.infer<typeof releaseQuerySchema>;
 
 export const releasePageSchema = z
   .object({
@@ -7,7 +14,7 @@ export const releasePageSchema = z
       .date()
       .describe('The Monday of the current week in Brazil.'),
     endDate: z.iso.date(),
-    items: z.array(titleSummarySchema).describe('The most popular first.'),
+    items: z.array(titleSummarySchema),
     nextCursor: z.string().nullable(),
   })
   .meta({id: 'ReleasePage'});
