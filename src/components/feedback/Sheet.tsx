@@ -1,5 +1,11 @@
 import {CloseIcon} from '@solar-icons/react-native/linear/close';
-import {useEffect, useRef, type ComponentRef, type ReactNode} from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
@@ -48,7 +54,8 @@ export function Sheet({
 
   // After a drag, RBSheet calls the `onClose` of its first render.
   const onDismissRef = useRef<() => void>(undefined);
-  useEffect(() => {
+  // With reduced motion, `close` above calls back synchronously, so this effect must run first.
+  useLayoutEffect(() => {
     onDismissRef.current = isOpen ? onClose : undefined;
   }, [isOpen, onClose]);
 
