@@ -11,8 +11,8 @@ import {storeInteractionEdits} from './storeInteractionEdits.js';
 import {storeRatingEdits} from './storeRatingEdits.js';
 
 const MIN_STARS = 1;
-const MAX_STARS = 5;
-const MAX_REVIEW_LENGTH = 2000;
+export const MAX_STARS = 5;
+export const MAX_REVIEW_LENGTH = 2000;
 
 function validateRating({stars, review}: RatingChange): void {
   if (!Number.isInteger(stars) || stars < MIN_STARS || stars > MAX_STARS) {

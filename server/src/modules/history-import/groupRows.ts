@@ -1,0 +1,45 @@
+import {compact, groupBy, uniq} from 'es-toolkit';
+import {normalizeName} from '../search/normalizeName.js';
+import type {HistoryRow} from './historyRow.js';
+
+/** The rows, from any of the files, that describe one title. */
+export interface RowGroup extends Pick<
+  HistoryRow,
+  'name' | 'year' | 'titleId' | 'imdbId' | 'type'
+> {
+  rows: HistoryRow[];
+  /** The files have another film with this name and year. */
+  hasNamesake: boolean;
+}
+
+export function createNameKey(name: string, year?: number | null): string {
+  return `${normalizeName(name)}|${year}`;
+}
+
+function createGroups(
+  rowLists: HistoryRow[][],
+  hasNamesake: boolean,
+): RowGroup[] {
+  return rowLists.map(rows => {
+    const {name = '', year, titleId, imdbId, type} = rows[0] ?? {};
+    return {name, year, titleId, imdbId, type, rows, hasNamesake};
+  });
+}
+
+function splitNamesakes(rows: HistoryRow[]): RowGroup[] {
+  const hasNamesake = uniq(compact(rows.map(row => row.filmUri))).length > 1;
+  return createGroups(
+    hasNamesake
+      ? Object.values(groupBy(rows, row => `uri:${row.filmUri}`))
+      : [rows],
+    hasNamesake,
+  );
+}
+
+export function groupRows(rows: HistoryRow[]): RowGroup[] {
+  const rowsByKey = groupBy(rows, ({titleId, imdbId, name, year}) => {
+    const id = titleId ?? imdbId;
+    return id ? `id:${id}` : createNameKey(name, year);
+  });
+  return Object.values(rowsByKey).flatMap(splitNamesakes);
+}
