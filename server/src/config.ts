@@ -13,6 +13,7 @@ export const catalogSourceConfigSchema = z.object({
   TMDB_API_URL: z.url().default('https://api.themoviedb.org/3'),
   TMDB_EXPORT_URL: z.url().default('https://files.tmdb.org/p/exports'),
   WIKIDATA_SPARQL_URL: z.url().default('https://query.wikidata.org/sparql'),
+  MAIL_FROM: z.string().optional(),
 });
 
 export const jobConfigSchema = databaseConfigSchema.extend(

@@ -35,14 +35,8 @@ async function fetchFacts(
   titleIds: string[],
 ): Promise<FactsRecord[] | null> {
   try {
-    const statements = await fetchStatements(
-      catalogSources.WIKIDATA_SPARQL_URL,
-      titleIds,
-    );
-    const labels = await fetchLabels(
-      catalogSources.WIKIDATA_SPARQL_URL,
-      statements,
-    );
+    const statements = await fetchStatements(catalogSources, titleIds);
+    const labels = await fetchLabels(catalogSources, statements);
     return mapFacts(titleIds, statements, labels);
   } catch (error) {
     logger.warn(

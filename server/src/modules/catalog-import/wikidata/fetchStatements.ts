@@ -1,5 +1,6 @@
 import {compact, uniq} from 'es-toolkit';
 import {z} from 'zod';
+import type {CatalogSourceConfig} from '../../../config.js';
 import {parseTitleId} from '../tmdb/titleIds.js';
 import {runSparqlQuery} from './runSparqlQuery.js';
 
@@ -50,7 +51,7 @@ export type WikidataStatement = z.infer<typeof statementSchema>;
 export type WikidataLabel = z.infer<typeof labelSchema>;
 
 export function fetchStatements(
-  sparqlUrl: string,
+  sources: CatalogSourceConfig,
   titleIds: string[],
 ): Promise<WikidataStatement[]> {
   const values = titleIds.map(titleId => {
@@ -62,12 +63,12 @@ SELECT DISTINCT ?titleId ?relation ?item ?date ?author WHERE {
   VALUES (?titleId ?idProperty ?tmdbId) { ${values.join(' ')} }
   ${STATEMENT_PATTERNS}
 }`;
-  return runSparqlQuery(sparqlUrl, query, statementSchema);
+  return runSparqlQuery(sources, query, statementSchema);
 }
 
 /** Fetches the labels of the items and authors that `statements` name. */
 export async function fetchLabels(
-  sparqlUrl: string,
+  sources: CatalogSourceConfig,
   statements: WikidataStatement[],
 ): Promise<WikidataLabel[]> {
   // An "unknown value" is a blank node, not an item.
@@ -83,5 +84,5 @@ SELECT ?item ?label (LANG(?label) AS ?language) WHERE {
   ?item rdfs:label ?label .
   FILTER(LCASE(LANG(?label)) IN ("pt-br", "pt", "en", "es", "mul"))
 }`;
-  return runSparqlQuery(sparqlUrl, query, labelSchema);
+  return runSparqlQuery(sources, query, labelSchema);
 }
