@@ -1,7 +1,8 @@
-import type {
-  LinkingOptions,
-  PathConfig,
-  PathConfigMap,
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type PathConfig,
+  type PathConfigMap,
 } from '@react-navigation/native';
 import {FIRST_ROUTE_BY_TAB} from './routeRules';
 import type {RootParamList, StackParamList, TabName} from './routeTypes';
@@ -68,6 +69,9 @@ function createTabConfig(
 /** `matine://title/movie:603` opens in Home; a tab's path in front, as in `matine://play/rankings`, selects that tab. */
 export const linking: LinkingOptions<RootParamList> = {
   prefixes: [LINK_PREFIX],
+  // The root path names no screen, so a guest opens on the Play hub.
+  getStateFromPath: (path, config) =>
+    path === '/' ? undefined : getStateFromPath(path, config),
   config: {
     screens: {
       Tabs: {
