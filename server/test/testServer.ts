@@ -15,6 +15,7 @@ import {runJob} from '../src/jobs/runJob.js';
 import {createLogger} from '../src/logger.js';
 import {findOrCreateUser} from '../src/modules/account/findOrCreateUser.js';
 import {createSession} from '../src/modules/auth/createSession.js';
+import {invalidateCatalogCache} from '../src/modules/catalog/catalogCache.js';
 import {createAbsentSources} from './absentSources.js';
 import {createTestDatabase, deleteAllRows} from './testDatabase.js';
 
@@ -53,6 +54,7 @@ export async function setUpTestServer(): Promise<TestServer> {
 
   beforeEach(async () => {
     await deleteAllRows(database);
+    invalidateCatalogCache(database);
     context.clock.setTime(TEST_START_TIME);
     context.mailer.sentMails.length = 0;
   });

@@ -1,14 +1,11 @@
-import {beforeEach, expect, it} from 'vitest';
+import {expect, it} from 'vitest';
 import {insertTitle} from '../../../test/catalogFactories.js';
 import {setUpTestServer} from '../../../test/testServer.js';
 import {trendingTitles} from '../../db/schema/catalog.js';
 import {stories} from '../../db/schema/editorial.js';
-import {invalidateCatalogCache} from '../catalog/catalogCache.js';
 import {homeSchema} from './schemas.js';
 
 const {database, clock, signIn} = await setUpTestServer();
-
-beforeEach(() => invalidateCatalogCache(database));
 
 async function getHome(language = 'pt') {
   const {api} = await signIn();

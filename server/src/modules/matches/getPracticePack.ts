@@ -1,7 +1,7 @@
 import {max} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Queryable} from '../../db/database.js';
-import {memoizePerDatabase} from '../catalog/memoizePerDatabase.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {practicePacks} from '../../db/schema/questions.js';
 import type {RequestContext} from '../../http/defineRoute.js';
 import type {Locale} from '../../i18n/locale.js';

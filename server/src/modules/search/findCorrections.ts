@@ -4,7 +4,7 @@ import type {Database} from '../../db/database.js';
 import {personDocuments, titleDocuments} from '../../db/schema/search.js';
 import {createWordCorrector} from './createWordCorrector.js';
 import {listNamePatterns} from './listNamePatterns.js';
-import {memoizePerDatabase} from '../catalog/memoizePerDatabase.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {BASE_FAME} from './rankDocuments.js';
 import type {SearchFilters} from './schemas.js';
 import {bindParameter, selectDocuments} from './selectDocuments.js';

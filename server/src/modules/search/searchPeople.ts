@@ -2,7 +2,7 @@ import {eq, sql} from 'drizzle-orm';
 import type {Database} from '../../db/database.js';
 import {people} from '../../db/schema/catalog.js';
 import {personDocuments} from '../../db/schema/search.js';
-import {memoizePerDatabase} from '../catalog/memoizePerDatabase.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {createRankingParameters, rankDocuments} from './rankDocuments.js';
 import type {PersonResult} from './schemas.js';
 

@@ -9,7 +9,7 @@ import {browseTitles} from './browseTitles.js';
 import {decodeCursor, encodeCursor} from './cursor.js';
 import {findCorrections, MAX_CORRECTION_COUNT} from './findCorrections.js';
 import {normalizeName} from './normalizeName.js';
-import {memoizePerDatabase} from '../catalog/memoizePerDatabase.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {createRankingParameters, rankDocuments} from './rankDocuments.js';
 import {
   PAGE_SIZE,

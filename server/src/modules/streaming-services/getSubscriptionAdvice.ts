@@ -5,8 +5,8 @@ import {watchlistItems} from '../../db/schema/watchlist.js';
 import {ApiError} from '../../http/apiError.js';
 import {UNAUTHORIZED} from '../../http/commonErrors.js';
 import type {RequestContext} from '../../http/defineRoute.js';
-import {memoizePerDatabase} from '../catalog/memoizePerDatabase.js';
-import {selectJsonArray} from '../catalog/selectJsonArray.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
+import {selectJsonArray} from '../../db/selectJsonArray.js';
 import {
   streamingServiceColumns,
   type StreamingService,

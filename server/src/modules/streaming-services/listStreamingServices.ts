@@ -1,7 +1,7 @@
 import {isNotNull, sql} from 'drizzle-orm';
 import type {Database} from '../../db/database.js';
 import {streamingServices} from '../../db/schema/catalog.js';
-import {memoizePerDatabase} from '../catalog/memoizePerDatabase.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {
   streamingServiceColumns,
   type StreamingService,

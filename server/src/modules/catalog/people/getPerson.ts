@@ -4,9 +4,9 @@ import {CREDIT_ROLES, credits, people} from '../../../db/schema/catalog.js';
 import {ApiError} from '../../../http/apiError.js';
 import {NOT_FOUND} from '../../../http/commonErrors.js';
 import type {RequestContext} from '../../../http/defineRoute.js';
-import {memoizePerDatabase} from '../memoizePerDatabase.js';
+import {memoizePerDatabase} from '../../../db/memoizePerDatabase.js';
 import {personSummaryColumns} from '../personSummary.js';
-import {selectJsonArray} from '../selectJsonArray.js';
+import {selectJsonArray} from '../../../db/selectJsonArray.js';
 import {titleSummaryColumns, toTitleSummary} from '../titleSummary.js';
 import type {PersonDetails} from './schemas.js';
 

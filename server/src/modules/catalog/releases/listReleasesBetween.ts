@@ -2,7 +2,7 @@ import {and, between, desc, isNull, sql} from 'drizzle-orm';
 import {titles} from '../../../db/schema/catalog.js';
 import type {IsoDate} from '../../../time/brazilDate.js';
 import type {CatalogContext} from '../catalogCache.js';
-import {memoizePerDatabase} from '../memoizePerDatabase.js';
+import {memoizePerDatabase} from '../../../db/memoizePerDatabase.js';
 import {
   titleSummaryColumns,
   toTitleSummary,

@@ -3,7 +3,7 @@ import {seasons, titles} from '../../../db/schema/catalog.js';
 import {ApiError} from '../../../http/apiError.js';
 import {NOT_FOUND} from '../../../http/commonErrors.js';
 import type {RequestContext} from '../../../http/defineRoute.js';
-import {memoizePerDatabase} from '../memoizePerDatabase.js';
+import {memoizePerDatabase} from '../../../db/memoizePerDatabase.js';
 import type {Season} from './schemas.js';
 import {isTitleVisible} from './titleVisibility.js';
 

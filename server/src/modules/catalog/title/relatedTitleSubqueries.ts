@@ -1,6 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {credits, people} from '../../../db/schema/catalog.js';
-import {selectJsonArray} from '../selectJsonArray.js';
+import {selectJsonArray} from '../../../db/selectJsonArray.js';
 import {titleSummaryColumns} from '../titleSummary.js';
 
 const MAX_DIRECTOR_TITLE_COUNT = 4;

@@ -14,9 +14,9 @@ import {
   ratings,
   titleRatingAggregates,
 } from '../../../db/schema/library.js';
-import {memoizePerDatabase} from '../memoizePerDatabase.js';
+import {memoizePerDatabase} from '../../../db/memoizePerDatabase.js';
 import {personSummaryColumns} from '../personSummary.js';
-import {selectJsonArray} from '../selectJsonArray.js';
+import {selectJsonArray} from '../../../db/selectJsonArray.js';
 import {streamingServiceColumns} from '../streamingServiceSummary.js';
 import {titleSummaryColumns} from '../titleSummary.js';
 import {

@@ -1,4 +1,4 @@
-import type {Database} from '../../db/database.js';
+import type {Database} from './database.js';
 
 /** Creates a value, such as a prepared statement, once for each database. */
 export function memoizePerDatabase<Value>(
