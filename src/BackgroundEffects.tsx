@@ -1,4 +1,5 @@
 import {useAutomaticSync} from '@/hooks/useAutomaticSync';
+import {usePlayHub} from '@/hooks/usePlayHub';
 import {usePracticePackDownload} from '@/hooks/usePracticePack';
 import {usePushDelivery} from '@/hooks/usePushDelivery';
 import {useReminders} from '@/hooks/useReminders';
@@ -8,6 +9,8 @@ import {useWidgetUpdates} from '@/hooks/useWidgetUpdates';
 /** Work that belongs to no screen. */
 export function BackgroundEffects(): null {
   useAutomaticSync();
+  // Offline practice builds on the hub's cached progress, even if the hub was never opened.
+  usePlayHub();
   usePracticePackDownload();
   usePushDelivery();
   useReminders();
