@@ -28,12 +28,9 @@ interface RankingRequest {
 /** The subquery `ranked (id, fame, position)`. `createRankingParameters` fills its placeholders. */
 export function rankDocuments(table: DocumentTable): SQL {
   const candidateLimit = bindParameter('candidateLimit', 'integer');
-  // `IS TRUE` keeps this out of the index scan: checking the few rows that have
-  // a whole name costs less than reading a filter's long list of rows.
-  const matchesFilters = sql`(tokens @@ ${bindParameter('filteredNameQuery', 'tsquery')}) IS TRUE`;
   return sql`(
     WITH candidates AS (
-      ${selectDocuments(table, bindParameter('nameQuery', 'tsquery'), candidateLimit, matchesFilters)}
+      ${selectDocuments(table, bindParameter('nameQuery', 'tsquery'), candidateLimit)}
       UNION ALL
       ${selectDocuments(table, bindParameter('wordQuery', 'tsquery'), candidateLimit)}
       LIMIT ${candidateLimit}
@@ -84,8 +81,7 @@ export function createRankingParameters({
     .sort((first, second) => second.weight - first.weight);
   const windowSize = pageSize * PAGES_PER_WINDOW;
   return {
-    nameQuery,
-    filteredNameQuery: matchAll([nameQuery, ...filterTerms]),
+    nameQuery: matchAll([nameQuery, ...filterTerms]),
     wordQuery: matchAll([
       createQuery(matchWords),
       `!${nameQuery}`,

@@ -17,12 +17,11 @@ export function selectDocuments(
   table: DocumentTable,
   tsquery: SQL,
   limit: SQL | number,
-  condition: SQL = sql`true`,
 ): SQL {
   const tierQueries = TIER_MIN_FAMES.map(
     (_minFame, tier) => sql`(
       SELECT id, fame, names FROM ${table}
-      WHERE tier = ${sql.raw(String(tier))} AND tokens @@ ${tsquery} AND ${condition}
+      WHERE tier = ${sql.raw(String(tier))} AND tokens @@ ${tsquery}
       ORDER BY fame DESC, id LIMIT ${limit}
     )`,
   );
