@@ -63,6 +63,7 @@ export function applyPracticeWrites(
 ): Progress {
   const xp = Math.max(progress.xp, ...writes.map(write => write.totalXp));
   const streak = writes
+    .filter(({upload}) => !upload.abandoned)
     .map(({upload}) => upload.deviceDate)
     .reduce(addStreakDate, progress);
   const yesterday = addDays(today, -1);

@@ -66,11 +66,12 @@ export function Countdown({
 
   useEffect(() => {
     if (isRunning && seconds === 0) {
+      fraction.set(0);
       notifyExpired();
     } else if (isRunning && seconds <= WARNING_SECONDS) {
       playSelectionHaptic();
     }
-  }, [isRunning, seconds]);
+  }, [isRunning, seconds, fraction]);
 
   return (
     <View

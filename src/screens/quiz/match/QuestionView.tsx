@@ -3,23 +3,23 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Animated, {FadeInRight} from 'react-native-reanimated';
 import {AppText} from '@/components/base/AppText';
-import type {MatchQuestion} from '@/services/api/generated/api';
 import type {MatchSession} from '@/services/quiz/quizTypes';
 import {spacing, type TextVariant} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
+import {splitPrompt, type PromptParts} from '../splitPrompt';
 import {AnswerOption, type OptionState} from './AnswerOption';
+import {ClueCard} from './ClueCard';
 import {QuestionArtwork} from './QuestionArtwork';
-import {QuoteCard} from './QuoteCard';
 import {useMatchLayout} from './useMatchLayout';
 
 const DIFFICULTY_KEYS = ['easy', 'medium', 'hard'] as const;
-const MAX_SHORT_PROMPT_LENGTH = 56;
+const MAX_SHORT_PROMPT_LENGTH = 72;
 
 function getPromptVariant(
-  {prompt, quote}: MatchQuestion,
+  {heading, clue}: PromptParts,
   isCompact: boolean,
 ): TextVariant {
-  if (quote === null && prompt.length <= MAX_SHORT_PROMPT_LENGTH) {
+  if (clue === null && heading.length <= MAX_SHORT_PROMPT_LENGTH) {
     return isCompact ? 'section' : 'headline';
   }
   return isCompact ? 'subtitle' : 'section';
@@ -46,6 +46,7 @@ export function QuestionView({session}: {session: MatchSession}): ReactNode {
   const {isCompact} = useMatchLayout();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const {question, outcome} = session;
+  const {heading, clue} = splitPrompt(question);
   const imagePath = question.imagePath ?? outcome?.title.backdropPath ?? null;
   const difficultyKey = DIFFICULTY_KEYS[question.difficulty - 1];
 
@@ -64,10 +65,10 @@ export function QuestionView({session}: {session: MatchSession}): ReactNode {
       <Animated.View
         entering={FadeInRight}
         style={[styles.content, isCompact && styles.compactContent]}>
-        {question.quote === null ? (
+        {clue === null ? (
           <QuestionArtwork category={question.category} imagePath={imagePath} />
         ) : (
-          <QuoteCard quote={question.quote} imagePath={imagePath} />
+          <ClueCard clue={clue} imagePath={imagePath} />
         )}
         <View style={styles.prompt}>
           <AppText variant="overline" color="secondaryText">
@@ -79,8 +80,8 @@ export function QuestionView({session}: {session: MatchSession}): ReactNode {
           </AppText>
           <AppText
             role="heading"
-            variant={getPromptVariant(question, isCompact)}>
-            {question.prompt}
+            variant={getPromptVariant({heading, clue}, isCompact)}>
+            {heading}
           </AppText>
         </View>
         <View style={isCompact ? styles.compactOptions : styles.options}>

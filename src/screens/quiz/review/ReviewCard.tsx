@@ -7,6 +7,7 @@ import type {ReviewedAnswer} from '@/services/api/generated/api';
 import {sizes, spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
 import {ReportButton} from '../ReportButton';
+import {splitPrompt} from '../splitPrompt';
 import {VerdictIcon} from '../VerdictIcon';
 import {ReviewedTitle} from './ReviewedTitle';
 
@@ -45,6 +46,7 @@ interface ReviewCardProps {
 export function ReviewCard({answer, onReport}: ReviewCardProps): ReactNode {
   const {t} = useTranslation('quiz');
   const {options, optionIndex} = answer;
+  const {heading, clue} = splitPrompt(answer);
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
@@ -58,12 +60,8 @@ export function ReviewCard({answer, onReport}: ReviewCardProps): ReactNode {
         </AppText>
         <ReportButton onPress={onReport} />
       </View>
-      {answer.quote !== null && (
-        <AppText variant="section">“{answer.quote}”</AppText>
-      )}
-      <AppText variant={answer.quote === null ? 'subtitle' : 'body'}>
-        {answer.prompt}
-      </AppText>
+      <AppText variant="subtitle">{heading}</AppText>
+      {clue !== null && <AppText>{clue}</AppText>}
       {!answer.isCorrect && (
         <AnswerLine
           text={
