@@ -3,7 +3,6 @@ import {catalogJobs} from '../modules/catalog/jobs.js';
 import {catalogImportJobs} from '../modules/catalog-import/jobs.js';
 import {notificationJobs} from '../modules/notifications/jobs.js';
 import {questionJobs} from '../modules/questions/jobs.js';
-import {searchJobs} from '../modules/search/jobs.js';
 import {trophyJobs} from '../modules/trophies/jobs.js';
 import {watchlistJobs} from '../modules/watchlist/jobs.js';
 import type {Job} from './job.js';
@@ -12,7 +11,6 @@ export const jobs: Job[] = [
   ...authJobs,
   ...catalogImportJobs,
   ...catalogJobs,
-  ...searchJobs,
   ...watchlistJobs,
   ...notificationJobs,
   ...questionJobs,

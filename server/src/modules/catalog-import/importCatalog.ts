@@ -5,7 +5,6 @@ import {runJob} from '../../jobs/runJob.js';
 import {toBrazilDate} from '../../time/brazilDate.js';
 import {catalogJobs} from '../catalog/jobs.js';
 import {questionJobs} from '../questions/jobs.js';
-import {searchJobs} from '../search/jobs.js';
 import {createProgressReporter} from './createProgressReporter.js';
 import {findPendingTitleIds} from './findPendingTitleIds.js';
 import type {ImportContext} from './importContext.js';
@@ -26,11 +25,9 @@ const FIRST_STAGE_TITLE_COUNT = 2000;
 const PERSON_RANK_LIMIT = 2000;
 const FACTS_RANK_LIMIT = 20_000;
 
-const DERIVED_DATA_JOB_NAMES = [
-  ...searchJobs,
-  ...catalogJobs,
-  ...questionJobs,
-].map(job => job.name);
+const DERIVED_DATA_JOB_NAMES = [...catalogJobs, ...questionJobs].map(
+  job => job.name,
+);
 
 /** Imports the `titleLimit` most popular titles. Stored titles are not fetched again, so a repeated run resumes. */
 export async function importCatalog(

@@ -1,3 +1,0 @@
-import type {Job} from '../../jobs/job.js';
-
-export const searchJobs: Job[] = [];
