@@ -39,7 +39,7 @@ interface TitleRowProps {
   onPress(): void;
 }
 
-function TitleRow({title, onPress}: TitleRowProps): ReactNode {
+export function TitleRow({title, onPress}: TitleRowProps): ReactNode {
   const {formatTitleType} = useFormatters();
   return (
     <Touchable

@@ -1,0 +1,53 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '@/components/base/AppText';
+import {Card} from '@/components/base/Card';
+import {useFormatters} from '@/hooks/useFormatters';
+import type {HistoryCounts} from '@/services/api/generated/api';
+import {useColors} from '@/styles/theme';
+import {spacing} from '@/styles/tokens';
+import {IMPORTED_LISTS, LIST_APPEARANCE} from './listAppearance';
+
+export function CountTiles({counts}: {counts: HistoryCounts}): ReactNode {
+  const {t} = useTranslation('history');
+  const {formatNumber} = useFormatters();
+  const colors = useColors();
+  return (
+    <View style={styles.grid}>
+      {IMPORTED_LISTS.map(list => {
+        const {icon: Icon, iconColor} = LIST_APPEARANCE[list];
+        const name = t(`list.${list}`);
+        const count = `${counts[list] > 0 ? '+' : ''}${formatNumber(counts[list])}`;
+        return (
+          <Card
+            key={list}
+            accessible
+            role="group"
+            aria-label={`${name}: ${count}`}
+            style={styles.tile}>
+            <View style={styles.texts}>
+              <AppText variant="headline">{count}</AppText>
+              <AppText variant="caption" color="secondaryText">
+                {name}
+              </AppText>
+            </View>
+            <Icon size={26} color={colors[iconColor]} />
+          </Card>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 12,
+  },
+  texts: {flex: 1},
+});
