@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
+import {useOwnServices} from '@/hooks/useOwnServices';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {TitleOffers} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 import {OfferGroup} from './OfferGroup';
-import {useOwnServices} from './useOwnServices';
 
 const STORE_OFFER_TYPES = ['rent', 'buy'] as const;
 const LOGO_SIZE = 32;

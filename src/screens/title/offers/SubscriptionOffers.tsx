@@ -5,12 +5,12 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Touchable} from '@/components/base/Touchable';
 import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
+import {useOwnServices} from '@/hooks/useOwnServices';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import type {StreamingService} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {OfferGroup} from './OfferGroup';
-import {useOwnServices} from './useOwnServices';
 
 export function SubscriptionOffers({
   streamingServices,
