@@ -50,6 +50,23 @@ describe.each([{}, {sort: 'newest'}, {query: 'title'}, {query: 'tilte'}])(
 
       expect(names).toEqual(['Title A']);
     });
+
+    it('keeps the titles of any of several streaming services', async () => {
+      for (const serviceId of ['netflix', 'mubi', 'globoplay']) {
+        const titleId = await insertTitle(database, {
+          name: `Title ${serviceId}`,
+        });
+        await setOffers(database, titleId, [serviceId]);
+        await indexTitles(database, [titleId]);
+      }
+
+      const names = await searchTitleNames(server, {
+        ...request,
+        streamingServiceId: 'netflix,mubi',
+      });
+
+      expect(names.sort()).toEqual(['Title mubi', 'Title netflix']);
+    });
   },
 );
 

@@ -1,6 +1,6 @@
 import {
   and,
-  arrayContains,
+  arrayOverlaps,
   asc,
   desc,
   eq,
@@ -24,15 +24,16 @@ import {
   type SearchRequest,
   type TitlePage,
 } from './schemas.js';
-import {toFilterTokens} from './tokens.js';
+import {toFilterTokenGroups} from './tokens.js';
 
 const cursorSchema = z.object({lastKey: userTextSchema});
 
 function filterByTokens(filters: SearchFilters): SQL | undefined {
-  const tokens = toFilterTokens(filters);
-  return tokens.length > 0
-    ? arrayContains(browseEntries.filterTokens, tokens)
-    : undefined;
+  return and(
+    ...toFilterTokenGroups(filters).map(tokens =>
+      arrayOverlaps(browseEntries.filterTokens, tokens),
+    ),
+  );
 }
 
 /** A range lets the scan of a date index start at the period instead of reading up to it. */

@@ -10,8 +10,8 @@ import type {SearchFilters} from './schemas.js';
 import {bindParameter, selectDocuments} from './selectDocuments.js';
 import {splitTrailingYear} from './splitTrailingYear.js';
 import {listRequiredWords} from './stopWords.js';
-import {quoteToken, toFilterTokens, toTypoTokens} from './tokens.js';
-import {matchAll, matchAny, matchPrefix} from './tsquery.js';
+import {quoteToken, toTypoTokens} from './tokens.js';
+import {matchAll, matchAny, matchPrefix, toFilterTerms} from './tsquery.js';
 
 const CANDIDATE_LIMIT = 40;
 export const MAX_CORRECTION_COUNT = 3;
@@ -58,7 +58,7 @@ export async function findCorrections(
   const candidates = await STATEMENTS[subject](database).execute({
     typoQuery: matchAll([
       ...words.map(matchSimilarWords),
-      ...toFilterTokens(filters).map(quoteToken),
+      ...toFilterTerms(filters),
     ]),
     limit: CANDIDATE_LIMIT,
   });

@@ -6,7 +6,7 @@ import type {SearchFilters} from './schemas.js';
 import {bindParameter, selectDocuments} from './selectDocuments.js';
 import {listRequiredWords} from './stopWords.js';
 import {quoteToken, toFilterTokens, toNameToken} from './tokens.js';
-import {matchAll, matchAny, matchPrefix} from './tsquery.js';
+import {matchAll, matchAny, matchPrefix, toFilterTerms} from './tsquery.js';
 
 /**
  * Matches are read whole names first, then by fame, and each run of this many pages
@@ -75,7 +75,7 @@ export function createRankingParameters({
       ),
     );
   const nameQuery = createQuery(text => quoteToken(toNameToken(text)));
-  const filterTerms = toFilterTokens(filters).map(quoteToken);
+  const filterTerms = toFilterTerms(filters);
   const patterns = interpretations
     .flatMap(({text, weight}) => listNamePatterns(text, weight))
     .sort((first, second) => second.weight - first.weight);

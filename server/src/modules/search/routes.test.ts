@@ -20,6 +20,7 @@ it.each([
   {year: 'abc'},
   {decade: 1995},
   {country: 'Brasil'},
+  {streamingServiceId: 'netflix,'},
   {sort: 'rating'},
   {cursor: 'abc'},
   {query: 'a', cursor: encodeCursor({phrases: ['a'], offset: -20})},

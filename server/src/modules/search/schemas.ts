@@ -6,9 +6,22 @@ import {titleSummarySchema} from '../catalog/titleSummary.js';
 export const PAGE_SIZE = 20;
 const MAX_QUERY_LENGTH = 200;
 const MAX_CURSOR_LENGTH = 4000;
+const MAX_SERVICE_LIST_LENGTH = 4000;
 
 const tmdbIdSchema = z.coerce.number().pipe(z.int32().positive());
 const yearSchema = z.coerce.number().int().min(1800).max(2200);
+
+const streamingServiceIdsSchema = z
+  .string()
+  .max(MAX_SERVICE_LIST_LENGTH)
+  .refine(
+    ids =>
+      ids
+        .split(',')
+        .every(id => streamingServiceIdSchema.safeParse(id).success),
+    'must be comma-separated streaming service ids',
+  )
+  .describe('One id, or several separated by commas to match any of them');
 
 const searchFiltersSchema = z.object({
   type: z
@@ -23,7 +36,7 @@ const searchFiltersSchema = z.object({
     .regex(/^[A-Za-z]{2}$/)
     .toUpperCase()
     .optional(),
-  streamingServiceId: streamingServiceIdSchema.optional(),
+  streamingServiceId: streamingServiceIdsSchema.optional(),
   franchiseId: tmdbIdSchema.optional(),
 });
 

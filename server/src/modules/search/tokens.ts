@@ -27,6 +27,18 @@ export function toFilterTokens(filters: {
     .map(([name, value]) => `#${name}:${value}`);
 }
 
+/** A title matches `filters` when it has at least one token of every group. */
+export function toFilterTokenGroups({
+  streamingServiceId,
+  ...otherFilters
+}: SearchFilters): string[][] {
+  const groups = toFilterTokens(otherFilters).map(token => [token]);
+  const serviceTokens = streamingServiceId
+    ?.split(',')
+    .flatMap(id => toFilterTokens({streamingServiceId: id}));
+  return serviceTokens ? [...groups, serviceTokens] : groups;
+}
+
 /**
  * A word and its misspelling share at least one of these tokens. Prefixes that
  * differ by one typo are equal after one deletion from each; a long word with

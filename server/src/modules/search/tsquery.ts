@@ -1,5 +1,11 @@
 import {uniq} from 'es-toolkit';
-import {MAX_STORED_PREFIX_LENGTH, quoteToken, toPrefixToken} from './tokens.js';
+import type {SearchFilters} from './schemas.js';
+import {
+  MAX_STORED_PREFIX_LENGTH,
+  quoteToken,
+  toFilterTokenGroups,
+  toPrefixToken,
+} from './tokens.js';
 
 export function matchAll(terms: string[]): string {
   return `(${uniq(terms).join(' & ')})`;
@@ -7,6 +13,12 @@ export function matchAll(terms: string[]): string {
 
 export function matchAny(terms: string[]): string {
   return `(${uniq(terms).join(' | ')})`;
+}
+
+export function toFilterTerms(filters: SearchFilters): string[] {
+  return toFilterTokenGroups(filters).map(tokens =>
+    matchAny(tokens.map(quoteToken)),
+  );
 }
 
 export function matchPrefix(prefix: string): string {

@@ -2,6 +2,7 @@ import {desc} from 'drizzle-orm';
 import {groupBy, sortBy} from 'es-toolkit';
 import {facetCounts} from '../../../db/schema/catalogIndexes.js';
 import type {Locale} from '../../../i18n/locale.js';
+import {listStreamingServices} from '../../streaming-services/listStreamingServices.js';
 import {cacheCatalogReader, type CatalogContext} from '../catalogCache.js';
 import {toCountry} from '../countries.js';
 import {toGenres} from '../genres.js';
@@ -41,14 +42,16 @@ function toCountryEntries(
 
 async function readIndexes(context: CatalogContext): Promise<CatalogIndexes> {
   const {database, locale} = context;
-  const [facetRows, franchisePage, trending] = await Promise.all([
-    database
-      .select()
-      .from(facetCounts)
-      .orderBy(desc(facetCounts.titleCount), facetCounts.value),
-    listFranchises(context),
-    listTrendingTitles(context),
-  ]);
+  const [facetRows, franchisePage, streamingServices, trending] =
+    await Promise.all([
+      database
+        .select()
+        .from(facetCounts)
+        .orderBy(desc(facetCounts.titleCount), facetCounts.value),
+      listFranchises(context),
+      listStreamingServices(database),
+      listTrendingTitles(context),
+    ]);
   const {
     genre = [],
     decade = [],
@@ -65,6 +68,7 @@ async function readIndexes(context: CatalogContext): Promise<CatalogIndexes> {
       titleCount: drama[0]?.titleCount ?? 0,
       countries: toCountryEntries(dramaCountry, locale),
     },
+    streamingServices,
     trending,
   };
 }

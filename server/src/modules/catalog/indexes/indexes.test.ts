@@ -1,6 +1,10 @@
 import {range} from 'es-toolkit';
 import {expect, it} from 'vitest';
-import {insertTitle, localizeText} from '../../../../test/catalogFactories.js';
+import {
+  insertTitle,
+  localizeText,
+  setOffers,
+} from '../../../../test/catalogFactories.js';
 import {setUpTestServer} from '../../../../test/testServer.js';
 import {franchises} from '../../../db/schema/catalog.js';
 
@@ -69,6 +73,16 @@ it('counts a co-produced drama once in total and once per country', async () => 
       {code: 'KR', titleCount: 1},
     ],
   });
+});
+
+it('lists the streaming services that a search can filter on', async () => {
+  const titleId = await insertTitle(database);
+  await setOffers(database, titleId, ['netflix']);
+  await setOffers(database, titleId, ['apple-tv'], 'rent');
+
+  const {streamingServices} = await getRefreshedIndexes();
+
+  expect(streamingServices).toMatchObject([{id: 'netflix'}]);
 });
 
 it('lists only franchises that have at least two titles', async () => {

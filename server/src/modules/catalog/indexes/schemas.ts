@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {countrySchema} from '../countries.js';
 import {genreSchema} from '../genres.js';
+import {streamingServiceSchema} from '../streamingServiceSummary.js';
 import {titleSummarySchema} from '../titleSummary.js';
 
 const genreEntrySchema = genreSchema
@@ -47,6 +48,7 @@ export const catalogIndexesSchema = z
     countries: z.array(countryEntrySchema),
     franchises: z.array(franchiseSummarySchema),
     dramas: dramaIndexSchema,
+    streamingServices: z.array(streamingServiceSchema),
     trending: z.array(titleSummarySchema),
   })
   .meta({id: 'CatalogIndexes'});
