@@ -6,7 +6,7 @@ import type {
   SearchResults,
   StreamingServiceDetails,
 } from '@/services/api/generated/api';
-import {createTitleSummary, NETFLIX} from './catalogFactories';
+import {createTitleSummary, GLOBOPLAY, NETFLIX} from './catalogFactories';
 
 export const CITY_OF_GOD = createTitleSummary({
   id: 'movie:598',
@@ -55,6 +55,7 @@ export function createCatalogIndexes(
       titleCount: 8,
       countries: [{code: 'KR', name: 'Coreia do Sul', titleCount: 6}],
     },
+    streamingServices: [NETFLIX, GLOBOPLAY],
     trending: [
       createTitleSummary({id: 'movie:496243', name: 'Parasita', year: 2019}),
     ],
