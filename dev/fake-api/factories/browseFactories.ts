@@ -50,7 +50,6 @@ export function createCatalogIndexes(
       {code: 'BR', name: 'Brasil', titleCount: 20},
       {code: 'US', name: 'Estados Unidos', titleCount: 50},
     ],
-    franchises: [createFranchiseSummary()],
     dramas: {
       titleCount: 8,
       countries: [{code: 'KR', name: 'Coreia do Sul', titleCount: 6}],

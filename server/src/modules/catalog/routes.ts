@@ -48,7 +48,8 @@ export const catalogRoutes: Route[] = [
     method: 'get',
     path: '/indexes',
     operationId: 'getIndexes',
-    summary: 'Returns the five indexes with their counts, and trending titles',
+    summary:
+      'Returns genres, decades, countries and dramas with their counts, streaming services and trending titles',
     response: catalogIndexesSchema,
     handleRequest: getIndexes,
   }),

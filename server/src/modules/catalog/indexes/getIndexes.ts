@@ -7,7 +7,6 @@ import {cacheCatalogReader, type CatalogContext} from '../catalogCache.js';
 import {toCountry} from '../countries.js';
 import {toGenres} from '../genres.js';
 import {listTrendingTitles} from '../listTrendingTitles.js';
-import {listFranchises} from './listFranchises.js';
 import type {CatalogIndexes} from './schemas.js';
 
 const FIRST_COUNTRY_CODE = 'BR';
@@ -42,16 +41,14 @@ function toCountryEntries(
 
 async function readIndexes(context: CatalogContext): Promise<CatalogIndexes> {
   const {database, locale} = context;
-  const [facetRows, franchisePage, streamingServices, trending] =
-    await Promise.all([
-      database
-        .select()
-        .from(facetCounts)
-        .orderBy(desc(facetCounts.titleCount), facetCounts.value),
-      listFranchises(context),
-      listStreamingServices(database),
-      listTrendingTitles(context),
-    ]);
+  const [facetRows, streamingServices, trending] = await Promise.all([
+    database
+      .select()
+      .from(facetCounts)
+      .orderBy(desc(facetCounts.titleCount), facetCounts.value),
+    listStreamingServices(database),
+    listTrendingTitles(context),
+  ]);
   const {
     genre = [],
     decade = [],
@@ -63,7 +60,6 @@ async function readIndexes(context: CatalogContext): Promise<CatalogIndexes> {
     genres: toGenreEntries(genre, locale),
     decades: toDecadeEntries(decade),
     countries: toCountryEntries(country, locale),
-    franchises: franchisePage.items,
     dramas: {
       titleCount: drama[0]?.titleCount ?? 0,
       countries: toCountryEntries(dramaCountry, locale),

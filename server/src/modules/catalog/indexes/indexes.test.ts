@@ -88,10 +88,12 @@ it('lists the streaming services that a search can filter on', async () => {
 it('lists only franchises that have at least two titles', async () => {
   await insertFranchise(1, [1977, 1983]);
   await insertFranchise(2, [2001]);
+  await runJob('refresh-catalog-indexes');
+  const {api} = await signIn();
 
-  const indexes = await getRefreshedIndexes();
+  const {body: page} = await api.get('/franchises');
 
-  expect(indexes.franchises).toMatchObject([
+  expect(page.items).toMatchObject([
     {name: 'Saga 1', titleCount: 2, startYear: 1977, endYear: 1983},
   ]);
 });

@@ -46,7 +46,6 @@ export const catalogIndexesSchema = z
     genres: z.array(genreEntrySchema),
     decades: z.array(decadeEntrySchema),
     countries: z.array(countryEntrySchema),
-    franchises: z.array(franchiseSummarySchema),
     dramas: dramaIndexSchema,
     streamingServices: z.array(streamingServiceSchema),
     trending: z.array(titleSummarySchema),
