@@ -41,5 +41,13 @@ export function AmbientBackdrop({
 
 const styles = StyleSheet.create({
   frame: {position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden'},
-  image: {flex: 1, margin: -BLUR_RADIUS, opacity: 0.42},
+  // The blur's soft edges and the image's upper third stay outside the frame.
+  image: {
+    position: 'absolute',
+    top: '-60%',
+    bottom: '-30%',
+    left: '-15%',
+    right: '-15%',
+    opacity: 0.42,
+  },
 });

@@ -11,7 +11,6 @@ import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {useTitle} from '@/hooks/useTitle';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import {ThemeContext} from '@/styles/theme';
-import {AmbientBackdrop} from './AmbientBackdrop';
 import {GalleryViewer} from './gallery/GalleryViewer';
 import {MissingContent} from './MissingContent';
 import {LANDSCAPE_ASPECT_RATIO} from './Thumbnail';
@@ -28,9 +27,7 @@ export function GalleryScreen({route}: ScreenProps<'Gallery'>): ReactNode {
   return (
     <ThemeContext value="dark">
       <LightStatusBar />
-      <Screen
-        isFullWidth
-        background={<AmbientBackdrop path={paths[imageIndex]} />}>
+      <Screen isFullWidth>
         <DetailHeader heading={query.data?.name ?? t('gallery.heading')} />
         <OutdatedTag query={query} />
         <QueryContent

@@ -26,6 +26,7 @@ export function TitleScreen({route}: ScreenProps<'Title'>): ReactNode {
 
   return (
     <Screen
+      glowColor={title?.backdropPath === null ? 'violet' : undefined}
       background={
         <AmbientBackdrop path={title?.backdropPath} isHidden={isScrolled} />
       }>

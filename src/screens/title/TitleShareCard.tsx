@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: 40,
   },
-  backdrop: {opacity: 0.55},
+  backdrop: {margin: -spacing.xxl, opacity: 0.6},
   poster: {marginBottom: spacing.md, borderRadius: 18},
   rating: {
     flexDirection: 'row',

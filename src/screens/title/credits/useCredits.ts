@@ -13,11 +13,11 @@ export function useCredits({
   cast,
   crew,
 }: TitleDetails): Record<'cast' | 'crew', Credit[]> {
-  const {t} = useTranslation('title');
+  const {t} = useTranslation('person');
   return {
     cast: cast.map(({character, ...person}) => ({
       ...person,
-      caption: character || t('credits.cast'),
+      caption: character || t('role.cast'),
     })),
     crew: crew.map(({roles, ...person}) => ({
       ...person,

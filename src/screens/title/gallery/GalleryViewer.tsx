@@ -24,6 +24,7 @@ export function GalleryViewer({
   const {bottomPadding} = useScreenLayout();
   const pagerRef = useRef<FlatList<string>>(null);
   const [initialIndex] = useState(imageIndex);
+  const [height, setHeight] = useState<number>();
   const total = title.galleryPaths.length;
 
   function showImage(index: number): void {
@@ -42,6 +43,7 @@ export function GalleryViewer({
         initialScrollIndex={initialIndex}
         initialNumToRender={1}
         windowSize={3}
+        onLayout={({nativeEvent: {layout}}) => setHeight(layout.height)}
         getItemLayout={(_, index) => ({
           index,
           length: width,
@@ -56,6 +58,7 @@ export function GalleryViewer({
           <ZoomableImage
             path={path}
             width={width}
+            height={height}
             label={t('gallery.image', {position: index + 1, total})}
           />
         )}

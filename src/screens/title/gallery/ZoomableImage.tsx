@@ -14,6 +14,8 @@ const MAX_SCALE = 4;
 interface ZoomableImageProps {
   path: string;
   width: number;
+  /** Undefined until the pager is measured. */
+  height?: number;
   label: string;
 }
 
@@ -21,6 +23,7 @@ interface ZoomableImageProps {
 export function ZoomableImage({
   path,
   width,
+  height,
   label,
 }: ZoomableImageProps): ReactNode {
   const scale = useSharedValue(1);
@@ -44,7 +47,11 @@ export function ZoomableImage({
   }));
   return (
     <GestureDetector gesture={pinchGesture} touchAction="pan-x">
-      <View accessible role="img" aria-label={label} style={styles.page}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        style={[styles.page, {height}]}>
         <Animated.View style={zoomStyle}>
           <Thumbnail
             path={path}

@@ -40,6 +40,6 @@ export function ReadersAverage({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 5},
+  row: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5},
   readerCount: {flexShrink: 1},
 });

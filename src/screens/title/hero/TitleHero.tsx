@@ -29,16 +29,13 @@ export function TitleHero({title}: TitleProps): ReactNode {
             style={title.name.length > LONG_NAME_LENGTH && styles.longName}>
             {title.name}
           </AppText>
-          <View style={styles.details}>
+          <AppText variant="caption" color="secondaryText">
+            {caption}
+          </AppText>
+          <View style={styles.ratings}>
             <AgeRatingBadge ageRating={title.ageRating} />
-            <AppText
-              variant="caption"
-              color="secondaryText"
-              style={styles.caption}>
-              {caption}
-            </AppText>
+            <ReadersAverage aggregate={title.ratingAggregate} />
           </View>
-          <ReadersAverage aggregate={title.ratingAggregate} />
         </View>
       </View>
     </View>
@@ -47,6 +44,5 @@ export function TitleHero({title}: TitleProps): ReactNode {
 
 const styles = StyleSheet.create({
   longName: {fontSize: 18, lineHeight: 23},
-  details: {flexDirection: 'row', alignItems: 'center', gap: 7},
-  caption: {flex: 1},
+  ratings: {flexDirection: 'row', alignItems: 'center', gap: 10},
 });

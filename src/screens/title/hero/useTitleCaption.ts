@@ -3,21 +3,26 @@ import {useFormatters} from '@/hooks/useFormatters';
 import type {TitleDetails} from '@/services/api/generated/api';
 import {joinDetails} from '@/utils/joinDetails';
 
-const MAX_GENRE_COUNT = 2;
+/** About one line beside the poster. */
+const MAX_CAPTION_LENGTH = 36;
 
-/** Returns a line such as "2002 • 2h 10min • Crime, Drama". */
+/** Returns a line such as "2002 • 2h 10min • Crime, Drama", with the second genre only if it fits. */
 export function useTitleCaption(title: TitleDetails): string {
   const {t} = useTranslation('title');
   const {formatRuntime, formatTitleType} = useFormatters();
-  const caption = joinDetails([
-    title.year,
-    title.seasonCount
-      ? t('seasonCount', {count: title.seasonCount})
-      : formatRuntime(title.runtimeMinutes ?? 0),
-    title.genres
-      .slice(0, MAX_GENRE_COUNT)
-      .map(({name}) => name)
-      .join(', '),
-  ]);
-  return caption || formatTitleType(title);
+  const duration = title.seasonCount
+    ? t('seasonCount', {count: title.seasonCount})
+    : formatRuntime(title.runtimeMinutes ?? 0);
+
+  function formatCaption(genreCount: number): string {
+    const genreNames = title.genres.slice(0, genreCount).map(({name}) => name);
+    return joinDetails([
+      title.year,
+      duration,
+      genreNames.join(', ') || formatTitleType(title),
+    ]);
+  }
+
+  const caption = formatCaption(2);
+  return caption.length <= MAX_CAPTION_LENGTH ? caption : formatCaption(1);
 }

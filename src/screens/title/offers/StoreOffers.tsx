@@ -4,12 +4,11 @@ import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
 import {useOwnServices} from '@/hooks/useOwnServices';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {TitleOffers} from '@/services/api/generated/api';
-import {spacing} from '@/styles/tokens';
 import {OfferGroup} from './OfferGroup';
 
 const STORE_OFFER_TYPES = ['rent', 'buy'] as const;
-const LOGO_SIZE = 32;
-const LOGO_GAP = 6;
+const LOGO_SIZE = 30;
+const LOGO_GAP = 4;
 /** The gutters, the card's padding and both labels. */
 const WIDTH_WITHOUT_LOGOS = 220;
 
@@ -54,6 +53,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: LOGO_GAP,
-    paddingVertical: spacing.sm,
+    paddingVertical: 9,
   },
 });

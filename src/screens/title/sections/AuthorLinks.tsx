@@ -11,7 +11,7 @@ const MAX_AUTHOR_COUNT = 4;
 
 /** Names a series' creators, or else the directors. */
 export function AuthorLinks({crew}: {crew: CrewMember[]}): ReactNode {
-  const {t} = useTranslation('title');
+  const {t} = useTranslation('person');
   const navigation = useStackNavigation();
   const role = crew.some(({roles}) => roles.includes('creator'))
     ? 'creator'
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xs,
-    marginVertical: -spacing.xs,
+    marginVertical: -12,
   },
   role: {marginRight: spacing.xs},
   link: {minHeight: sizes.touchTarget, flexShrink: 1, justifyContent: 'center'},

@@ -68,10 +68,10 @@ const useStyles = createThemedStyles(colors => ({
   entry: {flexDirection: 'row', alignItems: 'flex-start', paddingRight: 4},
   numeral: {
     marginTop: 74,
-    marginRight: -6,
+
     fontSize: 92,
     lineHeight: 110,
-    letterSpacing: -4,
+    letterSpacing: -2,
   },
   currentCard: {width: POSTER_WIDTH},
   currentPoster: {marginBottom: 6, borderWidth: 2, borderColor: colors.accent},

@@ -11,10 +11,8 @@ export function OverviewSection({title, onRate}: RatableTitleProps): ReactNode {
   const {rating} = title.viewer;
   return (
     <View style={styles.section}>
-      <View>
-        {title.synopsis !== null && <ExpandableText text={title.synopsis} />}
-        <AuthorLinks crew={title.crew} />
-      </View>
+      {title.synopsis !== null && <ExpandableText text={title.synopsis} />}
+      <AuthorLinks crew={title.crew} />
       <QuizLink title={title} />
       {rating && <OwnRatingCard rating={rating} onPress={onRate} />}
     </View>
@@ -23,7 +21,7 @@ export function OverviewSection({title, onRate}: RatableTitleProps): ReactNode {
 
 const styles = StyleSheet.create({
   section: {
-    gap: spacing.sm,
+    gap: 12,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,

@@ -3,10 +3,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LinkCard} from '@/components/base/LinkCard';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {MIN_QUESTION_COUNT} from '@/screens/quiz/builder/builderLimits';
 import {useColors} from '@/styles/theme';
 import type {TitleProps} from '../TitleProps';
-
-const MIN_QUESTION_COUNT = 5;
 
 export function QuizLink({title: {id, questionCount}}: TitleProps): ReactNode {
   const {t} = useTranslation('title');
