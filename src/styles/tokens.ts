@@ -62,6 +62,8 @@ export const gradients = {
   action: ['#9333EA', '#DB2F68'],
   /** For rings and marks, never under text. */
   mark: [sharedColors.violet, sharedColors.pink],
+  /** Keeps white text legible at the foot of artwork. */
+  captionScrim: ['#05040D00', '#05040DB3', '#05040DE6'],
   /** Keeps a light status bar legible over artwork. */
   statusBarScrim: ['#05040DCC', '#05040D00'],
 };

@@ -6,17 +6,21 @@ import {spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import type {Option} from '../base/SegmentedControl';
 import {Touchable} from '../base/Touchable';
+import {Banner} from './Banner';
 import {Sheet, type SheetProps} from './Sheet';
 
 const ROW_HEIGHT = 52;
 /** The half row shows that the list scrolls. */
 const MAX_VISIBLE_ROW_COUNT = 8.5;
+const EMPTY_ROW_COUNT = 2;
 
 interface OptionSheetProps<Value> extends Pick<
   SheetProps,
   'isOpen' | 'heading' | 'onClose'
 > {
   options: Option<Value>[];
+  /** Shown while `options` is empty. */
+  emptyMessage?: string;
   selectedValue: Value | undefined;
   onSelect(value: Value): void;
 }
@@ -24,6 +28,7 @@ interface OptionSheetProps<Value> extends Pick<
 /** A single choice from a list. Choosing closes the sheet. */
 export function OptionSheet<Value extends string | number>({
   options,
+  emptyMessage,
   selectedValue,
   onSelect,
   ...sheetProps
@@ -39,10 +44,14 @@ export function OptionSheet<Value extends string | number>({
   return (
     <Sheet
       contentHeight={
-        Math.min(options.length, MAX_VISIBLE_ROW_COUNT) * ROW_HEIGHT +
+        Math.min(options.length || EMPTY_ROW_COUNT, MAX_VISIBLE_ROW_COUNT) *
+          ROW_HEIGHT +
         spacing.md
       }
       {...sheetProps}>
+      {options.length === 0 && emptyMessage !== undefined && (
+        <Banner message={emptyMessage} />
+      )}
       <ScrollView role="radiogroup" contentContainerStyle={styles.list}>
         {options.map(({value, label}) => {
           const isSelected = value === selectedValue;

@@ -1,5 +1,9 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import type {ReactNode} from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type {ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useGridLayout, useScreenLayout} from '@/hooks/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
@@ -26,6 +30,7 @@ interface PosterGridProps<Title> extends Omit<
   getCaption?(title: Title): string | undefined;
   /** The infinite query that supplies `titles`. */
   paging?: PagingState;
+  ref?: Ref<FlashListRef<Title[]>>;
 }
 
 /** A page's virtualized grid of titles. Its header spans the full width. */
