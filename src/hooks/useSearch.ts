@@ -17,12 +17,17 @@ import {useDebouncedValue} from './useDebouncedValue';
 const DEBOUNCE_DELAY_MS = 200;
 
 interface SearchMatches {
+  /** The text that was matched, which lags behind the text being typed. */
+  query: string;
   titles: TitleSummary[];
   people: PersonResult[];
 }
 
-function mergePages(data: InfiniteData<SearchResults, unknown>): SearchMatches {
+function mergePages(
+  data: InfiniteData<SearchResults & {query: string}, unknown>,
+): SearchMatches {
   return {
+    query: data.pages[0]?.query ?? '',
     titles: getPagedItems(data),
     people: data.pages.flatMap(page => page.people),
   };
@@ -41,8 +46,10 @@ export function useSearch({
   return useInfiniteQuery({
     ...cursorPaging,
     queryKey: ['search', params],
-    queryFn: ({pageParam: cursor, signal}) =>
-      searchCatalog({...params, cursor}, {signal}),
+    queryFn: async ({pageParam: cursor, signal}) => ({
+      ...(await searchCatalog({...params, cursor}, {signal})),
+      query: debouncedQuery,
+    }),
     select: mergePages,
     placeholderData: keepPreviousData,
     persister: undefined,

@@ -1,11 +1,91 @@
-import type {ReactNode} from 'react';
-import {DetailHeader} from '@/components/layout/DetailHeader';
+import {MagnifierIcon} from '@solar-icons/react-native/linear/magnifier';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '@/components/base/IconButton';
+import {BackdropRow} from '@/components/browse/BackdropRow';
+import {OutdatedTag} from '@/components/feedback/OutdatedTag';
+import {QueryContent} from '@/components/feedback/QueryContent';
+import {FloatingHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
+import {Section} from '@/components/layout/Section';
+import {PosterGrid} from '@/components/titles/PosterGrid';
+import {useStreamingServiceDetails} from '@/hooks/useBrowse';
+import {useScrollThreshold} from '@/hooks/useScrollThreshold';
+import type {ScreenProps} from '@/navigation/routeTypes';
+import {NoTitles} from '@/components/browse/NoTitles';
+import {SearchPill} from './SearchPill';
+import {ServiceHero, ServiceSkeleton} from './ServiceHero';
+import {ServiceSearch} from './ServiceSearch';
 
-export function StreamingServiceScreen(): ReactNode {
+const HEADER_SCROLL_OFFSET = 150;
+
+interface ServiceCatalogProps {
+  query: ReturnType<typeof useStreamingServiceDetails>;
+  onSearch(): void;
+}
+
+function ServiceCatalog({query, onSearch}: ServiceCatalogProps): ReactNode {
+  const {t} = useTranslation('browse');
+  const {isScrolled, scrollProps} = useScrollThreshold(HEADER_SCROLL_OFFSET);
+  const searchLabel = t('service.field', {name: query.data?.name});
+  return (
+    <>
+      <FloatingHeader heading={query.data?.name} isScrolled={isScrolled}>
+        {isScrolled && (
+          <IconButton
+            icon={MagnifierIcon}
+            label={searchLabel}
+            onPress={onSearch}
+          />
+        )}
+      </FloatingHeader>
+      <QueryContent query={query} skeleton={<ServiceSkeleton />}>
+        {service => (
+          <PosterGrid
+            titles={service.items}
+            paging={query}
+            ListHeaderComponent={
+              <>
+                <ServiceHero service={service} />
+                <OutdatedTag query={query} />
+                {service.highlights.length > 0 && (
+                  <Section heading={t('service.highlights')}>
+                    <BackdropRow titles={service.highlights} />
+                  </Section>
+                )}
+                {service.items.length > 0 && (
+                  <Section
+                    heading={t('service.catalog')}
+                    caption={t('service.credit')}>
+                    <SearchPill label={searchLabel} onPress={onSearch} />
+                  </Section>
+                )}
+              </>
+            }
+            ListEmptyComponent={<NoTitles />}
+            {...scrollProps}
+          />
+        )}
+      </QueryContent>
+    </>
+  );
+}
+
+export function StreamingServiceScreen({
+  route,
+}: ScreenProps<'StreamingService'>): ReactNode {
+  const query = useStreamingServiceDetails(route.params.streamingServiceId);
+  const [isSearching, setIsSearching] = useState(false);
   return (
     <Screen>
-      <DetailHeader heading="StreamingService" />
+      {isSearching && query.data ? (
+        <ServiceSearch
+          service={query.data}
+          onClose={() => setIsSearching(false)}
+        />
+      ) : (
+        <ServiceCatalog query={query} onSearch={() => setIsSearching(true)} />
+      )}
     </Screen>
   );
 }

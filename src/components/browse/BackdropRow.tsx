@@ -1,0 +1,29 @@
+import type {ReactNode} from 'react';
+import {useFormatters} from '@/hooks/useFormatters';
+import {useOpenTitle} from '@/hooks/useStackNavigation';
+import type {TitleSummary} from '@/services/api/generated/api';
+import {joinDetails} from '@/utils/joinDetails';
+import {HorizontalList} from '../layout/HorizontalList';
+import {BackdropCard} from './BackdropCard';
+
+const CARD_SIZE = {width: 232, height: 136};
+
+export function BackdropRow({titles}: {titles: TitleSummary[]}): ReactNode {
+  const {formatTitleType} = useFormatters();
+  const openTitle = useOpenTitle();
+  return (
+    <HorizontalList
+      data={titles}
+      keyExtractor={title => title.id}
+      renderItem={({item: title}) => (
+        <BackdropCard
+          name={title.name}
+          caption={joinDetails([formatTitleType(title), title.year])}
+          backdropPath={title.backdropPath}
+          onPress={() => openTitle(title.id)}
+          {...CARD_SIZE}
+        />
+      )}
+    />
+  );
+}

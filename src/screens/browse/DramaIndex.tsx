@@ -1,0 +1,62 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {INDEX_TILE_SIZE} from '@/components/browse/IndexTile';
+import {SectionHeader} from '@/components/layout/Section';
+import {useIndexes, useTitleList} from '@/hooks/useBrowse';
+import {useGridLayout} from '@/hooks/useScreenLayout';
+import type {CatalogIndexes} from '@/services/api/generated/api';
+import {IndexEntryTile, type IndexEntry} from './IndexEntryTile';
+import {GridRow} from './IndexGrid';
+import {TitleListGrid} from './TitleListGrid';
+
+function DramaTiles({dramas}: Pick<CatalogIndexes, 'dramas'>): ReactNode {
+  const {t} = useTranslation('browse');
+  const {columnWidth} = useGridLayout(INDEX_TILE_SIZE.width);
+  const entries: IndexEntry[] = [
+    {
+      name: t('allDramas'),
+      monogram: 'Do',
+      titleCount: dramas.titleCount,
+      listParams: {type: 'drama'},
+    },
+    ...dramas.countries.map(({code, name, titleCount}): IndexEntry => ({
+      name,
+      monogram: code,
+      titleCount,
+      listParams: {
+        heading: t('dramasByCountry', {country: name}),
+        type: 'drama',
+        country: code,
+      },
+    })),
+  ];
+  return (
+    <GridRow>
+      {entries.map((entry, tileIndex) => (
+        <IndexEntryTile
+          key={entry.name}
+          entry={entry}
+          width={columnWidth}
+          tileIndex={tileIndex}
+        />
+      ))}
+    </GridRow>
+  );
+}
+
+export function DramaIndex(): ReactNode {
+  const {t} = useTranslation('browse');
+  const indexes = useIndexes().data;
+  const query = useTitleList({type: 'drama', sort: 'popularity'});
+  return (
+    <TitleListGrid
+      query={query}
+      header={
+        <>
+          {indexes && <DramaTiles dramas={indexes.dramas} />}
+          <SectionHeader heading={t('popularDramas')} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackdropCard} from '@/components/browse/BackdropCard';
+import {useFranchises} from '@/hooks/useBrowse';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {joinDetails} from '@/utils/joinDetails';
+import {IndexGrid} from './IndexGrid';
+
+const MIN_BANNER_SIZE = {width: 280, height: 168};
+
+export function FranchiseIndex(): ReactNode {
+  const {t} = useTranslation('browse');
+  const navigation = useStackNavigation();
+  const query = useFranchises();
+  return (
+    <IndexGrid
+      query={query}
+      paging={query}
+      items={query.data ?? []}
+      minCellSize={MIN_BANNER_SIZE}
+      renderCell={(
+        {id, name, backdropPath, titleCount, startYear, endYear},
+        width,
+      ) => (
+        <BackdropCard
+          name={name}
+          caption={joinDetails([
+            t('titleCount', {count: titleCount}),
+            startYear === endYear ? startYear : `${startYear}–${endYear}`,
+          ])}
+          backdropPath={backdropPath}
+          width={width}
+          height={MIN_BANNER_SIZE.height}
+          onPress={() =>
+            navigation.push('TitleList', {heading: name, franchiseId: id})
+          }
+        />
+      )}
+    />
+  );
+}

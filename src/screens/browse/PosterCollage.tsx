@@ -1,0 +1,66 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {PageFade} from '@/components/base/PageFade';
+import {EdgeFade} from '@/components/browse/EdgeFade';
+import {Poster} from '@/components/titles/Poster';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import type {TitleSummary} from '@/services/api/generated/api';
+import {sizes, spacing} from '@/styles/tokens';
+
+const POSTER_WIDTH = 104;
+const ROW_INDEXES = [0, 1, 2];
+const SIDE_FADE_LENGTH = 140;
+
+/** Tilted columns of posters that fill the parent and fade into the page. A short list repeats. */
+export function PosterCollage({titles}: {titles: TitleSummary[]}): ReactNode {
+  const {contentWidth, topPadding} = useScreenLayout();
+  const columnCount = Math.ceil(contentWidth / POSTER_WIDTH);
+  const titlesWithPosters = titles.filter(title => title.posterPath !== null);
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.collage]}>
+      <View style={styles.columns}>
+        {Array.from({length: columnCount}, (_, columnIndex) => (
+          <View
+            key={columnIndex}
+            style={[
+              styles.column,
+              columnIndex % 2 === 1 && styles.offsetColumn,
+            ]}>
+            {ROW_INDEXES.map(rowIndex => {
+              const title =
+                titlesWithPosters[
+                  (columnIndex * ROW_INDEXES.length + rowIndex) %
+                    titlesWithPosters.length
+                ];
+              return (
+                title && (
+                  <Poster key={rowIndex} title={title} width={POSTER_WIDTH} />
+                )
+              );
+            })}
+          </View>
+        ))}
+      </View>
+      <EdgeFade edge="top" length={2 * topPadding} />
+      {contentWidth === sizes.maxContentWidth && (
+        <>
+          <EdgeFade edge="left" length={SIDE_FADE_LENGTH} />
+          <EdgeFade edge="right" length={SIDE_FADE_LENGTH} />
+        </>
+      )}
+      <PageFade />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  collage: {alignItems: 'center', overflow: 'hidden'},
+  columns: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginTop: -130,
+    transform: [{rotate: '-8deg'}],
+  },
+  column: {gap: spacing.sm},
+  offsetColumn: {marginTop: spacing.xxl},
+});
