@@ -1,11 +1,90 @@
-import type {ReactNode} from 'react';
-import {DetailHeader} from '@/components/layout/DetailHeader';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Chip, ChipRow} from '@/components/base/Chip';
+import {NoTitles} from '@/components/browse/NoTitles';
+import {OutdatedTag} from '@/components/feedback/OutdatedTag';
+import {QueryContent} from '@/components/feedback/QueryContent';
+import {FloatingHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
+import {SectionHeader} from '@/components/layout/Section';
+import {PosterGrid} from '@/components/titles/PosterGrid';
+import {usePerson} from '@/hooks/usePerson';
+import {useScrollThreshold} from '@/hooks/useScrollThreshold';
+import type {ScreenProps} from '@/navigation/routeTypes';
+import type {CreditRole, FilmographyGroup} from '@/services/api/generated/api';
+import {joinDetails} from '@/utils/joinDetails';
+import {PersonHeader, PersonSkeleton} from './PersonHeader';
 
-export function PersonScreen(): ReactNode {
+const HEADER_SCROLL_OFFSET = 170;
+
+interface RolePillsProps {
+  filmography: FilmographyGroup[];
+  selectedRole: CreditRole;
+  onSelect(role: CreditRole): void;
+}
+
+function RolePills({
+  filmography,
+  selectedRole,
+  onSelect,
+}: RolePillsProps): ReactNode {
+  const {t} = useTranslation('person');
+  return (
+    <View style={styles.roles}>
+      <SectionHeader heading={t('filmography')} />
+      <ChipRow>
+        {filmography.map(({role, titles}) => (
+          <Chip
+            key={role}
+            text={t('rolePill', {
+              role: t(`role.${role}`),
+              titleCount: titles.length,
+            })}
+            isSelected={role === selectedRole}
+            onPress={() => onSelect(role)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+export function PersonScreen({route}: ScreenProps<'Person'>): ReactNode {
+  const query = usePerson(route.params.personId);
+  const [selectedRole, setSelectedRole] = useState<CreditRole>();
+  const {isScrolled, scrollProps} = useScrollThreshold(HEADER_SCROLL_OFFSET);
+  const filmography = query.data?.filmography ?? [];
+  const group =
+    filmography.find(({role}) => role === selectedRole) ?? filmography[0];
   return (
     <Screen>
-      <DetailHeader heading="Person" />
+      <FloatingHeader heading={query.data?.name} isScrolled={isScrolled} />
+      <QueryContent query={query} skeleton={<PersonSkeleton />}>
+        {person => (
+          <PosterGrid
+            titles={group?.titles ?? []}
+            getCaption={title => joinDetails([title.year, title.character])}
+            ListHeaderComponent={
+              <>
+                <PersonHeader person={person} />
+                <OutdatedTag query={query} />
+                {group && (
+                  <RolePills
+                    filmography={filmography}
+                    selectedRole={group.role}
+                    onSelect={setSelectedRole}
+                  />
+                )}
+              </>
+            }
+            ListEmptyComponent={<NoTitles />}
+            {...scrollProps}
+          />
+        )}
+      </QueryContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({roles: {marginBottom: 12}});

@@ -1,0 +1,113 @@
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {AppText} from '@/components/base/AppText';
+import {Gradient} from '@/components/base/Gradient';
+import {PageFade} from '@/components/base/PageFade';
+import {RemoteImage} from '@/components/base/RemoteImage';
+import {EdgeFade} from '@/components/browse/EdgeFade';
+import {SkeletonBlock} from '@/components/feedback/Skeleton';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import type {PersonResult} from '@/services/api/generated/api';
+import {getTintGradient} from '@/styles/colorUtils';
+import {radii, sizes} from '@/styles/tokens';
+import {getInitials} from '@/utils/getInitials';
+
+const PORTRAIT_SIZE = {width: 280, height: 340};
+const DISC_SIZE = 172;
+const DISC_CENTER = {top: 150, right: 112};
+const RINGS = [
+  {size: 420, opacity: 0.08},
+  {size: 330, opacity: 0.13},
+  {size: 246, opacity: 0.24},
+];
+
+function getCircleStyle(size: number): ViewStyle {
+  return {
+    position: 'absolute',
+    top: DISC_CENTER.top - size / 2,
+    right: DISC_CENTER.right - size / 2,
+    width: size,
+    height: size,
+    borderRadius: radii.pill,
+  };
+}
+
+/** The initials on a ringed disc, in the tint of the person's round portraits. */
+function Monogram({name}: {name: string}): ReactNode {
+  const tints = getTintGradient(name);
+  return (
+    <>
+      {RINGS.map(({size, opacity}) => (
+        <View
+          key={size}
+          style={[getCircleStyle(size), {opacity, backgroundColor: tints[0]}]}
+        />
+      ))}
+      <View style={[getCircleStyle(DISC_SIZE), styles.disc]}>
+        <Gradient
+          colors={tints}
+          direction="diagonal"
+          style={StyleSheet.absoluteFill}
+        />
+        <AppText
+          variant="display"
+          color="onColor"
+          allowFontScaling={false}
+          style={styles.initials}>
+          {getInitials(name)}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+/** Fills the upper right of its parent and fades into the page. */
+export function PersonPortrait({
+  person: {name, profilePath},
+}: {
+  person: PersonResult;
+}): ReactNode {
+  const {contentWidth, topPadding} = useScreenLayout();
+  const [hasImageFailed, setHasImageFailed] = useState(false);
+  return (
+    <View aria-hidden style={styles.portrait}>
+      {profilePath === null || hasImageFailed ? (
+        <Monogram name={name} />
+      ) : (
+        <View style={PORTRAIT_SIZE}>
+          <RemoteImage
+            path={profilePath}
+            kind="profile"
+            width={PORTRAIT_SIZE.width}
+            contentPosition="top"
+            onError={() => setHasImageFailed(true)}
+          />
+          <EdgeFade edge="left" length={PORTRAIT_SIZE.width / 2} />
+          <EdgeFade edge="top" length={1.5 * topPadding} />
+        </View>
+      )}
+      {contentWidth === sizes.maxContentWidth && (
+        <EdgeFade edge="right" length={DISC_CENTER.right - DISC_SIZE / 2} />
+      )}
+      <PageFade start={0.5} />
+    </View>
+  );
+}
+
+export function PersonPortraitSkeleton(): ReactNode {
+  return <SkeletonBlock height={DISC_SIZE} style={getCircleStyle(DISC_SIZE)} />;
+}
+
+const styles = StyleSheet.create({
+  portrait: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: PORTRAIT_SIZE.height,
+    alignItems: 'flex-end',
+    overflow: 'hidden',
+  },
+  disc: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  initials: {fontSize: 68, lineHeight: 84, letterSpacing: -2},
+});
