@@ -12,7 +12,7 @@ import {useMatchLayout} from './useMatchLayout';
 const MAX_SHORT_CLUE_LENGTH = 48;
 const MAX_MEDIUM_CLUE_LENGTH = 100;
 /** A clue's heading is one line, which leaves this much more room than other questions do. */
-const EXTRA_HEIGHT = 34;
+const EXTRA_HEIGHT = 20;
 const MARK_SIZE = 170;
 
 function getClueVariant(clue: string, isCompact: boolean): TextVariant {
