@@ -12,6 +12,7 @@ import {useLocalProgress} from '@/hooks/useLocalProgress';
 import type {Profile} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {sizes, spacing} from '@/styles/tokens';
+import {useLevelCompletion} from '../quiz/useLevelCompletion';
 import {DisplayNameSheet} from './DisplayNameSheet';
 
 export function ProfileIdentity({profile}: {profile: Profile}): ReactNode {
@@ -19,14 +20,10 @@ export function ProfileIdentity({profile}: {profile: Profile}): ReactNode {
   const colors = useColors();
   const [isEditing, setIsEditing] = useState(false);
   const name = useUser()?.displayName ?? profile.displayName;
-  const {xp, level, rankName, levelStartXp, nextLevelXp} = useLocalProgress(
-    profile.progress,
-  );
-  const levelFraction = useAnimatedFraction(
-    nextLevelXp === null
-      ? 1
-      : (xp - levelStartXp) / (nextLevelXp - levelStartXp),
-  );
+  const progress = useLocalProgress(profile.progress);
+  const {xp, level, rankName, nextLevelXp} = progress;
+  const {fraction} = useLevelCompletion(progress);
+  const levelFraction = useAnimatedFraction(fraction);
   return (
     <View>
       <View style={styles.identity}>

@@ -58,10 +58,10 @@ it('opens Settings when the profile cannot load', async () => {
   await renderProfile({fault: {route: 'GET /profile', isUnreachable: true}});
   await screen.findByText('Não deu para carregar');
 
-  await pressButton('Configurações');
+  await pressButton('Ajustes');
 
   expect(
-    await screen.findByRole('heading', {name: 'Configurações'}),
+    await screen.findByRole('heading', {name: 'Ajustes'}),
   ).toBeOnTheScreen();
 });
 

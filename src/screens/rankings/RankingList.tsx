@@ -3,7 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '@/components/base/Button';
-import {PageFade} from '@/components/base/PageFade';
+import {Gradient} from '@/components/base/Gradient';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {PagedList} from '@/components/layout/PagedList';
 import {ScrollContent} from '@/components/layout/ScrollContent';
@@ -11,6 +11,8 @@ import type {RankingQuery} from '@/hooks/useRanking';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import type {Ranking} from '@/services/api/generated/api';
+import {applyOpacity} from '@/styles/colorUtils';
+import {useColors} from '@/styles/theme';
 import {PinnedPosition, PlayInvitation} from './PinnedPosition';
 import {Podium, PODIUM_STEPS} from './Podium';
 import {RankingRow} from './RankingRow';
@@ -27,6 +29,7 @@ export function RankingList({
   query,
 }: RankingListProps): ReactNode {
   const {t} = useTranslation('rankings');
+  const {background} = useColors();
   const navigation = useStackNavigation();
   const {bottomPadding} = useScreenLayout();
   const [overlayHeight, setOverlayHeight] = useState(bottomPadding);
@@ -65,7 +68,12 @@ export function RankingList({
       <View
         onLayout={event => setOverlayHeight(event.nativeEvent.layout.height)}
         style={[styles.overlay, {paddingBottom: bottomPadding}]}>
-        <PageFade start={0} />
+        <Gradient
+          direction="vertical"
+          colors={[applyOpacity(background, 0), background]}
+          locations={[0, 0.3]}
+          style={[StyleSheet.absoluteFill, styles.fade]}
+        />
         {currentUser ? (
           <PinnedPosition entry={currentUser} />
         ) : (
@@ -77,6 +85,7 @@ export function RankingList({
 }
 
 const styles = StyleSheet.create({
+  fade: {pointerEvents: 'none'},
   overlay: {
     position: 'absolute',
     right: 0,

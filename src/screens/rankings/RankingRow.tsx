@@ -5,7 +5,7 @@ import {useFormatters} from '@/hooks/useFormatters';
 import type {RankingEntry} from '@/services/api/generated/api';
 import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles} from '@/styles/theme';
-import {radii, spacing, type ColorName} from '@/styles/tokens';
+import {radii, type ColorName} from '@/styles/tokens';
 import {PlayerAvatar} from './PlayerAvatar';
 import {useEntryTexts} from './useEntryTexts';
 
@@ -70,7 +70,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: 10,
     paddingVertical: 9,
-    paddingLeft: spacing.sm,
+    paddingLeft: 12,
     paddingRight: 14,
   },
   position: {minWidth: 30},

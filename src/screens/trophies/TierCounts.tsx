@@ -66,6 +66,7 @@ const useStyles = createThemedStyles(colors => ({
   tier: {
     flex: 1,
     alignItems: 'center',
+    gap: 2,
     paddingVertical: 9,
     borderRadius: 15,
     borderWidth: 1,
