@@ -1,11 +1,42 @@
+import {CalendarIcon} from '@solar-icons/react-native/bold/calendar';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@/components/base/Button';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {PagedQueryContent} from '@/components/feedback/PagedQueryContent';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
+import {useReleases} from '@/hooks/useReleases';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {ReleaseRow, ReleaseRowsSkeleton} from './ReleaseRow';
 
 export function ReleasesScreen(): ReactNode {
+  const {t} = useTranslation('home');
+  const navigation = useStackNavigation();
+  const query = useReleases();
   return (
-    <Screen>
-      <DetailHeader heading="Releases" />
+    <Screen glowColor="pink">
+      <DetailHeader heading={t('sections.weekReleases')} />
+      <PagedQueryContent
+        query={query}
+        skeleton={<ReleaseRowsSkeleton />}
+        renderItem={({item: title, index}) => (
+          <ReleaseRow
+            title={title}
+            isFirstOfDay={
+              title.releaseDateBR !== query.data?.[index - 1]?.releaseDateBR
+            }
+          />
+        )}
+        emptyState={
+          <EmptyState icon={CalendarIcon} message={t('releases.empty')}>
+            <Button
+              label={t('releases.emptyAction')}
+              onPress={() => navigation.navigate('SearchTab')}
+            />
+          </EmptyState>
+        }
+      />
     </Screen>
   );
 }

@@ -1,0 +1,42 @@
+import type {ListRenderItem} from '@shopify/flash-list';
+import type {ReactNode} from 'react';
+import {PagedList} from '../layout/PagedList';
+import {ScrollContent} from '../layout/ScrollContent';
+import {OutdatedTag} from './OutdatedTag';
+import type {PagingState} from './PagingFooter';
+import {QueryContent, type QueryState} from './QueryContent';
+
+interface PagedQueryContentProps<Item> {
+  query: QueryState<Item[]> & PagingState;
+  skeleton: ReactNode;
+  emptyState: ReactNode;
+  renderItem: ListRenderItem<Item>;
+}
+
+/** `QueryContent` for a page that is one paged list. */
+export function PagedQueryContent<Item extends {id: string}>({
+  query,
+  skeleton,
+  emptyState,
+  renderItem,
+}: PagedQueryContentProps<Item>): ReactNode {
+  return (
+    <>
+      <OutdatedTag query={query} />
+      <QueryContent query={query} skeleton={skeleton}>
+        {items =>
+          items.length === 0 ? (
+            <ScrollContent>{emptyState}</ScrollContent>
+          ) : (
+            <PagedList
+              query={query}
+              data={items}
+              keyExtractor={item => item.id}
+              renderItem={renderItem}
+            />
+          )
+        }
+      </QueryContent>
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import {GamepadIcon} from '@solar-icons/react-native/bold/gamepad';
+import {AltArrowRightIcon} from '@solar-icons/react-native/linear/alt-arrow-right';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '@/components/base/AppText';
+import {TouchableCard} from '@/components/base/Card';
+import {ProgressBar} from '@/components/base/ProgressBar';
+import {Poster} from '@/components/titles/Poster';
+import {useFormatters} from '@/hooks/useFormatters';
+import {useLastTitle} from '@/hooks/useHome';
+import {useOpenTitle, useStackNavigation} from '@/hooks/useStackNavigation';
+import {useColors} from '@/styles/theme';
+import {spacing} from '@/styles/tokens';
+import {joinDetails} from '@/utils/joinDetails';
+import type {HomeProps} from './HomeProps';
+import {IconTile, TILE_WIDTH} from './IconTile';
+
+interface ResumeLinkProps {
+  leading: ReactNode;
+  heading: string;
+  caption: string;
+  /** From 0 to 1; adds a progress bar. */
+  fraction?: number;
+  onPress(): void;
+}
+
+function ResumeLink({
+  leading,
+  heading,
+  caption,
+  fraction,
+  onPress,
+}: ResumeLinkProps): ReactNode {
+  const {t} = useTranslation('home');
+  const colors = useColors();
+  return (
+    <TouchableCard
+      label={`${t('continue')}: ${heading}, ${caption}`}
+      onPress={onPress}
+      style={styles.card}>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant="overline" color="accent">
+          {t('continue')}
+        </AppText>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {heading}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {caption}
+        </AppText>
+        {fraction !== undefined && (
+          <View style={styles.progress}>
+            <ProgressBar fraction={fraction} height={6} />
+          </View>
+        )}
+      </View>
+      <AltArrowRightIcon size={20} color={colors.secondaryText} />
+    </TouchableCard>
+  );
+}
+
+/** The unfinished match, or else the last title. Today's paused quiz is left to `DailyQuizCard`. */
+export function ContinueCard({home}: HomeProps): ReactNode {
+  const {t} = useTranslation(['home', 'quiz']);
+  const navigation = useStackNavigation();
+  const openTitle = useOpenTitle();
+  const {formatTitleType} = useFormatters();
+  const lastTitle = useLastTitle(home.lastTitle);
+
+  if (
+    home.unfinishedMatch &&
+    home.unfinishedMatch.id !== home.dailyQuiz.matchId
+  ) {
+    const {id, mode, answeredCount, questionCount} = home.unfinishedMatch;
+    return (
+      <ResumeLink
+        leading={<IconTile icon={GamepadIcon} color="violet" />}
+        heading={t(`quiz:mode.${mode}`)}
+        caption={t('answeredCount', {answeredCount, questionCount})}
+        fraction={answeredCount / questionCount}
+        onPress={() => navigation.navigate('Match', {matchId: id})}
+      />
+    );
+  }
+  return (
+    lastTitle && (
+      <ResumeLink
+        leading={<Poster title={lastTitle} width={TILE_WIDTH} />}
+        heading={lastTitle.name}
+        caption={joinDetails([formatTitleType(lastTitle), lastTitle.year])}
+        onPress={() => openTitle(lastTitle.id)}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  texts: {flex: 1, gap: 2},
+  progress: {marginVertical: spacing.xs},
+});

@@ -1,0 +1,28 @@
+import {ClapperboardIcon} from '@solar-icons/react-native/bold/clapperboard';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '@/components/base/Button';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {spacing} from '@/styles/tokens';
+
+export function EmptyCatalog(): ReactNode {
+  const {t} = useTranslation('home');
+  const navigation = useStackNavigation();
+  return (
+    <View style={styles.container}>
+      <EmptyState
+        icon={ClapperboardIcon}
+        message={t('empty.message')}
+        caption={t('empty.caption')}>
+        <Button
+          label={t('empty.action')}
+          onPress={() => navigation.navigate('PlayTab')}
+        />
+      </EmptyState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({container: {paddingTop: spacing.xxl}});

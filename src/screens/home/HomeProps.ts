@@ -1,0 +1,5 @@
+import type {Home} from '@/services/api/generated/api';
+
+export interface HomeProps {
+  home: Home;
+}

@@ -1,0 +1,116 @@
+import {CalendarIcon} from '@solar-icons/react-native/bold/calendar';
+import {CupStarIcon} from '@solar-icons/react-native/bold/cup-star';
+import {FireIcon} from '@solar-icons/react-native/bold/fire';
+import {GamepadIcon} from '@solar-icons/react-native/bold/gamepad';
+import {TvIcon} from '@solar-icons/react-native/bold/tv';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '@/components/base/AppText';
+import {TouchableCard} from '@/components/base/Card';
+import {SkeletonBlock} from '@/components/feedback/Skeleton';
+import {Poster} from '@/components/titles/Poster';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
+import type {
+  AppNotification,
+  NotificationType,
+} from '@/services/api/generated/api';
+import {applyOpacity} from '@/styles/colorUtils';
+import {createThemedStyles} from '@/styles/theme';
+import {radii, spacing} from '@/styles/tokens';
+import {toDeviceDate} from '@/utils/calendarDates';
+import {joinDetails} from '@/utils/joinDetails';
+import {IconTile, TILE_WIDTH, type IconTileProps} from './IconTile';
+import {useDayLabel} from './useDayLabel';
+
+const SKELETON_ROW_COUNT = 6;
+
+const TILES_BY_TYPE: Record<NotificationType, IconTileProps> = {
+  availability: {icon: TvIcon, color: 'green'},
+  release: {icon: CalendarIcon, color: 'pink'},
+  streak: {icon: FireIcon, color: 'flame'},
+  daily: {icon: GamepadIcon, color: 'violet'},
+  trophy: {icon: CupStarIcon, color: 'amber'},
+};
+
+export function NotificationRow({
+  notification,
+}: {
+  notification: AppNotification;
+}): ReactNode {
+  const {type, heading, body, titleId, posterPath, createdAt, isRead} =
+    notification;
+  const {t} = useTranslation('notifications');
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const formatDay = useDayLabel({day: 'numeric', month: 'long'});
+  const status = joinDetails([
+    !isRead && t('unread'),
+    formatDay(toDeviceDate(new Date(createdAt))),
+  ]);
+
+  function openSubject(): void {
+    if (titleId !== null) {
+      navigation.push('Title', {titleId});
+    } else if (type === 'trophy') {
+      navigation.push('Trophies');
+    } else {
+      navigation.navigate('PlayTab');
+    }
+  }
+
+  return (
+    <TouchableCard
+      label={`${heading}, ${body}, ${status}`}
+      onPress={openSubject}
+      style={[styles.row, !isRead && styles.unreadRow]}>
+      {posterPath === null ? (
+        <IconTile {...TILES_BY_TYPE[type]} />
+      ) : (
+        <Poster title={{name: heading, posterPath}} width={TILE_WIDTH} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant="overline" color={isRead ? 'secondaryText' : 'accent'}>
+          {status}
+        </AppText>
+        <AppText variant="bodyStrong">{heading}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {body}
+        </AppText>
+      </View>
+      {!isRead && <View style={styles.unreadDot} />}
+    </TouchableCard>
+  );
+}
+
+export function NotificationRowsSkeleton(): ReactNode {
+  const styles = useStyles();
+  return Array.from({length: SKELETON_ROW_COUNT}, (_, index) => (
+    <SkeletonBlock
+      key={index}
+      height={104}
+      borderRadius={radii.card}
+      style={styles.row}
+    />
+  ));
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    padding: 12,
+  },
+  unreadRow: {borderColor: applyOpacity(colors.violet, 0.5)},
+  texts: {flex: 1, gap: 2},
+  unreadDot: {
+    width: 10,
+    height: 10,
+    marginRight: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.pink,
+  },
+}));

@@ -1,0 +1,83 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {SkeletonBlock} from '@/components/feedback/Skeleton';
+import {useDeviceDate} from '@/hooks/useCurrentTime';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import type {TitleSummary} from '@/services/api/generated/api';
+import {createThemedStyles} from '@/styles/theme';
+import {radii, spacing} from '@/styles/tokens';
+import {DateTile} from './DateTile';
+import {TILE_WIDTH} from './IconTile';
+import {getReleaseCardHeight, ReleaseCard} from './ReleaseCard';
+
+const COLUMN_GAP = 12;
+const SKELETON_ROW_COUNT = 4;
+
+function useCardWidth(): number {
+  return (
+    useScreenLayout().contentWidth -
+    2 * spacing.gutter -
+    TILE_WIDTH -
+    COLUMN_GAP
+  );
+}
+
+interface ReleaseRowProps {
+  title: TitleSummary;
+  isFirstOfDay: boolean;
+}
+
+/** A release beside the week's timeline, which has one tile per day. */
+export function ReleaseRow({title, isFirstOfDay}: ReleaseRowProps): ReactNode {
+  const styles = useStyles();
+  const cardWidth = useCardWidth();
+  const today = useDeviceDate();
+  const date = title.releaseDateBR;
+  return (
+    <View style={styles.row}>
+      <View style={styles.timeline}>
+        <View style={styles.line} />
+        {isFirstOfDay && date !== null && (
+          <DateTile
+            date={date}
+            overline="weekday"
+            isHighlighted={date === today}
+          />
+        )}
+      </View>
+      <ReleaseCard title={title} width={cardWidth} />
+    </View>
+  );
+}
+
+export function ReleaseRowsSkeleton(): ReactNode {
+  const styles = useStyles();
+  const cardWidth = useCardWidth();
+  return Array.from({length: SKELETON_ROW_COUNT}, (_, index) => (
+    <View key={index} style={styles.row}>
+      <SkeletonBlock width={TILE_WIDTH} height={TILE_WIDTH} />
+      <SkeletonBlock
+        width={cardWidth}
+        height={getReleaseCardHeight(cardWidth)}
+        borderRadius={radii.card}
+      />
+    </View>
+  ));
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    gap: COLUMN_GAP,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 6,
+  },
+  timeline: {width: TILE_WIDTH, alignItems: 'center'},
+  line: {
+    position: 'absolute',
+    top: -6,
+    bottom: -6,
+    width: 2,
+    backgroundColor: colors.border,
+  },
+}));

@@ -1,0 +1,99 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '@/components/base/AppText';
+import {Avatar} from '@/components/base/Avatar';
+import {Gradient} from '@/components/base/Gradient';
+import {Touchable} from '@/components/base/Touchable';
+import {HorizontalList} from '@/components/layout/HorizontalList';
+import {useDeviceDate} from '@/hooks/useCurrentTime';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
+import type {Birthday} from '@/services/api/generated/api';
+import {createThemedStyles} from '@/styles/theme';
+import {gradients, radii} from '@/styles/tokens';
+import type {HomeProps} from '../HomeProps';
+import {useDayLabel} from '../useDayLabel';
+
+const PORTRAIT_SIZE = 80;
+
+interface BirthdayPortraitProps {
+  birthday: Birthday;
+  dayLabel: string;
+  isToday: boolean;
+}
+
+function BirthdayPortrait({
+  birthday: {id, name, profilePath, age},
+  dayLabel,
+  isToday,
+}: BirthdayPortraitProps): ReactNode {
+  const {t} = useTranslation('home');
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const ageLabel = t('age', {count: age});
+  return (
+    <Touchable
+      label={`${name}, ${dayLabel}, ${ageLabel}`}
+      onPress={() => navigation.push('Person', {personId: id})}
+      style={styles.person}>
+      <View style={styles.ring}>
+        {isToday && (
+          <Gradient
+            colors={gradients.mark}
+            direction="diagonal"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View style={styles.ringGap}>
+          <Avatar name={name} imagePath={profilePath} size={PORTRAIT_SIZE} />
+        </View>
+      </View>
+      <AppText
+        variant="overline"
+        color={isToday ? 'accent' : 'secondaryText'}
+        align="center">
+        {dayLabel}
+      </AppText>
+      <AppText variant="captionStrong" align="center" numberOfLines={2}>
+        {name}
+      </AppText>
+      <AppText variant="caption" color="secondaryText">
+        {ageLabel}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function BirthdayRow({home}: HomeProps): ReactNode {
+  const today = useDeviceDate();
+  const formatDay = useDayLabel({day: 'numeric', month: 'short'});
+  return (
+    <HorizontalList
+      data={home.birthdays}
+      keyExtractor={({id}) => String(id)}
+      renderItem={({item}) => (
+        <BirthdayPortrait
+          birthday={item}
+          dayLabel={formatDay(item.date)}
+          isToday={item.date === today}
+        />
+      )}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  person: {width: 98, alignItems: 'center'},
+  ring: {
+    marginBottom: 8,
+    padding: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+    overflow: 'hidden',
+  },
+  ringGap: {
+    padding: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+  },
+}));
