@@ -1,13 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {getTintGradient} from '@/styles/colorUtils';
-import {gradients, radii, spacing} from '@/styles/tokens';
+import {gradients, spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
+import {TouchableCard} from '../base/Card';
 import {Gradient} from '../base/Gradient';
 import {RemoteImage} from '../base/RemoteImage';
-import {Touchable} from '../base/Touchable';
 
-const MIN_WIDTH_FOR_HEADLINE = 280;
+const MIN_BANNER_WIDTH = 280;
 
 interface BackdropCardProps {
   name: string;
@@ -27,8 +27,9 @@ export function BackdropCard({
   height,
   onPress,
 }: BackdropCardProps): ReactNode {
+  const isBanner = width >= MIN_BANNER_WIDTH;
   return (
-    <Touchable
+    <TouchableCard
       label={`${name}, ${caption}`}
       onPress={onPress}
       style={[styles.card, {width, minHeight: height}]}>
@@ -43,24 +44,23 @@ export function BackdropCard({
         direction="vertical"
         style={styles.texts}>
         <AppText
-          variant={width < MIN_WIDTH_FOR_HEADLINE ? 'bodyStrong' : 'headline'}
+          variant={isBanner ? 'headline' : 'bodyStrong'}
           color="onColor"
-          numberOfLines={2}>
+          numberOfLines={isBanner ? 2 : 1}>
           {name}
         </AppText>
         <AppText variant="caption" color="onColor">
           {caption}
         </AppText>
       </Gradient>
-    </Touchable>
+    </TouchableCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
     justifyContent: 'flex-end',
-    borderRadius: radii.card,
-    overflow: 'hidden',
+    padding: 0,
   },
   texts: {paddingTop: spacing.xl, paddingHorizontal: 14, paddingBottom: 12},
 });

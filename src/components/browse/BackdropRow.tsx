@@ -6,7 +6,7 @@ import {joinDetails} from '@/utils/joinDetails';
 import {HorizontalList} from '../layout/HorizontalList';
 import {BackdropCard} from './BackdropCard';
 
-const CARD_SIZE = {width: 232, height: 136};
+const CARD_SIZE = {width: 248, height: 148};
 
 export function BackdropRow({titles}: {titles: TitleSummary[]}): ReactNode {
   const {formatTitleType} = useFormatters();

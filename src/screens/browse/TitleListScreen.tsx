@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import Svg, {Text as SvgText} from 'react-native-svg';
 import {AppText} from '@/components/base/AppText';
 import {Chip, ChipRow} from '@/components/base/Chip';
 import {FloatingHeader} from '@/components/layout/DetailHeader';
@@ -10,15 +11,19 @@ import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {useScrollThreshold} from '@/hooks/useScrollThreshold';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import type {SearchSort} from '@/services/api/generated/api';
-import {sizes, spacing} from '@/styles/tokens';
+import {useColors} from '@/styles/theme';
+import {fonts, sizes, spacing} from '@/styles/tokens';
 import {TitleListGrid} from './TitleListGrid';
 
+const WATERMARK_HEIGHT = 116;
+const WATERMARK_BASELINE = 88;
 /** The first of each list is its default. */
 const SORTS = ['popularity', 'newest', 'oldest', 'name'] as const;
 const FRANCHISE_SORTS = ['oldest', 'popularity', 'newest', 'name'] as const;
 
 export function TitleListScreen({route}: ScreenProps<'TitleList'>): ReactNode {
   const {t} = useTranslation('browse');
+  const colors = useColors();
   const {heading, ...filters} = route.params;
   const isFranchise = filters.franchiseId !== undefined;
   const sorts = isFranchise ? FRANCHISE_SORTS : SORTS;
@@ -29,19 +34,25 @@ export function TitleListScreen({route}: ScreenProps<'TitleList'>): ReactNode {
 
   const header = (
     <View style={[styles.header, {paddingTop: topPadding + sizes.touchTarget}]}>
-      <View>
-        <AppText
-          aria-hidden
-          variant="display"
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={styles.watermark}>
+      <Svg
+        aria-hidden
+        width="100%"
+        height={topPadding + WATERMARK_HEIGHT}
+        style={styles.watermark}>
+        <SvgText
+          x={sizes.touchTarget + spacing.lg}
+          y={topPadding + WATERMARK_BASELINE}
+          fontFamily={fonts.extraBold}
+          fontSize={104}
+          letterSpacing={-4}
+          fill={colors.text}
+          opacity={0.06}>
           {heading}
-        </AppText>
-        <AppText role="heading" variant="display" style={styles.heading}>
-          {heading}
-        </AppText>
-      </View>
+        </SvgText>
+      </Svg>
+      <AppText role="heading" variant="display" style={styles.heading}>
+        {heading}
+      </AppText>
       <ChipRow>
         {sorts.map(sort => (
           <Chip
@@ -66,16 +77,7 @@ export function TitleListScreen({route}: ScreenProps<'TitleList'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.sm, paddingBottom: 12, overflow: 'hidden'},
+  header: {gap: spacing.sm, paddingBottom: 12},
   heading: {marginTop: spacing.lg, marginHorizontal: spacing.gutter},
-  watermark: {
-    position: 'absolute',
-    top: -58,
-    left: 72,
-    width: 2 * sizes.maxContentWidth,
-    fontSize: 104,
-    lineHeight: 126,
-    letterSpacing: -4,
-    opacity: 0.06,
-  },
+  watermark: {position: 'absolute', top: 0},
 });

@@ -7,22 +7,19 @@ import {Sheet} from '@/components/feedback/Sheet';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {SectionHeader} from '@/components/layout/Section';
 import {spacing} from '@/styles/tokens';
+import type {FilterControlProps} from './FilterChips';
 import {
   countActiveFilters,
   FILTER_NAMES,
   setFilter,
   type SearchFilters,
 } from './searchFilters';
-import type {FilterOptions} from './useFilterOptions';
 
 const FILTER_ROW_HEIGHT = 88;
 const FOOTER_HEIGHT = 86;
 
-interface FiltersSheetProps {
+interface FiltersSheetProps extends FilterControlProps {
   isOpen: boolean;
-  filters: SearchFilters;
-  options: FilterOptions;
-  onChange(filters: SearchFilters): void;
   onClose(): void;
 }
 

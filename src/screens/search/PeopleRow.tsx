@@ -37,5 +37,5 @@ export function PeopleRow({people}: {people: PersonResult[]}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  person: {width: 84, alignItems: 'center', gap: 6},
+  person: {width: 92, alignItems: 'center', gap: 6, marginBottom: 8},
 });

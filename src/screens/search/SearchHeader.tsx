@@ -3,20 +3,14 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
-import {ChipRow} from '@/components/base/Chip';
 import {IconButton} from '@/components/base/IconButton';
 import {SearchField} from '@/components/base/SearchField';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {createThemedStyles} from '@/styles/theme';
 import {radii, sizes, spacing} from '@/styles/tokens';
-import {FilterChip} from './FilterChip';
+import {FilterChips} from './FilterChips';
 import {FiltersSheet} from './FiltersSheet';
-import {
-  countActiveFilters,
-  FILTER_NAMES,
-  setFilter,
-  type SearchFilters,
-} from './searchFilters';
+import {countActiveFilters, type SearchFilters} from './searchFilters';
 import {useFilterOptions} from './useFilterOptions';
 
 const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 390;
@@ -80,17 +74,11 @@ export function SearchHeader({
           )}
         </View>
       </View>
-      <ChipRow>
-        {FILTER_NAMES.map(name => (
-          <FilterChip
-            key={name}
-            name={name}
-            options={options[name]}
-            value={filters[name]}
-            onChange={value => onChangeFilters(setFilter(filters, name, value))}
-          />
-        ))}
-      </ChipRow>
+      <FilterChips
+        filters={filters}
+        options={options}
+        onChange={onChangeFilters}
+      />
       <FiltersSheet
         isOpen={isSheetOpen}
         filters={filters}

@@ -4,6 +4,7 @@ import {useUser} from '@/hooks/useAccount';
 import {useIndexes} from '@/hooks/useBrowse';
 import {useDeviceDate} from '@/hooks/useCurrentTime';
 import {useFormatDecade} from '@/hooks/useFormatDecade';
+import {useOwnServices} from '@/hooks/useOwnServices';
 import type {
   Genre,
   SearchType,
@@ -36,6 +37,7 @@ export function useFilterOptions({decade}: SearchFilters): FilterOptions {
     streamingServices = [],
   } = useIndexes().data ?? {};
   const ownServiceIds = useUser()?.streamingServiceIds ?? [];
+  const {sortOwnServicesFirst} = useOwnServices();
   const nextYear = new Date(useDeviceDate()).getUTCFullYear() + 1;
   const years = Array.from(
     {length: nextYear - FIRST_YEAR + 1},
@@ -58,12 +60,7 @@ export function useFilterOptions({decade}: SearchFilters): FilterOptions {
       ...(ownServiceIds.length > 0
         ? [{value: OWN_SERVICES, label: t('filters.ownServices')}]
         : []),
-      ...streamingServices
-        .filter(({id}) => ownServiceIds.includes(id))
-        .map(toOption),
-      ...streamingServices
-        .filter(({id}) => !ownServiceIds.includes(id))
-        .map(toOption),
+      ...sortOwnServicesFirst(streamingServices).map(toOption),
     ],
   };
 }
