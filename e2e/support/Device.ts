@@ -26,6 +26,10 @@ export class Device {
       email === DEMO_EMAIL ? DEMO_CODE : this.server.mailer.getLastCode(),
     );
     await expect(this.page.getByRole('tablist')).toBeVisible();
+    // The store persists with a throttle, and `openApp` reads what it has stored.
+    await expect
+      .poll(() => this.page.evaluate(() => Object.values(localStorage).join()))
+      .toContain('signedIn');
   }
 
   getButton(name: string | RegExp): Locator {
