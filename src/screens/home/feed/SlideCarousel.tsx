@@ -85,7 +85,7 @@ export function SlideCarousel({
             fallbackText={getInitials(title.name)}
             style={[styles.backdrop, {height}]}>
             {index === currentIndex && (
-              <View style={styles.player}>{children}</View>
+              <View style={StyleSheet.absoluteFill}>{children}</View>
             )}
           </Thumbnail>
         </Touchable>
@@ -96,7 +96,6 @@ export function SlideCarousel({
 
 const styles = StyleSheet.create({
   slide: {alignSelf: 'center'},
-  backdrop: {borderRadius: radii.sheet},
-  // A WebView would take the touches from the carousel.
-  player: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+  // The player or the image would take the drag from the carousel.
+  backdrop: {borderRadius: radii.sheet, pointerEvents: 'none'},
 });
