@@ -1,7 +1,6 @@
 import {BookIcon} from '@solar-icons/react-native/bold/book';
 import {BookmarkIcon} from '@solar-icons/react-native/bold/bookmark';
 import {ShareIcon} from '@solar-icons/react-native/linear/share';
-import {isAxiosError} from 'axios';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -11,7 +10,6 @@ import {SettingsRow} from '@/components/base/SettingsRow';
 import {useAccountExport} from '@/hooks/useAccountExport';
 import type {ExportFormat} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
-import {getErrorMessage} from '@/utils/apiErrors';
 
 const APPEARANCE = {
   csv: {icon: BookmarkIcon, variant: 'primary'},
@@ -20,7 +18,7 @@ const APPEARANCE = {
 
 export function ExportRow({format}: {format: ExportFormat}): ReactNode {
   const {t} = useTranslation('history');
-  const {isPending, error, mutate} = useAccountExport(format);
+  const {isPending, errorMessage, shareExport} = useAccountExport(format);
   const {icon, variant} = APPEARANCE[format];
   return (
     <>
@@ -36,13 +34,11 @@ export function ExportRow({format}: {format: ExportFormat}): ReactNode {
           icon={ShareIcon}
           label={t(`export.${format}.action`)}
           isBusy={isPending}
-          onPress={() => mutate()}
+          onPress={shareExport}
         />
-        {error && (
+        {errorMessage !== null && (
           <AppText role="alert" variant="caption" color="error" align="center">
-            {isAxiosError(error)
-              ? getErrorMessage(error)
-              : t('export.sharingFailed')}
+            {errorMessage}
           </AppText>
         )}
       </View>
