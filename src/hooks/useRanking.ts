@@ -1,16 +1,16 @@
 import {
   useInfiniteQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import {getRanking, type Ranking} from '@/services/api/generated/api';
+import {mergePages} from '@/services/api/mergePages';
 import {cursorPaging} from '@/services/api/paging';
 import {USER_DATA_KEY} from '@/services/cache/queryKeys';
 
 export const RANKING_PERIODS = ['global', 'weekly', 'monthly'] as const;
 
 export type RankingPeriod = (typeof RANKING_PERIODS)[number];
-export type RankingQuery = UseInfiniteQueryResult<InfiniteData<Ranking>>;
+export type RankingQuery = UseInfiniteQueryResult<Ranking>;
 
 export function useRanking(period: RankingPeriod): RankingQuery {
   return useInfiniteQuery({
@@ -18,5 +18,6 @@ export function useRanking(period: RankingPeriod): RankingQuery {
     queryFn: ({pageParam: cursor, signal}) =>
       getRanking(period, {cursor}, {signal}),
     ...cursorPaging,
+    select: mergePages,
   });
 }

@@ -1,6 +1,5 @@
 import {
   useInfiniteQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -8,6 +7,7 @@ import {
   type GetTrophiesParams,
   type TrophyRoom,
 } from '@/services/api/generated/api';
+import {mergePages} from '@/services/api/mergePages';
 import {cursorPaging} from '@/services/api/paging';
 import {USER_DATA_KEY} from '@/services/cache/queryKeys';
 
@@ -15,11 +15,12 @@ export type TrophyFilters = Pick<GetTrophiesParams, 'category' | 'tier'>;
 
 export function useTrophies(
   filters: TrophyFilters,
-): UseInfiniteQueryResult<InfiniteData<TrophyRoom>> {
+): UseInfiniteQueryResult<TrophyRoom> {
   return useInfiniteQuery({
     queryKey: [USER_DATA_KEY, 'trophies', filters],
     queryFn: ({pageParam: cursor, signal}) =>
       getTrophies({...filters, cursor}, {signal}),
     ...cursorPaging,
+    select: mergePages,
   });
 }

@@ -12,7 +12,6 @@ import {
   useRanking,
   type RankingPeriod,
 } from '@/hooks/useRanking';
-import {getPagedItems} from '@/services/api/paging';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {RankingList} from './RankingList';
@@ -38,15 +37,9 @@ export function RankingsScreen(): ReactNode {
       </View>
       <OutdatedTag query={query} />
       <QueryContent query={query} skeleton={<RankingSkeleton />}>
-        {data =>
-          data.pages[0] && (
-            <RankingList
-              key={period}
-              ranking={{...data.pages[0], items: getPagedItems(data)}}
-              query={query}
-            />
-          )
-        }
+        {ranking => (
+          <RankingList key={period} ranking={ranking} query={query} />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -14,7 +14,7 @@ export function TrophiesScreen(): ReactNode {
     <Screen glowColor="amber">
       <DetailHeader heading={t('heading')} />
       <QueryContent query={query} skeleton={<TrophyRoomSkeleton />}>
-        {({pages: [room]}) => room && <TrophyList unfilteredRoom={room} />}
+        {room => <TrophyList unfilteredRoom={room} />}
       </QueryContent>
     </Screen>
   );

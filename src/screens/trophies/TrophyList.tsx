@@ -15,7 +15,6 @@ import {useTrophySheet} from '@/components/progress/useTrophySheet';
 import {useGridLayout} from '@/hooks/useScreenLayout';
 import {useTrophies, type TrophyFilters} from '@/hooks/useTrophies';
 import type {TrophyRoom} from '@/services/api/generated/api';
-import {getPagedItems} from '@/services/api/paging';
 import {buildTrophyRows} from './buildTrophyRows';
 import {CategoryChips} from './CategoryChips';
 import {TierCounts} from './TierCounts';
@@ -33,9 +32,8 @@ export function TrophyList({unfilteredRoom}: TrophyListProps): ReactNode {
   const {trophySheet, openTrophy} = useTrophySheet();
   const [filters, setFilters] = useState<TrophyFilters>({});
   const query = useTrophies(filters);
-  const room = query.data?.pages[0];
+  const room = query.data;
   const {tiers, categories} = room ?? unfilteredRoom;
-  const trophies = query.data ? getPagedItems(query.data) : [];
 
   const header = (
     <>
@@ -67,7 +65,7 @@ export function TrophyList({unfilteredRoom}: TrophyListProps): ReactNode {
     <>
       <PagedList
         query={query}
-        data={buildTrophyRows(trophies, categories, columnCount)}
+        data={buildTrophyRows(room?.items ?? [], categories, columnCount)}
         getItemType={row => row.type}
         renderItem={({item}) => (
           <TrophyListRow
