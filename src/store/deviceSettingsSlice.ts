@@ -1,10 +1,13 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Locale, ThemePreference} from '@/services/api/generated/api';
 
-/** These apply while no account is signed in. Without a `locale`, the device's language applies. */
+export type WatchlistSortOrder = 'recent' | 'name' | 'release' | 'runtime';
+
+/** `theme` and `locale` apply while no account is signed in. Without a `locale`, the device's language applies. */
 export interface DeviceSettings {
   theme?: ThemePreference;
   locale?: Locale;
+  watchlistSortOrder?: WatchlistSortOrder;
 }
 
 export const deviceSettingsSlice = createSlice({
@@ -17,6 +20,8 @@ export const deviceSettingsSlice = createSlice({
     ) => ({
       theme: payload.theme ?? state.theme,
       locale: payload.locale ?? state.locale,
+      watchlistSortOrder:
+        payload.watchlistSortOrder ?? state.watchlistSortOrder,
     }),
   },
 });

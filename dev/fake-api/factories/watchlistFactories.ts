@@ -1,4 +1,7 @@
-import type {WatchlistItem} from '@/services/api/generated/api';
+import type {
+  SubscriptionAdvice,
+  WatchlistItem,
+} from '@/services/api/generated/api';
 import {createTitleSummary} from './catalogFactories';
 
 export function createWatchlistItem(
@@ -16,6 +19,18 @@ export function createWatchlistItem(
     deleted: false,
     addedAt: '2027-01-01T12:00:00.000Z',
     updatedAt: '2027-01-01T12:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function createSubscriptionAdvice(
+  overrides: Partial<SubscriptionAdvice> = {},
+): SubscriptionAdvice {
+  return {
+    unwatchedTitleCount: 0,
+    coveredTitleCount: 0,
+    suggestions: [],
+    ownServices: [],
     ...overrides,
   };
 }

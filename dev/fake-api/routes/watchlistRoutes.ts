@@ -1,12 +1,20 @@
 import type {
   Reward,
+  StreamingServiceList,
   WatchlistDelta,
   WatchlistItem,
   WatchlistUpload,
 } from '@/services/api/generated/api';
 import {createReward} from '../factories/accountFactories';
-import {createTitleSummary} from '../factories/catalogFactories';
-import {createWatchlistItem} from '../factories/watchlistFactories';
+import {
+  createTitleSummary,
+  GLOBOPLAY,
+  NETFLIX,
+} from '../factories/catalogFactories';
+import {
+  createSubscriptionAdvice,
+  createWatchlistItem,
+} from '../factories/watchlistFactories';
 import type {FakeRoutes} from '../FakeRoutes';
 
 export function createWatchlistRoutes(
@@ -15,6 +23,10 @@ export function createWatchlistRoutes(
   const items = new Map(initialItems.map(item => [item.titleId, item]));
   let revision = 1;
   return {
+    'GET /streaming-services': (): StreamingServiceList => ({
+      items: [NETFLIX, GLOBOPLAY],
+    }),
+    'GET /subscription-advice': () => createSubscriptionAdvice(),
     'GET /watchlist': ({query}): WatchlistDelta => ({
       revision,
       items: [...items.values()].filter(

@@ -1,0 +1,110 @@
+import {AltArrowRightIcon} from '@solar-icons/react-native/linear/alt-arrow-right';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '@/components/base/AppText';
+import {Card} from '@/components/base/Card';
+import {Touchable} from '@/components/base/Touchable';
+import {HorizontalList} from '@/components/layout/HorizontalList';
+import {MarkedServiceLogo} from '@/components/titles/MarkedServiceLogo';
+import {Poster} from '@/components/titles/Poster';
+import {useFormatters} from '@/hooks/useFormatters';
+import {useOpenTitle, useStackNavigation} from '@/hooks/useStackNavigation';
+import type {ServiceCoverage} from '@/services/api/generated/api';
+import {createThemedStyles, useColors} from '@/styles/theme';
+import {spacing} from '@/styles/tokens';
+
+const POSTER_WIDTH = 88;
+
+interface CoverageCardProps {
+  coverage: ServiceCoverage;
+  kind: 'best' | 'suggested' | 'own';
+}
+
+/** A service with the unwatched listed titles that it offers. */
+export function CoverageCard({
+  coverage: {streamingService, titleCount, titles},
+  kind,
+}: CoverageCardProps): ReactNode {
+  const {t} = useTranslation('streamingServices');
+  const styles = useStyles();
+  const colors = useColors();
+  const {formatNumber} = useFormatters();
+  const navigation = useStackNavigation();
+  const openTitle = useOpenTitle();
+  const isOwn = kind === 'own';
+  const isBest = kind === 'best';
+  const caption = t(isOwn ? 'advisor.remainingCount' : 'advisor.addedCount', {
+    count: titleCount,
+  });
+  return (
+    <Card style={[styles.card, isBest && styles.bestCard]}>
+      <Touchable
+        label={`${streamingService.name}, ${caption}`}
+        onPress={() =>
+          navigation.push('StreamingService', {
+            streamingServiceId: streamingService.id,
+          })
+        }
+        style={styles.header}>
+        <MarkedServiceLogo
+          streamingService={streamingService}
+          size={44}
+          isMarked={isOwn}
+        />
+        <View style={styles.texts}>
+          {isBest && (
+            <AppText variant="overline" color="accent">
+              {t('advisor.best')}
+            </AppText>
+          )}
+          <AppText variant="subtitle">{streamingService.name}</AppText>
+          <AppText
+            variant="caption"
+            color={titleCount === 0 ? 'warning' : 'secondaryText'}>
+            {caption}
+          </AppText>
+        </View>
+        {isOwn ? (
+          <AltArrowRightIcon size={20} color={colors.secondaryText} />
+        ) : (
+          <AppText
+            variant={isBest ? 'display' : 'headline'}
+            color={isBest ? 'accent' : 'text'}>
+            +{formatNumber(titleCount)}
+          </AppText>
+        )}
+      </Touchable>
+      {titles.length > 0 && (
+        <HorizontalList
+          data={titles}
+          keyExtractor={title => title.id}
+          renderItem={({item: title}) => (
+            <Touchable
+              label={title.name}
+              onPress={() => openTitle(title.id)}
+              style={styles.title}>
+              <Poster title={title} width={POSTER_WIDTH} />
+              <AppText variant="label" color="secondaryText" numberOfLines={1}>
+                {title.name}
+              </AppText>
+            </Touchable>
+          )}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {marginHorizontal: spacing.gutter, marginBottom: 12, padding: 0},
+  bestCard: {borderColor: colors.accent},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: spacing.md,
+  },
+  texts: {flex: 1},
+  title: {width: POSTER_WIDTH, gap: spacing.xs, marginBottom: 12},
+}));

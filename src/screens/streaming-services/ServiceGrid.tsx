@@ -1,0 +1,131 @@
+import {FlashList} from '@shopify/flash-list';
+import {TvIcon} from '@solar-icons/react-native/bold/tv';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '@/components/base/Button';
+import {EmptyState} from '@/components/feedback/EmptyState';
+import {SkeletonBlock} from '@/components/feedback/Skeleton';
+import {SectionHeader} from '@/components/layout/Section';
+import {useUpdateSettings, useUser} from '@/hooks/useAccount';
+import {useGridLayout, useScreenLayout} from '@/hooks/useScreenLayout';
+import type {StreamingService} from '@/services/api/generated/api';
+import {radii, spacing} from '@/styles/tokens';
+import {playSelectionHaptic} from '@/utils/haptics';
+import {splitIntoRows} from '@/utils/splitIntoRows';
+import {AlertScopeGroup} from './AlertScopeGroup';
+import {searchServices} from './searchServices';
+import {MIN_TILE_HEIGHT, MIN_TILE_WIDTH, ServiceTile} from './ServiceTile';
+
+const SKELETON_ROW_COUNT = 3;
+
+interface ServiceGridProps {
+  services: StreamingService[];
+  searchText: string;
+  onClearSearch(): void;
+}
+
+export function ServiceGrid({
+  services,
+  searchText,
+  onClearSearch,
+}: ServiceGridProps): ReactNode {
+  const {t} = useTranslation('streamingServices');
+  const {bottomPadding} = useScreenLayout();
+  const {columnCount, columnWidth} = useGridLayout(MIN_TILE_WIDTH);
+  const updateSettings = useUpdateSettings();
+  const selectedIds = useUser()?.streamingServiceIds ?? [];
+  // The order follows the selection at mount, so that a tile does not move when it is pressed.
+  const [leadingIds] = useState(selectedIds);
+  const matches = searchServices(services, searchText).sort(
+    (first, second) =>
+      Number(leadingIds.includes(second.id)) -
+      Number(leadingIds.includes(first.id)),
+  );
+  const isSearching = searchText.trim() !== '';
+
+  function toggleService(serviceId: string): void {
+    playSelectionHaptic();
+    updateSettings({
+      streamingServiceIds: selectedIds.includes(serviceId)
+        ? selectedIds.filter(id => id !== serviceId)
+        : [...selectedIds, serviceId],
+    });
+  }
+
+  return (
+    <FlashList
+      data={splitIntoRows(matches, columnCount)}
+      renderItem={({item: rowServices}) => (
+        <View style={styles.row}>
+          {rowServices.map(service => (
+            <ServiceTile
+              key={service.id}
+              service={service}
+              width={columnWidth}
+              isSelected={selectedIds.includes(service.id)}
+              onToggle={() => toggleService(service.id)}
+            />
+          ))}
+        </View>
+      )}
+      ListHeaderComponent={
+        isSearching ? null : (
+          <>
+            <AlertScopeGroup />
+            <SectionHeader
+              heading={t('question')}
+              caption={t('selectedCount', {count: selectedIds.length})}
+            />
+          </>
+        )
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={TvIcon}
+          message={t(isSearching ? 'noResults' : 'noServices')}>
+          {isSearching && (
+            <Button label={t('showAll')} onPress={() => onClearSearch()} />
+          )}
+        </EmptyState>
+      }
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={{paddingBottom: bottomPadding}}
+    />
+  );
+}
+
+export function ServiceGridSkeleton(): ReactNode {
+  const {columnCount, columnWidth} = useGridLayout(MIN_TILE_WIDTH);
+  return (
+    <View style={styles.row}>
+      <SkeletonBlock
+        width="100%"
+        height={66}
+        borderRadius={radii.card}
+        style={styles.skeletonHeader}
+      />
+      {Array.from({length: columnCount * SKELETON_ROW_COUNT}, (_, index) => (
+        <SkeletonBlock
+          key={index}
+          width={columnWidth}
+          height={MIN_TILE_HEIGHT}
+          borderRadius={radii.card}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
+  skeletonHeader: {marginBottom: spacing.xxl},
+});

@@ -1,0 +1,63 @@
+import {RankingIcon} from '@solar-icons/react-native/bold/ranking';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {LinkCard} from '@/components/base/LinkCard';
+import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
+import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useSubscriptionAdvice} from '@/hooks/useStreamingServices';
+import type {ServiceCoverage} from '@/services/api/generated/api';
+import {useColors} from '@/styles/theme';
+import {spacing} from '@/styles/tokens';
+import {getServiceNameGender} from '@/utils/getServiceNameGender';
+
+const LOGO_SIZE = 40;
+
+/** It has a general heading until the advice loads, so the list below does not move. */
+export function AdvisorCard(): ReactNode {
+  const {t} = useTranslation('watchlist');
+  const colors = useColors();
+  const navigation = useStackNavigation();
+  const {data: advice} = useSubscriptionAdvice();
+  const suggestion = advice?.suggestions[0];
+
+  function describeSuggestion({
+    streamingService: {name},
+    titleCount,
+  }: ServiceCoverage): string {
+    const kind = advice?.coveredTitleCount ? 'additional' : 'first';
+    return t(`advisor.${kind}.${getServiceNameGender(name)}`, {
+      name,
+      titleCount,
+    });
+  }
+
+  return (
+    <LinkCard
+      leading={
+        <View aria-hidden style={styles.leading}>
+          {suggestion ? (
+            <StreamingServiceLogo
+              streamingService={suggestion.streamingService}
+              size={LOGO_SIZE}
+            />
+          ) : (
+            <RankingIcon size={28} color={colors.accent} />
+          )}
+        </View>
+      }
+      heading={
+        suggestion ? describeSuggestion(suggestion) : t('advisor.heading')
+      }
+      caption={t('advisor.caption')}
+      trailing={false}
+      onPress={() => navigation.push('SubscriptionAdvisor')}
+      style={styles.card}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {marginHorizontal: spacing.gutter, marginTop: spacing.xs},
+  leading: {width: LOGO_SIZE, alignItems: 'center'},
+});

@@ -1,0 +1,23 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '@/components/feedback/Banner';
+import type {QueryState} from '@/components/feedback/QueryContent';
+import {useIsOnline} from '@/hooks/useIsOnline';
+
+export function SyncBanner({query}: {query: QueryState<unknown>}): ReactNode {
+  const {t} = useTranslation(['watchlist', 'common']);
+  const isOnline = useIsOnline();
+  if (query.data === undefined || query.error === null) {
+    return null;
+  }
+  if (!isOnline) {
+    return <Banner message={t('offline')} />;
+  }
+  const label = t(query.isFetching ? 'common:refreshing' : 'common:retry');
+  return (
+    <Banner
+      message={t('syncFailed')}
+      action={{label, onPress: query.refetch}}
+    />
+  );
+}
