@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   '@formatjs',
+  '@notifee',
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/flash-list',

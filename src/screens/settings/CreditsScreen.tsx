@@ -98,8 +98,10 @@ export function CreditsScreen(): ReactNode {
             icon={LockKeyholeIcon}
             iconColor="green"
             label={t('privacy.label')}
-            description={t('privacy.note')}
           />
+          <AppText color="secondaryText" style={styles.privacyNote}>
+            {t('privacy.note')}
+          </AppText>
         </SettingsGroup>
         <AppVersion />
       </ScrollContent>
@@ -108,5 +110,6 @@ export function CreditsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  privacyNote: {padding: spacing.md},
   hero: {alignItems: 'center', gap: 12, padding: spacing.lg},
 });

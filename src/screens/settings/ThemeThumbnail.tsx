@@ -7,12 +7,12 @@ import {radii, spacing} from '@/styles/tokens';
 /** A miniature page in the colors of the nearest `ThemeContext`. */
 export function ThemeThumbnail(): ReactNode {
   const styles = useStyles();
-  const {violet, amber, blue} = useColors();
+  const {violet, pink, blue} = useColors();
   return (
     <View style={styles.page}>
       <View style={styles.heading} />
       <View style={styles.posters}>
-        {[violet, amber, blue].map(backgroundColor => (
+        {[violet, pink, blue].map(backgroundColor => (
           <View
             key={backgroundColor}
             style={[styles.poster, {backgroundColor}]}
@@ -38,6 +38,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.text,
   },
   posters: {flex: 1, flexDirection: 'row', gap: spacing.xs},
-  poster: {flex: 1, borderRadius: 5, opacity: 0.55},
+  poster: {flex: 1, borderRadius: 5},
   button: {height: 9, borderRadius: radii.pill, overflow: 'hidden'},
 }));
