@@ -1,3 +1,20 @@
+type Gradient = [string, string];
+
+/** Every stop keeps white text at a contrast of 4.5:1. */
+const TINT_GRADIENTS: [Gradient, ...Gradient[]] = [
+  ['#7C3AED', '#43188F'],
+  ['#C2255C', '#6E1450'],
+  ['#2563EB', '#2A1F7A'],
+  ['#0F7F76', '#124660'],
+  ['#C2410C', '#7A1A2E'],
+  ['#A21CAF', '#4E1A80'],
+  ['#0E7490', '#1B3580'],
+  ['#B45309', '#6E2410'],
+  ['#4F46E5', '#2C1A6B'],
+  ['#0B7D5A', '#0F4650'],
+  ['#BE2A3A', '#61163F'],
+];
+
 /** @param hexColor A `#RRGGBB` color. */
 export function applyOpacity(hexColor: string, opacity: number): string {
   return (
@@ -8,11 +25,12 @@ export function applyOpacity(hexColor: string, opacity: number): string {
   );
 }
 
-/** Returns a two-stop gradient that is stable for `seed` and dark enough for white text. */
-export function getTintGradient(seed: string): [string, string] {
-  const hue = [...seed].reduce(
-    (hash, character) => (hash * 31 + character.charCodeAt(0)) % 360,
+/** Returns a two-stop gradient that is stable for `seed`. */
+export function getTintGradient(seed: string): Gradient {
+  const index = [...seed].reduce(
+    (hash, character) =>
+      (hash * 31 + character.charCodeAt(0)) % TINT_GRADIENTS.length,
     0,
   );
-  return [`hsl(${hue}, 58%, 33%)`, `hsl(${(hue + 40) % 360}, 62%, 23%)`];
+  return TINT_GRADIENTS[index] ?? TINT_GRADIENTS[0];
 }

@@ -5,6 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {applyOpacity} from '@/styles/colorUtils';
+import {useColors} from '@/styles/theme';
 import {sizes, spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import {GlassFill} from '../base/GlassFill';
@@ -57,11 +59,21 @@ export function FloatingHeader({
   isScrolled,
   children,
 }: FloatingHeaderProps): ReactNode {
+  const colors = useColors();
   return (
     <View style={styles.floating}>
       {isScrolled && (
         <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
           <GlassFill />
+          <View
+            style={[
+              styles.pageTint,
+              {
+                backgroundColor: applyOpacity(colors.background, 0.7),
+                borderColor: colors.border,
+              },
+            ]}
+          />
         </Animated.View>
       )}
       <DetailHeader heading={isScrolled ? heading : undefined}>
@@ -83,6 +95,7 @@ const styles = StyleSheet.create({
   },
   heading: {flex: 1},
   actions: {flexDirection: 'row', gap: spacing.sm, minWidth: sizes.touchTarget},
+  pageTint: {flex: 1, borderBottomWidth: StyleSheet.hairlineWidth},
   floating: {
     position: 'absolute',
     top: 0,
