@@ -9,9 +9,9 @@ import {
   rememberReducer,
 } from 'redux-remember';
 import {i18n} from '@/i18n/i18n';
-import {chunkedStorage} from '@/services/cache/chunkedStorage';
 import {applyLocale} from '@/services/session/applyLocale';
 import {restoreSession} from '@/services/session/restoreSession';
+import {createStateStorage} from './createStateStorage';
 import {
   deserializeSlice,
   serializeSlice,
@@ -39,7 +39,8 @@ export function createAppStore(dependencies: ThunkDependencies): AppStore {
     effect: (_action, {dispatch}) => dispatch(applyLocale()),
   });
 
-  const persistence = rememberEnhancer(chunkedStorage, PERSISTED_SLICES, {
+  const storage = createStateStorage(dependencies.serverCache);
+  const persistence = rememberEnhancer(storage, PERSISTED_SLICES, {
     prefix: STORAGE_KEY_PREFIX,
     persistThrottle: PERSIST_THROTTLE_MS,
     serialize: serializeSlice,

@@ -1,4 +1,4 @@
-import {QueryClient} from '@tanstack/react-query';
+import {hashKey, QueryClient, type QueryKey} from '@tanstack/react-query';
 import {experimental_createQueryPersister as createQueryPersister} from '@tanstack/react-query-persist-client';
 import {createBoundedStorage} from './createBoundedStorage';
 
@@ -14,6 +14,13 @@ export interface ServerCache {
   queryClient: QueryClient;
   /** Removes every response, from memory and from the device. */
   clear(): Promise<void>;
+  /** Removes every response from the device, and keeps those in memory. */
+  clearStorage(): Promise<void>;
+  /** Edits a cached response, in memory and on the device. Without one, it does nothing. */
+  updateResponse<Data>(
+    queryKey: QueryKey,
+    updateData: (data: Data) => Data,
+  ): Promise<void>;
 }
 
 export function createServerCache(): ServerCache {
@@ -39,8 +46,24 @@ export function createServerCache(): ServerCache {
       mutations: {networkMode: 'always'},
     },
   });
+
+  async function updateResponse<Data>(
+    queryKey: QueryKey,
+    updateData: (data: Data) => Data,
+  ): Promise<void> {
+    const data =
+      queryClient.getQueryData<Data>(queryKey) ??
+      (await persister.retrieveQuery<Data>(hashKey(queryKey)));
+    if (data !== undefined) {
+      queryClient.setQueryData(queryKey, updateData(data));
+      await persister.persistQueryByKey(queryKey, queryClient);
+    }
+  }
+
   return {
     queryClient,
+    updateResponse,
+    clearStorage: storage.clear,
     clear: () => {
       queryClient.clear();
       return storage.clear();

@@ -1,7 +1,7 @@
 import type {TitleDetails} from '@/services/api/generated/api';
 import {getTitleQueryKey, USER_DATA_KEY} from '@/services/cache/queryKeys';
 import {removeWrite} from '@/store/pendingWritesSlice';
-import {selectPendingWrites} from '@/store/selectors';
+import {selectOwnerId, selectPendingWrites} from '@/store/selectors';
 import type {AppThunk} from '@/store/storeTypes';
 import {showToast} from '@/store/toastsSlice';
 import {getErrorMessage, isRefusal} from '@/utils/apiErrors';
@@ -11,21 +11,51 @@ import {pullAccount, pullWatchlist} from './pullServerState';
 import {sendWrite} from './sendWrite';
 import type {PendingWrite} from './writes';
 
+/** Screens overlay these on `USER_DATA_KEY` queries, which must be refetched before the overlay is removed. */
+const USER_DATA_WRITE_TYPES: PendingWrite['type'][] = [
+  'interaction',
+  'rating',
+  'practiceMatch',
+];
+
 /** Updates the device's copy of the server data, so that removing the write's overlay changes nothing on screen. */
 function refreshWrittenData(write: PendingWrite): AppThunk {
-  return async (dispatch, _getState, {serverCache: {queryClient}}) => {
+  return async (dispatch, _getState, {serverCache}) => {
     if (write.type === 'watchlist') {
       await dispatch(pullWatchlist());
     } else if (write.type === 'account') {
       await dispatch(pullAccount());
     } else if (write.type === 'interaction' || write.type === 'rating') {
       const queryKey = getTitleQueryKey(write.title.id);
-      queryClient.setQueryData<TitleDetails>(
-        queryKey,
-        title => title && applyWritesToTitle(title, [write]),
+      await serverCache.updateResponse<TitleDetails>(queryKey, title =>
+        applyWritesToTitle(title, [write]),
       );
-      void queryClient.invalidateQueries({queryKey, refetchType: 'all'});
+      void serverCache.queryClient.invalidateQueries({queryKey});
     }
+  };
+}
+
+/** Resolves once the server has accepted or refused the write. */
+function submitWrite(write: PendingWrite): AppThunk {
+  return async (dispatch, getState) => {
+    const [result] = await Promise.allSettled([sendWrite(write)]);
+    if (result.status === 'rejected' && !isRefusal(result.reason)) {
+      throw result.reason;
+    }
+    // The response can arrive after another account has signed in.
+    if (selectOwnerId(getState()) !== write.ownerId) {
+      return;
+    }
+    if (result.status === 'rejected') {
+      dispatch(
+        showToast({tone: 'error', message: getErrorMessage(result.reason)}),
+      );
+      return;
+    }
+    if (result.value) {
+      dispatch(announceReward(result.value));
+    }
+    await dispatch(refreshWrittenData(write));
   };
 }
 
@@ -38,21 +68,9 @@ export function flushWriteQueue(): AppThunk {
         : undefined;
 
     for (let write = getNextWrite(); write; write = getNextWrite()) {
-      try {
-        const reward = await sendWrite(write);
-        if (reward) {
-          dispatch(announceReward(reward));
-        }
-      } catch (error) {
-        if (!isRefusal(error)) {
-          throw error;
-        }
-        dispatch(showToast({tone: 'error', message: getErrorMessage(error)}));
-        dispatch(removeWrite(write.id));
-        continue;
-      }
-      await dispatch(refreshWrittenData(write));
-      if (selectPendingWrites(getState()).length === 1) {
+      await dispatch(submitWrite(write));
+      const isLastWrite = selectPendingWrites(getState()).length === 1;
+      if (isLastWrite || USER_DATA_WRITE_TYPES.includes(write.type)) {
         await queryClient.invalidateQueries({queryKey: [USER_DATA_KEY]});
       }
       dispatch(removeWrite(write.id));

@@ -4,9 +4,14 @@ import {flushWriteQueue} from './flushWriteQueue';
 import {pullAccount, pullWatchlist} from './pullServerState';
 
 /** Runs one sync at a time. A failure is recorded in the store, which schedules the retry. */
-function runSyncSteps(steps: AppThunk[]): AppThunk {
+function runSync({isPullRequired}: {isPullRequired: boolean}): AppThunk {
   return (dispatch, getState, {syncMutex}) =>
     syncMutex.runExclusive(async () => {
+      // A success ends the retries, so it must include the pull that an earlier failure skipped.
+      const steps =
+        isPullRequired || getState().appStatus.hasSyncFailed
+          ? [flushWriteQueue(), pullAccount(), pullWatchlist()]
+          : [flushWriteQueue()];
       try {
         for (const step of steps) {
           if (getState().session.status === 'signedIn') {
@@ -21,10 +26,10 @@ function runSyncSteps(steps: AppThunk[]): AppThunk {
 }
 
 export function pushPendingWrites(): AppThunk {
-  return runSyncSteps([flushWriteQueue()]);
+  return runSync({isPullRequired: false});
 }
 
 /** Pushes, then pulls. It never rejects. */
 export function synchronizeAccount(): AppThunk {
-  return runSyncSteps([flushWriteQueue(), pullAccount(), pullWatchlist()]);
+  return runSync({isPullRequired: true});
 }
