@@ -14,11 +14,16 @@ const ROW_HEIGHT = 52;
 const MAX_VISIBLE_ROW_COUNT = 8.5;
 const EMPTY_ROW_COUNT = 2;
 
+export interface SheetOption<Value> extends Option<Value> {
+  /** A logo or an icon before the label. */
+  leading?: ReactNode;
+}
+
 interface OptionSheetProps<Value> extends Pick<
   SheetProps,
   'isOpen' | 'heading' | 'onClose'
 > {
-  options: Option<Value>[];
+  options: SheetOption<Value>[];
   /** Shown while `options` is empty. */
   emptyMessage?: string;
   selectedValue: Value | undefined;
@@ -53,7 +58,7 @@ export function OptionSheet<Value extends string | number>({
         <Banner message={emptyMessage} />
       )}
       <ScrollView role="radiogroup" contentContainerStyle={styles.list}>
-        {options.map(({value, label}) => {
+        {options.map(({value, label, leading}) => {
           const isSelected = value === selectedValue;
           return (
             <Touchable
@@ -63,6 +68,7 @@ export function OptionSheet<Value extends string | number>({
               aria-checked={isSelected}
               onPress={() => selectOption(value)}
               style={[styles.row, isSelected && styles.selectedRow]}>
+              {leading}
               <AppText
                 variant={isSelected ? 'bodyStrong' : 'body'}
                 style={styles.label}>
@@ -84,6 +90,7 @@ const useStyles = createThemedStyles(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 12,
     minHeight: ROW_HEIGHT,
     paddingHorizontal: 12,
     borderRadius: 16,

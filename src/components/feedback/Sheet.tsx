@@ -47,10 +47,16 @@ export function Sheet({
   useEffect(() => {
     const sheet = sheetRef.current;
     if (isOpen) {
-      sheet?.open();
       return () => sheet?.close();
     }
   }, [isOpen]);
+
+  // RBSheet reads `height` only in `open`, so a new height needs another call.
+  useEffect(() => {
+    if (isOpen) {
+      sheetRef.current?.open();
+    }
+  }, [isOpen, contentHeight]);
 
   // After a drag, RBSheet calls the `onClose` of its first render.
   const onDismissRef = useRef<() => void>(undefined);
