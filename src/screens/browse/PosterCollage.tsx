@@ -15,7 +15,6 @@ const SIDE_FADE_LENGTH = 140;
 export function PosterCollage({titles}: {titles: TitleSummary[]}): ReactNode {
   const {contentWidth, topPadding} = useScreenLayout();
   const columnCount = Math.ceil(contentWidth / POSTER_WIDTH);
-  const titlesWithPosters = titles.filter(title => title.posterPath !== null);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.collage]}>
       <View style={styles.columns}>
@@ -28,9 +27,8 @@ export function PosterCollage({titles}: {titles: TitleSummary[]}): ReactNode {
             ]}>
             {ROW_INDEXES.map(rowIndex => {
               const title =
-                titlesWithPosters[
-                  (columnIndex * ROW_INDEXES.length + rowIndex) %
-                    titlesWithPosters.length
+                titles[
+                  (columnIndex * ROW_INDEXES.length + rowIndex) % titles.length
                 ];
               return (
                 title && (

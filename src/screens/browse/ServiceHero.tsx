@@ -18,14 +18,17 @@ export function ServiceHero({
   service: StreamingServiceDetails;
 }): ReactNode {
   const styles = useStyles();
+  const titlesWithPosters = service.items.filter(
+    title => title.posterPath !== null,
+  );
   return (
     <>
       <View
         style={[
           styles.artwork,
-          service.items.length === 0 && styles.emptyArtwork,
+          titlesWithPosters.length === 0 && styles.emptyArtwork,
         ]}>
-        <PosterCollage titles={service.items} />
+        <PosterCollage titles={titlesWithPosters} />
         <View style={styles.logo}>
           <StreamingServiceLogo streamingService={service} size={LOGO_SIZE} />
         </View>

@@ -32,6 +32,19 @@ function getCircleStyle(size: number): ViewStyle {
   };
 }
 
+/** On a tablet the content's right edge is not the screen's, so it fades too. */
+function OuterFades(): ReactNode {
+  const {contentWidth} = useScreenLayout();
+  return (
+    <>
+      {contentWidth === sizes.maxContentWidth && (
+        <EdgeFade edge="right" length={PORTRAIT_SIZE.width / 4} />
+      )}
+      <PageFade start={0.5} />
+    </>
+  );
+}
+
 /** The initials on a ringed disc, in the tint of the person's round portraits. */
 function Monogram({name}: {name: string}): ReactNode {
   const tints = getTintGradient(name);
@@ -43,6 +56,7 @@ function Monogram({name}: {name: string}): ReactNode {
           style={[getCircleStyle(size), {opacity, backgroundColor: tints[0]}]}
         />
       ))}
+      <OuterFades />
       <View style={[getCircleStyle(DISC_SIZE), styles.disc]}>
         <Gradient
           colors={tints}
@@ -67,7 +81,7 @@ export function PersonPortrait({
 }: {
   person: PersonResult;
 }): ReactNode {
-  const {contentWidth, topPadding} = useScreenLayout();
+  const {topPadding} = useScreenLayout();
   const [hasImageFailed, setHasImageFailed] = useState(false);
   return (
     <View aria-hidden style={styles.portrait}>
@@ -84,12 +98,9 @@ export function PersonPortrait({
           />
           <EdgeFade edge="left" length={PORTRAIT_SIZE.width / 2} />
           <EdgeFade edge="top" length={1.5 * topPadding} />
+          <OuterFades />
         </View>
       )}
-      {contentWidth === sizes.maxContentWidth && (
-        <EdgeFade edge="right" length={DISC_CENTER.right - DISC_SIZE / 2} />
-      )}
-      <PageFade start={0.5} />
     </View>
   );
 }

@@ -8,12 +8,7 @@ import {HorizontalList} from '@/components/layout/HorizontalList';
 import {SectionHeader} from '@/components/layout/Section';
 import {spacing} from '@/styles/tokens';
 import type {FilterControlProps} from './FilterChips';
-import {
-  countActiveFilters,
-  FILTER_NAMES,
-  setFilter,
-  type SearchFilters,
-} from './searchFilters';
+import {countActiveFilters, FILTER_NAMES, setFilter} from './searchFilters';
 
 const FILTER_ROW_HEIGHT = 88;
 const FOOTER_HEIGHT = 86;

@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import type {Option} from '@/components/base/SegmentedControl';
+import {Avatar} from '@/components/base/Avatar';
+import type {SheetOption} from '@/components/feedback/OptionSheet';
+import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
 import {useUser} from '@/hooks/useAccount';
 import {useIndexes} from '@/hooks/useBrowse';
 import {useDeviceDate} from '@/hooks/useCurrentTime';
 import {useFormatDecade} from '@/hooks/useFormatDecade';
 import {useOwnServices} from '@/hooks/useOwnServices';
-import type {
-  Genre,
-  SearchType,
-  StreamingService,
-} from '@/services/api/generated/api';
+import type {SearchType, StreamingService} from '@/services/api/generated/api';
 import {
   getDecade,
   OWN_SERVICES,
@@ -20,11 +18,34 @@ import {
 
 const SEARCH_TYPES: SearchType[] = ['movie', 'series', 'drama'];
 const FIRST_YEAR = 1890;
+const LOGO_SIZE = 32;
 
-export type FilterOptions = Record<FilterName, Option<FilterValue>[]>;
+export type FilterOptions = Record<FilterName, SheetOption<FilterValue>[]>;
 
-function toOption({id, name}: Genre | StreamingService): Option<FilterValue> {
-  return {value: id, label: name};
+function useServiceOptions(
+  services: StreamingService[],
+): SheetOption<string>[] {
+  const {t} = useTranslation('search');
+  const user = useUser();
+  const {sortOwnServicesFirst} = useOwnServices();
+  const options = sortOwnServicesFirst(services).map(service => ({
+    value: service.id,
+    label: service.name,
+    leading: (
+      <StreamingServiceLogo streamingService={service} size={LOGO_SIZE} />
+    ),
+  }));
+  if (!user?.streamingServiceIds.length) {
+    return options;
+  }
+  return [
+    {
+      value: OWN_SERVICES,
+      label: t('filters.ownServices'),
+      leading: <Avatar name={user.displayName} size={LOGO_SIZE} />,
+    },
+    ...options,
+  ];
 }
 
 /** Genres, countries and services come from the cached indexes; the other options need no server. */
@@ -36,8 +57,7 @@ export function useFilterOptions({decade}: SearchFilters): FilterOptions {
     countries = [],
     streamingServices = [],
   } = useIndexes().data ?? {};
-  const ownServiceIds = useUser()?.streamingServiceIds ?? [];
-  const {sortOwnServicesFirst} = useOwnServices();
+  const serviceOptions = useServiceOptions(streamingServices);
   const nextYear = new Date(useDeviceDate()).getUTCFullYear() + 1;
   const years = Array.from(
     {length: nextYear - FIRST_YEAR + 1},
@@ -48,7 +68,7 @@ export function useFilterOptions({decade}: SearchFilters): FilterOptions {
       value: type,
       label: t(`filters.type.${type}`),
     })),
-    genre: genres.map(toOption),
+    genre: genres.map(({id, name}) => ({value: id, label: name})),
     decade: years
       .filter(year => year === getDecade(year))
       .map(year => ({value: year, label: formatDecade(year)})),
@@ -56,11 +76,6 @@ export function useFilterOptions({decade}: SearchFilters): FilterOptions {
       .filter(year => !decade || getDecade(year) === decade)
       .map(year => ({value: year, label: String(year)})),
     country: countries.map(({code, name}) => ({value: code, label: name})),
-    streamingServiceId: [
-      ...(ownServiceIds.length > 0
-        ? [{value: OWN_SERVICES, label: t('filters.ownServices')}]
-        : []),
-      ...sortOwnServicesFirst(streamingServices).map(toOption),
-    ],
+    streamingServiceId: serviceOptions,
   };
 }
