@@ -48,6 +48,7 @@ module.exports = defineConfig([
       'ios',
       '**/.cache',
       '**/.expo',
+      '**/dist',
       'src/services/api/generated',
     ],
   },
