@@ -26,13 +26,19 @@ export function CountTiles({counts}: {counts: HistoryCounts}): ReactNode {
             role="group"
             aria-label={`${name}: ${count}`}
             style={styles.tile}>
-            <View style={styles.texts}>
-              <AppText variant="headline">{count}</AppText>
-              <AppText variant="caption" color="secondaryText">
-                {name}
+            <View style={styles.countRow}>
+              <AppText
+                variant="headline"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.count}>
+                {count}
               </AppText>
+              <Icon size={24} color={colors[iconColor]} />
             </View>
-            <Icon size={26} color={colors[iconColor]} />
+            <AppText variant="caption" color="secondaryText">
+              {name}
+            </AppText>
           </Card>
         );
       })}
@@ -42,12 +48,7 @@ export function CountTiles({counts}: {counts: HistoryCounts}): ReactNode {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  tile: {
-    flexGrow: 1,
-    flexBasis: '40%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: 12,
-  },
-  texts: {flex: 1},
+  tile: {flexGrow: 1, flexBasis: '40%', paddingVertical: 12},
+  countRow: {flexDirection: 'row', alignItems: 'center'},
+  count: {flex: 1},
 });
