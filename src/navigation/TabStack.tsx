@@ -1,5 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactNode} from 'react';
+import type {ComponentType, ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {ErrorFallback} from '@/components/feedback/ErrorFallback';
 import {useSessionStatus} from '@/hooks/useAccount';
@@ -62,7 +62,11 @@ export function TabStack({
         </ScreenGuard>
       )}>
       {Object.entries(STACK_SCREENS).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component as ComponentType}
+        />
       ))}
     </Stack.Navigator>
   );

@@ -5,7 +5,6 @@ import Svg, {Line, Text as SvgText} from 'react-native-svg';
 import {Glow} from '@/components/base/Glow';
 import {Gradient} from '@/components/base/Gradient';
 import {RemoteImage} from '@/components/base/RemoteImage';
-import {getTintGradient} from '@/styles/colorUtils';
 import {useColors} from '@/styles/theme';
 import {fonts, radii} from '@/styles/tokens';
 import {useMatchLayout} from './useMatchLayout';
@@ -30,7 +29,7 @@ export function QuestionArtwork({
   return (
     <View aria-hidden style={[styles.frame, {height}]}>
       <Gradient
-        colors={getTintGradient(category)}
+        colors={[colors.violet, colors.onWhite]}
         direction="diagonal"
         style={StyleSheet.absoluteFill}
       />
