@@ -19,8 +19,8 @@ const SLIDESHOW_INTERVAL_MS = 8000;
 const PAN_THRESHOLD = 12;
 /** To loop fewer slides, the carousel renders copies of them, which would mount a second player. */
 const MIN_LOOP_SLIDE_COUNT = 3;
-/** A press that has moved the slide by more than this fraction of its width is a swipe. */
-const MAX_TAP_OFFSET = 0.02;
+/** A release lands on the slide nearest to where its velocity leads in this time. */
+const SNAP_MOMENTUM_SECONDS = 0.2;
 
 /** Leaves vertical drags to the page. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
@@ -51,6 +51,7 @@ export function SlideCarousel({
   const openTitle = useOpenTitle();
   const isMotionReduced = useReducedMotion();
   const carouselRef = useRef<CarouselRef>(null);
+  const pressStartX = useRef(0);
   const [initialIndex] = useState(currentIndex);
 
   useEffect(() => {
@@ -66,14 +67,21 @@ export function SlideCarousel({
       autoplay={isSlideshow && !isMotionReduced}
       autoplayInterval={SLIDESHOW_INTERVAL_MS}
       onConfigurePanGesture={configurePanGesture}
+      snapMode="nearest"
+      snapMomentum={SNAP_MOMENTUM_SECONDS}
       onSnapToItem={onSnap}
       style={{width: contentWidth, height}}
-      renderItem={({item: {title}, index, relativeProgress}) => (
+      renderItem={({item: {title}, index}) => (
         <Touchable
           label={title.name}
           tabIndex={index === currentIndex ? 0 : -1}
-          onPress={() => {
-            if (Math.abs(relativeProgress.get()) < MAX_TAP_OFFSET) {
+          onPressIn={({nativeEvent}) => {
+            pressStartX.current = nativeEvent.pageX;
+          }}
+          onPress={({nativeEvent}) => {
+            const isSwipe =
+              Math.abs(nativeEvent.pageX - pressStartX.current) > PAN_THRESHOLD;
+            if (!isSwipe) {
               openTitle(title.id);
             }
           }}
