@@ -1,5 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType, ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {ErrorFallback} from '@/components/feedback/ErrorFallback';
 import {useSessionStatus} from '@/hooks/useAccount';
@@ -10,10 +10,11 @@ import {
   FULL_SCREEN_ROUTES,
   GUEST_ROUTES,
 } from './routeRules';
-import type {TabName} from './routeTypes';
+import type {StackParamList, TabName} from './routeTypes';
 import {STACK_SCREENS} from './stackScreens';
 
-const Stack = createNativeStackNavigator();
+const Stack = createNativeStackNavigator<StackParamList>();
+const ROUTE_NAMES = Object.keys(STACK_SCREENS) as (keyof StackParamList)[];
 
 interface ScreenGuardProps {
   routeName: string;
@@ -43,6 +44,14 @@ function ScreenGuard({
   );
 }
 
+function renderScreen<Name extends keyof StackParamList>(
+  name: Name,
+): ReactNode {
+  return (
+    <Stack.Screen key={name} name={name} component={STACK_SCREENS[name]} />
+  );
+}
+
 /** Each tab keeps its own history over the same set of screens. */
 export function TabStack({
   route: tabRoute,
@@ -61,13 +70,7 @@ export function TabStack({
           {children}
         </ScreenGuard>
       )}>
-      {Object.entries(STACK_SCREENS).map(([name, component]) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          component={component as ComponentType}
-        />
-      ))}
+      {ROUTE_NAMES.map(renderScreen)}
     </Stack.Navigator>
   );
 }

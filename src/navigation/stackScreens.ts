@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {AccountDataScreen} from '@/screens/account-data/AccountDataScreen';
 import {IndexesScreen} from '@/screens/browse/IndexesScreen';
 import {StreamingServiceScreen} from '@/screens/browse/StreamingServiceScreen';
@@ -30,9 +31,11 @@ import {TitleScreen} from '@/screens/title/TitleScreen';
 import {VideoScreen} from '@/screens/title/VideoScreen';
 import {TrophiesScreen} from '@/screens/trophies/TrophiesScreen';
 import {WatchlistScreen} from '@/screens/watchlist/WatchlistScreen';
-import type {StackParamList} from './routeTypes';
+import type {ScreenProps, StackParamList} from './routeTypes';
 
-export const STACK_SCREENS = {
+export const STACK_SCREENS: {
+  [Name in keyof StackParamList]: (props: ScreenProps<Name>) => ReactNode;
+} = {
   Home: HomeScreen,
   Search: SearchScreen,
   PlayHub: PlayHubScreen,
@@ -65,4 +68,4 @@ export const STACK_SCREENS = {
   Credits: CreditsScreen,
   AccountData: AccountDataScreen,
   HistoryImport: HistoryImportScreen,
-} satisfies Record<keyof StackParamList, unknown>;
+};
