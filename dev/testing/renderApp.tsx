@@ -44,6 +44,15 @@ export interface TestApp {
 
 let runningApp: TestApp | undefined;
 
+/** React Query's garbage collection timers would keep Jest's worker alive. */
+function disableGarbageCollection({queryClient}: AppRuntime): void {
+  const {queries, mutations} = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: {...queries, gcTime: Infinity},
+    mutations: {...mutations, gcTime: Infinity},
+  });
+}
+
 async function launchApp(
   adapters: FakeAdapters,
   api: FakeApi,
@@ -53,6 +62,7 @@ async function launchApp(
     .mocked(Linking.getInitialURL)
     .mockResolvedValue(path === undefined ? null : LINK_PREFIX + path);
   const runtime = createAppRuntime(adapters, api.url);
+  disableGarbageCollection(runtime);
   await render(<App runtime={runtime} />);
   await waitFor(() =>
     expect(runtime.store.getState().appStatus.isReady).toBe(true),
