@@ -41,13 +41,13 @@ export function AmbientBackdrop({
 
 const styles = StyleSheet.create({
   frame: {position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden'},
-  // The blur's soft edges and the image's upper third stay outside the frame.
+  // The frame shows the image's left third: the subject at the center blurs to gray.
   image: {
     position: 'absolute',
-    top: '-60%',
-    bottom: '-30%',
+    top: '-90%',
+    bottom: '-50%',
     left: '-15%',
-    right: '-15%',
+    right: '-200%',
     opacity: 0.42,
   },
 });
