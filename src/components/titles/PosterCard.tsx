@@ -11,6 +11,8 @@ interface PosterCardProps {
   width: number;
   /** The line under the name; the year by default. */
   caption?: string;
+  /** The screen reader's text; the name and `caption` by default. */
+  label?: string;
 }
 
 /** A captioned poster that opens the title. */
@@ -18,11 +20,12 @@ export function PosterCard({
   title,
   width,
   caption = title.year?.toString(),
+  label = caption ? `${title.name}, ${caption}` : title.name,
 }: PosterCardProps): ReactNode {
   const openTitle = useOpenTitle();
   return (
     <Touchable
-      label={caption ? `${title.name}, ${caption}` : title.name}
+      label={label}
       onPress={() => openTitle(title.id)}
       style={{width}}>
       <Poster title={title} width={width} />

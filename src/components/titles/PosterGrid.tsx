@@ -22,40 +22,70 @@ import {PosterCard} from './PosterCard';
 const MIN_POSTER_WIDTH = 104;
 const SKELETON_ROW_COUNT = 3;
 
-interface PosterGridProps<Title> extends Omit<
-  FlashListProps<Title[]>,
-  'data' | 'renderItem'
-> {
+export function usePosterGridLayout(): ReturnType<typeof useGridLayout> {
+  return useGridLayout(MIN_POSTER_WIDTH);
+}
+
+interface PosterGridRowProps<Title> {
   titles: Title[];
   getCaption?(title: Title): string | undefined;
+  getLabel?(title: Title): string;
+}
+
+export function PosterGridRow<Title extends TitleSummary>({
+  titles,
+  getCaption,
+  getLabel,
+}: PosterGridRowProps<Title>): ReactNode {
+  const {columnWidth} = usePosterGridLayout();
+  return (
+    <View style={styles.row}>
+      {titles.map((title, columnIndex) => (
+        <PosterCard
+          key={columnIndex}
+          title={title}
+          width={columnWidth}
+          caption={getCaption?.(title)}
+          label={getLabel?.(title)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface PosterGridProps<Title>
+  extends
+    PosterGridRowProps<Title>,
+    Omit<FlashListProps<Title[]>, 'data' | 'renderItem'> {
+  renderRowHeader?(rowTitles: Title[]): ReactNode;
   /** The infinite query that supplies `titles`. */
   paging?: PagingState;
   ref?: Ref<FlashListRef<Title[]>>;
 }
 
-/** A page's virtualized grid of titles. Its header spans the full width. */
+/** A page's virtualized grid of titles. Its headers span the full width. */
 export function PosterGrid<Title extends TitleSummary>({
   titles,
   getCaption,
+  getLabel,
+  renderRowHeader,
   paging,
   ...listProps
 }: PosterGridProps<Title>): ReactNode {
   const {bottomPadding} = useScreenLayout();
-  const {columnCount, columnWidth} = useGridLayout(MIN_POSTER_WIDTH);
+  const {columnCount} = usePosterGridLayout();
   return (
     <FlashList
       data={splitIntoRows(titles, columnCount)}
       renderItem={({item: rowTitles}) => (
-        <View style={styles.row}>
-          {rowTitles.map((title, columnIndex) => (
-            <PosterCard
-              key={columnIndex}
-              title={title}
-              width={columnWidth}
-              caption={getCaption?.(title)}
-            />
-          ))}
-        </View>
+        <>
+          {renderRowHeader?.(rowTitles)}
+          <PosterGridRow
+            titles={rowTitles}
+            getCaption={getCaption}
+            getLabel={getLabel}
+          />
+        </>
       )}
       onEndReached={paging && (() => loadNextPage(paging))}
       onEndReachedThreshold={1}
@@ -71,7 +101,7 @@ export function PosterGrid<Title extends TitleSummary>({
 }
 
 export function PosterGridSkeleton(): ReactNode {
-  const {columnCount, columnWidth} = useGridLayout(MIN_POSTER_WIDTH);
+  const {columnCount, columnWidth} = usePosterGridLayout();
   return (
     <View style={[styles.row, styles.wrapped]}>
       {Array.from({length: columnCount * SKELETON_ROW_COUNT}, (_, index) => (

@@ -54,6 +54,18 @@ it('lists the titles of the chosen role', async () => {
   expect(screen.queryByText('Matrix')).not.toBeOnTheScreen();
 });
 
+it('names a year once above the titles that share it', async () => {
+  const titles = [2003, 2003, 1999].map((year, index) =>
+    createFilmographyTitle({id: `movie:${index}`, year}),
+  );
+
+  await renderPerson({filmography: [{role: 'cast', titles}]});
+
+  expect(
+    await screen.findAllByText('2003', {includeHiddenElements: true}),
+  ).toHaveLength(1);
+});
+
 it('mounts only the first rows of 400 credits', async () => {
   const titles = Array.from({length: 400}, (_, index) =>
     createFilmographyTitle({id: `movie:${index}`}),

@@ -9,12 +9,14 @@ import {FloatingHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {SectionHeader} from '@/components/layout/Section';
 import {PosterGrid} from '@/components/titles/PosterGrid';
+import {useFormatters} from '@/hooks/useFormatters';
 import {usePerson} from '@/hooks/usePerson';
 import {useScrollThreshold} from '@/hooks/useScrollThreshold';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import type {CreditRole, FilmographyGroup} from '@/services/api/generated/api';
 import {joinDetails} from '@/utils/joinDetails';
 import {PersonHeader, PersonSkeleton} from './PersonHeader';
+import {YearAxis} from './YearAxis';
 
 const HEADER_SCROLL_OFFSET = 170;
 
@@ -52,6 +54,7 @@ function RolePills({
 
 export function PersonScreen({route}: ScreenProps<'Person'>): ReactNode {
   const query = usePerson(route.params.personId);
+  const {formatTitleType} = useFormatters();
   const [selectedRole, setSelectedRole] = useState<CreditRole>();
   const {isScrolled, scrollProps} = useScrollThreshold(HEADER_SCROLL_OFFSET);
   const filmography = query.data?.filmography ?? [];
@@ -64,7 +67,11 @@ export function PersonScreen({route}: ScreenProps<'Person'>): ReactNode {
         {person => (
           <PosterGrid
             titles={group?.titles ?? []}
-            getCaption={title => joinDetails([title.year, title.character])}
+            getCaption={title => title.character ?? formatTitleType(title)}
+            getLabel={({name, year, character}) =>
+              `${name}, ${joinDetails([year, character])}`
+            }
+            renderRowHeader={rowTitles => <YearAxis rowTitles={rowTitles} />}
             ListHeaderComponent={
               <>
                 <PersonHeader person={person} />

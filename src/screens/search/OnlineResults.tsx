@@ -3,8 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {ResultsGrid} from '@/components/browse/ResultsGrid';
 import {Skeleton} from '@/components/feedback/Skeleton';
 import {SectionHeader} from '@/components/layout/Section';
-import {PosterGridSkeleton} from '@/components/titles/PosterGrid';
+import {
+  PosterGridRow,
+  PosterGridSkeleton,
+  usePosterGridLayout,
+} from '@/components/titles/PosterGrid';
 import {useSearch} from '@/hooks/useSearch';
+import {isPersonQuery} from './isPersonQuery';
 import {NoResults} from './NoResults';
 import {OfflineResults} from './OfflineResults';
 import {PeopleRow} from './PeopleRow';
@@ -25,6 +30,7 @@ export function OnlineResults(props: ResultsProps): ReactNode {
   const params = {query: props.query, ...props.filters};
   const search = useSearch(params);
   const hasFailed = useHasFailed(search);
+  const {columnCount} = usePosterGridLayout();
   if (hasFailed) {
     return <OfflineResults failedSearch={search} {...props} />;
   }
@@ -36,23 +42,38 @@ export function OnlineResults(props: ResultsProps): ReactNode {
     );
   }
   const {query, titles, people} = search.data;
-  const hasPeople = people.length > 0;
+  const [bestPerson] = people;
+  const [bestTitle] = titles;
+  const leadingTitleCount =
+    bestPerson &&
+    bestTitle &&
+    !isPersonQuery(query, bestPerson.name, bestTitle.name)
+      ? columnCount
+      : 0;
+  const remainingTitles = titles.slice(leadingTitleCount);
   return (
     <ResultsGrid
       params={params}
-      titles={titles}
+      titles={remainingTitles}
       paging={search}
       isStale={search.isPlaceholderData}
       ListHeaderComponent={
-        hasPeople ? (
+        bestPerson && (
           <>
+            {leadingTitleCount > 0 && (
+              <PosterGridRow titles={titles.slice(0, leadingTitleCount)} />
+            )}
             <PeopleRow people={people} />
-            {titles.length > 0 && <SectionHeader heading={t('titles')} />}
+            {remainingTitles.length > 0 && (
+              <SectionHeader
+                heading={t(leadingTitleCount > 0 ? 'moreTitles' : 'titles')}
+              />
+            )}
           </>
-        ) : null
+        )
       }
       ListEmptyComponent={
-        hasPeople ? null : <NoResults {...props} query={query} />
+        bestPerson ? null : <NoResults {...props} query={query} />
       }
     />
   );

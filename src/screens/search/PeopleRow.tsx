@@ -8,6 +8,7 @@ import {HorizontalList} from '@/components/layout/HorizontalList';
 import {SectionHeader} from '@/components/layout/Section';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import type {PersonResult} from '@/services/api/generated/api';
+import {spacing} from '@/styles/tokens';
 
 const PORTRAIT_SIZE = 76;
 
@@ -37,5 +38,5 @@ export function PeopleRow({people}: {people: PersonResult[]}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  person: {width: 92, alignItems: 'center', gap: 6, marginBottom: 8},
+  person: {width: 100, alignItems: 'center', gap: 6, marginBottom: spacing.md},
 });

@@ -233,7 +233,7 @@ describe('offline', () => {
     await pressButton('Gênero');
 
     expect(
-      await screen.findByText(/assim que houver conexão/),
+      await screen.findByText(/assim que a internet voltar/),
     ).toBeOnTheScreen();
   });
 

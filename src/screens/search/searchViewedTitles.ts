@@ -1,20 +1,9 @@
 import type {ViewedTitle} from '@/store/viewedTitlesSlice';
 import {getDecade, type SearchFilters} from './searchFilters';
+import {splitIntoWords} from './splitIntoWords';
 
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-/** Spaces and punctuation, except the `%` of names such as "3%". */
-const WORD_SEPARATORS = /[\s!-$&-/:-@[-`{-~¡·¿\u2000-\u206f]+/;
 const AMPERSAND_WORDS = ['e', 'and', 'y'];
 const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x'.split(' ');
-
-function splitIntoWords(text: string): string[] {
-  return text
-    .normalize('NFKD')
-    .replace(COMBINING_ACCENTS, '')
-    .toLowerCase()
-    .split(WORD_SEPARATORS)
-    .filter(Boolean);
-}
 
 /** Each word is joined with those after it, so "homemaranha" and "aranha" both find "Homem-Aranha". */
 function listSearchTerms(name: string): string[] {
