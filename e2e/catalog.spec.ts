@@ -89,10 +89,12 @@ test('a service’s search finds only what that service streams', async ({
   device,
 }) => {
   await device.openApp('service/netflix');
-  await device.pressButton('Buscar em Netflix');
+  await device.pressButton('Buscar na Netflix');
 
   await typeQuery(device, 'pagador de promessas');
-  await expect(device.getText(/^Netflix não tem “pagador/)).toBeVisible();
+  await expect(
+    device.getText(/^“pagador.* não está na assinatura Netflix/),
+  ).toBeVisible();
   await typeQuery(device, 'pousando');
   await device.pressButton('Pousando no Amor, 2019');
   await expectTitleScreen(device, 'Pousando no Amor');

@@ -145,7 +145,7 @@ test('service and person', async ({device, translate, captureScreen}) => {
   await scrollDown(device, 500);
   await captureScreen('service-scrolled');
   await device.pressButton(
-    translate('browse:service.field', {name: 'Netflix'}),
+    translate('browse:service.field.feminine', {name: 'Netflix'}),
   );
   await waitForPosters(device);
   await captureScreen('service-search');

@@ -67,7 +67,7 @@ describe('the email screen', () => {
   it('returns with an explanation after a 401', async () => {
     await renderApp({fault: {refusal: {status: 401}}});
 
-    expect(await screen.findByText(/Sua sessão terminou/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Sua sessão expirou/)).toBeOnTheScreen();
   });
 });
 

@@ -15,6 +15,7 @@ import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
 import {useSearch} from '@/hooks/useSearch';
 import type {StreamingService} from '@/services/api/generated/api';
 import {sizes, spacing} from '@/styles/tokens';
+import {getServiceNameGender} from '@/utils/getServiceNameGender';
 
 interface ServiceSearchProps {
   service: StreamingService;
@@ -42,7 +43,9 @@ export function ServiceSearch({
       <View style={styles.field}>
         <SearchField
           autoFocus
-          label={t('service.field', {name: service.name})}
+          label={t(`service.field.${getServiceNameGender(service.name)}`, {
+            name: service.name,
+          })}
           value={query}
           onChangeText={setQuery}
         />

@@ -13,6 +13,7 @@ import {useStreamingServiceDetails} from '@/hooks/useBrowse';
 import {useScrollThreshold} from '@/hooks/useScrollThreshold';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import {NoTitles} from '@/components/browse/NoTitles';
+import {getServiceNameGender} from '@/utils/getServiceNameGender';
 import {SearchPill} from './SearchPill';
 import {ServiceHero, ServiceSkeleton} from './ServiceHero';
 import {ServiceSearch} from './ServiceSearch';
@@ -27,7 +28,8 @@ interface ServiceCatalogProps {
 function ServiceCatalog({query, onSearch}: ServiceCatalogProps): ReactNode {
   const {t} = useTranslation('browse');
   const {isScrolled, scrollProps} = useScrollThreshold(HEADER_SCROLL_OFFSET);
-  const searchLabel = t('service.field', {name: query.data?.name});
+  const name = query.data?.name ?? '';
+  const searchLabel = t(`service.field.${getServiceNameGender(name)}`, {name});
   return (
     <>
       <FloatingHeader heading={query.data?.name} isScrolled={isScrolled}>

@@ -115,12 +115,12 @@ describe('a streaming service', () => {
 
   it('searches only its own titles', async () => {
     const app = await renderApp({path});
-    await pressButton('Buscar em Netflix');
+    await pressButton('Buscar na Netflix');
 
-    await fillField('Buscar em Netflix', 'duna');
+    await fillField('Buscar na Netflix', 'duna');
 
     expect(
-      await screen.findByText('Netflix não tem “duna” na assinatura'),
+      await screen.findByText('“duna” não está na assinatura Netflix'),
     ).toBeOnTheScreen();
     expect(getLastSearch(app)).toEqual({
       streamingServiceId: 'netflix',
@@ -130,7 +130,7 @@ describe('a streaming service', () => {
 
   it('goes back from its search to its highlights', async () => {
     await renderApp({path});
-    await pressButton('Buscar em Netflix');
+    await pressButton('Buscar na Netflix');
 
     await pressButton('Voltar');
 

@@ -87,7 +87,7 @@ describe('saving', () => {
     await pressButton('Salvar');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(
-      /Tire 3 caracteres/,
+      /Apague 3 caracteres/,
     );
     expect(screen.getByLabelText(REVIEW_LABEL)).toHaveDisplayValue(review);
     expect(api.getRequests('POST /ratings')).toEqual([]);
