@@ -4,11 +4,14 @@ import {FakeTrailerPlayer} from '../adapters/FakeTrailerPlayer';
 
 const TRAILER_DURATION_MS = 30_000;
 const PROGRESS_INTERVAL_MS = 1000;
+const FAILING_YOUTUBE_KEY = 'unavailable';
 
-/** Reports progress and ends as a video would. */
+/** Reports progress and ends as a video would, or fails for `FAILING_YOUTUBE_KEY`. */
 export function SimulatedTrailerPlayer(props: TrailerPlayerProps): ReactNode {
   const reportPosition = useEffectEvent((positionMs: number) => {
-    if (positionMs < TRAILER_DURATION_MS) {
+    if (props.youtubeKey === FAILING_YOUTUBE_KEY) {
+      props.onError();
+    } else if (positionMs < TRAILER_DURATION_MS) {
       props.onProgress?.(positionMs / TRAILER_DURATION_MS);
     } else if (positionMs === TRAILER_DURATION_MS) {
       props.onEnd();

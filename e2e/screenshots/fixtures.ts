@@ -22,6 +22,11 @@ export interface CaptureFixtures {
   captureScreen: (name: string) => Promise<void>;
 }
 
+interface SharingFixtures {
+  /** Shares the open sheet's image, and saves it as `screenshots/PROJECT/NAME.png`. */
+  saveSharedImage: (name: string) => Promise<void>;
+}
+
 function readMessages(language: string): object {
   return Object.fromEntries(
     readdirSync(MESSAGES_DIRECTORY).map(fileName => [
@@ -57,7 +62,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-export const test = baseTest.extend<CaptureFixtures>({
+export const test = baseTest.extend<CaptureFixtures & SharingFixtures>({
   device: async ({device, server, locale}, provide) => {
     const devTools = await device.page.context().newCDPSession(device.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
@@ -87,6 +92,15 @@ export const test = baseTest.extend<CaptureFixtures>({
         path: `${OUTPUT_DIRECTORY}/${project.name}/${name}.png`,
       });
       expect.soft(await findSeriousViolations(page), name).toEqual([]);
+    });
+  },
+  saveSharedImage: async ({device, translate}, provide, {project}) => {
+    await provide(async name => {
+      const [download] = await Promise.all([
+        device.page.waitForEvent('download'),
+        device.pressButton(translate('title:share.action')),
+      ]);
+      await download.saveAs(`${OUTPUT_DIRECTORY}/${project.name}/${name}.png`);
     });
   },
 });

@@ -44,7 +44,12 @@ test('title of a movie', async ({device, translate, captureScreen}) => {
   await captureScreen('title-recommendations');
 });
 
-test('title sheets', async ({device, translate, captureScreen}) => {
+test('title sheets', async ({
+  device,
+  translate,
+  captureScreen,
+  saveSharedImage,
+}) => {
   const {page} = device;
   const review = page.getByLabel(translate('rating:review.label'));
   await overrideResponse(page, MOVIE_API_PATH, {viewer: EMPTY_TITLE.viewer});
@@ -69,6 +74,7 @@ test('title sheets', async ({device, translate, captureScreen}) => {
   await device.pressButton(translate('close'));
   await device.pressButton(translate('title:share.heading'));
   await captureScreen('title-share');
+  await saveSharedImage('title-share-image');
 });
 
 test('title of a series', async ({device, translate, captureScreen}) => {
@@ -100,6 +106,22 @@ test('cast, gallery and video', async ({device, translate, captureScreen}) => {
   await device.pressButton(translate('title:playTrailer'));
   await device.getButton(translate('title:videos.openInYouTube')).waitFor();
   await captureScreen('video');
+});
+
+test('video that cannot play', async ({device, translate, captureScreen}) => {
+  await overrideResponse(device.page, MOVIE_API_PATH, {
+    videos: [
+      {
+        youtubeKey: 'unavailable',
+        type: 'trailer',
+        name: 'Matrix | Trailer',
+        language: 'pt',
+      },
+    ],
+  });
+  await device.openApp(`${MOVIE_PATH}/video/unavailable`);
+  await device.getText(translate('title:videos.failed')).waitFor();
+  await captureScreen('video-failed');
 });
 
 test('title with no data', async ({device, translate, captureScreen}) => {
