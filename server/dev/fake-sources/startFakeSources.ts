@@ -1,4 +1,4 @@
-import express from 'express';
+import express, {type Express} from 'express';
 import type {CatalogSourceConfig} from '../../src/config.js';
 import {
   startHttpServer,
@@ -10,17 +10,22 @@ import {createFakeExportRouter} from './createFakeExportRouter.js';
 import {createFakeTmdbRouter} from './createFakeTmdbRouter.js';
 import {createFakeWikidataRouter} from './createFakeWikidataRouter.js';
 
+export function createFakeSourceApp(
+  catalog: SampleCatalog,
+  clock: Clock,
+): Express {
+  return express()
+    .use('/3', createFakeTmdbRouter(catalog, clock))
+    .use('/exports', createFakeExportRouter(catalog))
+    .use('/sparql', createFakeWikidataRouter(catalog));
+}
+
 /** Serves `catalog` as TMDB and Wikidata on a free loopback port. */
 export function startFakeSources(
   catalog: SampleCatalog,
   clock: Clock,
 ): Promise<RunningServer> {
-  return startHttpServer(
-    express()
-      .use('/3', createFakeTmdbRouter(catalog, clock))
-      .use('/exports', createFakeExportRouter(catalog))
-      .use('/sparql', createFakeWikidataRouter(catalog)),
-  );
+  return startHttpServer(createFakeSourceApp(catalog, clock));
 }
 
 export function getFakeSourceConfig(serverUrl: string): CatalogSourceConfig {
