@@ -1,10 +1,14 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import {Glow} from '../base/Glow';
 import type {IconComponent} from '../base/IconComponent';
+
+/** On a shorter screen, the full illustration pushes the action under the tab bar. */
+const MIN_FULL_SIZE_SCREEN_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -23,9 +27,13 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const isCompact =
+    useScreenLayout().screenHeight < MIN_FULL_SIZE_SCREEN_HEIGHT;
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
+      <View
+        aria-hidden
+        style={[styles.illustration, isCompact && styles.compactIllustration]}>
         <View style={[styles.poster, styles.leftPoster]} />
         <View style={[styles.poster, styles.rightPoster]} />
         <Glow color={colors.violet} opacity={0.45} style={styles.glow} />
@@ -59,6 +67,12 @@ const useStyles = createThemedStyles(colors => ({
     height: 180,
     alignItems: 'center',
     justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  compactIllustration: {
+    marginTop: -52,
+    marginBottom: -30,
+    transform: [{scale: 0.62}],
   },
   glow: {width: 220, height: 240},
   poster: {
