@@ -25,6 +25,9 @@ export const darkColors = {
   surface: '#13121C',
   raisedSurface: '#1E1C2A',
   border: '#2A2838',
+  /** Translucent, so that both stay visible over a page's glow. */
+  track: 'rgba(200,190,255,0.16)',
+  skeleton: 'rgba(200,190,255,0.12)',
   glass: 'rgba(40,38,54,0.74)',
   /** Glass where the platform does not blur. */
   denseGlass: 'rgba(36,34,49,0.96)',
@@ -46,6 +49,8 @@ export const lightColors: Colors = {
   surface: '#FFFFFF',
   raisedSurface: '#EEEAF6',
   border: '#E0DBEC',
+  track: 'rgba(70,35,140,0.15)',
+  skeleton: 'rgba(70,35,140,0.08)',
   glass: 'rgba(255,255,255,0.8)',
   denseGlass: 'rgba(255,255,255,0.97)',
   shadow: 'rgba(23,19,31,0.16)',

@@ -52,7 +52,7 @@ const useStyles = createThemedStyles(colors => ({
   track: {
     alignSelf: 'stretch',
     borderRadius: radii.pill,
-    backgroundColor: colors.border,
+    backgroundColor: colors.track,
     overflow: 'hidden',
   },
   fill: {height: '100%', borderRadius: radii.pill, overflow: 'hidden'},

@@ -48,7 +48,7 @@ export function ProgressRing({
               <Stop offset={1} stopColor={colors.violet} />
             </LinearGradient>
           </Defs>
-          <Circle {...circle} stroke={colors.border} />
+          <Circle {...circle} stroke={colors.track} />
           <AnimatedCircle
             {...circle}
             stroke={`url(#${gradientId})`}

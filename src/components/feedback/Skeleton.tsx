@@ -33,7 +33,7 @@ export function SkeletonBlock({
   return (
     <View
       style={[
-        {height, width, borderRadius, backgroundColor: colors.raisedSurface},
+        {height, width, borderRadius, backgroundColor: colors.skeleton},
         style,
       ]}
     />

@@ -32,7 +32,7 @@ export function MatchProgress({
     if (index < answerResults.length) {
       return answerResults[index] ? colors.success : colors.error;
     }
-    return index === questionIndex ? colors.text : colors.border;
+    return index === questionIndex ? colors.text : colors.track;
   }
 
   return (
