@@ -60,7 +60,12 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  target: {flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs},
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    padding: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
