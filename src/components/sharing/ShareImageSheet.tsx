@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {useShareImage} from '@/hooks/useShareImage';
-import {radii, spacing} from '@/styles/tokens';
+import {darkColors, radii, spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import {Button} from '../base/Button';
 import {Sheet} from '../feedback/Sheet';
@@ -55,7 +55,7 @@ export function ShareImageSheet({
           <View aria-hidden style={styles.capturedCopy}>
             <ShareCanvas ref={canvasRef}>{children}</ShareCanvas>
           </View>
-          <View style={{transform: [{scale}]}}>
+          <View style={[styles.scaledCopy, {transform: [{scale}]}]}>
             <ShareCanvas>{children}</ShareCanvas>
           </View>
         </View>
@@ -92,4 +92,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   capturedCopy: {position: 'absolute'},
+  // The padding hides the captured copy where a scaled edge falls between pixels.
+  scaledCopy: {padding: spacing.xs, backgroundColor: darkColors.background},
 });
