@@ -5,12 +5,15 @@ import {
 } from 'react-native-safe-area-context';
 import {sizes, spacing} from '@/styles/tokens';
 
+const MIN_TABLET_WIDTH = 600;
+
 export const HasTabBarContext = createContext(false);
 
 interface ScreenLayout {
   /** The width of a `Screen`'s content, gutters included. */
   contentWidth: number;
   screenHeight: number;
+  isTablet: boolean;
   /** Clears the status bar. */
   topPadding: number;
   /** Clears the home indicator and, where it shows, the tab bar. */
@@ -24,6 +27,7 @@ export function useScreenLayout(): ScreenLayout {
   return {
     contentWidth: Math.min(frame.width, sizes.maxContentWidth),
     screenHeight: frame.height,
+    isTablet: frame.width >= MIN_TABLET_WIDTH,
     topPadding: Math.max(insets.top + spacing.sm, spacing.md),
     bottomPadding: Math.max(insets.bottom, spacing.md) + tabBarClearance,
   };

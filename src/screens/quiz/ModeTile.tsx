@@ -4,9 +4,11 @@ import {AppText} from '@/components/base/AppText';
 import {TouchableCard} from '@/components/base/Card';
 import {Gradient} from '@/components/base/Gradient';
 import type {TouchableProps} from '@/components/base/Touchable';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {MatchMode} from '@/services/api/generated/api';
 import {applyOpacity} from '@/styles/colorUtils';
 import {useColors} from '@/styles/theme';
+import {spacing} from '@/styles/tokens';
 import {MODE_APPEARANCE} from './modeAppearance';
 
 interface ModeTileProps extends TouchableProps {
@@ -27,8 +29,11 @@ export function ModeTile({
 }: ModeTileProps): ReactNode {
   const {Icon, colorName} = MODE_APPEARANCE[mode];
   const color = useColors()[colorName];
+  const {isTablet} = useScreenLayout();
   return (
-    <TouchableCard style={[styles.tile, style]} {...touchableProps}>
+    <TouchableCard
+      style={[styles.tile, isTablet && styles.tabletTile, style]}
+      {...touchableProps}>
       <Gradient
         colors={[applyOpacity(color, 0.2), applyOpacity(color, 0)]}
         locations={[0, 0.75]}
@@ -36,14 +41,14 @@ export function ModeTile({
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.watermark}>
-        <Icon size={96} color={color} />
+        <Icon size={isTablet ? 170 : 96} color={color} />
       </View>
-      <View style={styles.icons}>
-        <Icon size={30} color={color} />
+      <View style={[styles.icons, isTablet && styles.tabletIcons]}>
+        <Icon size={isTablet ? 44 : 30} color={color} />
         {badge}
       </View>
-      <AppText variant="subtitle">{heading}</AppText>
-      <AppText variant="caption" color="secondaryText">
+      <AppText variant={isTablet ? 'headline' : 'subtitle'}>{heading}</AppText>
+      <AppText variant={isTablet ? 'body' : 'caption'} color="secondaryText">
         {caption}
       </AppText>
     </TouchableCard>
@@ -52,6 +57,7 @@ export function ModeTile({
 
 const styles = StyleSheet.create({
   tile: {flex: 1, padding: 14, paddingRight: 10},
+  tabletTile: {padding: spacing.lg, paddingRight: spacing.lg},
   watermark: {
     position: 'absolute',
     top: -12,
@@ -65,4 +71,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: 22,
   },
+  tabletIcons: {marginBottom: spacing.xxl},
 });

@@ -7,12 +7,15 @@ import {Gradient} from '@/components/base/Gradient';
 import {useCurrentTimeMs, useDeviceDate} from '@/hooks/useCurrentTime';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useOpenDailyQuiz} from '@/hooks/useOpenDailyQuiz';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {PlayHub, Progress} from '@/services/api/generated/api';
 import {radii, sizes, spacing} from '@/styles/tokens';
 import {PosterPair} from './PosterPair';
 import {StreakStrip} from './StreakStrip';
 
 const MINUTE_MS = 60_000;
+/** Below this width, only a compact button fits beside the streak strip. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface DailyCardProps {
   hub: PlayHub | undefined;
@@ -22,6 +25,7 @@ interface DailyCardProps {
 export function DailyCard({hub, progress}: DailyCardProps): ReactNode {
   const {t} = useTranslation('quiz');
   const {formatDate, formatRuntime} = useFormatters();
+  const {contentWidth, isTablet} = useScreenLayout();
   const deviceDate = useDeviceDate();
   const currentTimeMs = useCurrentTimeMs(MINUTE_MS);
   const remainingMs = hub
@@ -55,7 +59,7 @@ export function DailyCard({hub, progress}: DailyCardProps): ReactNode {
   }
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isTablet && styles.tabletCard]}>
       <Gradient direction="diagonal" style={StyleSheet.absoluteFill} />
       <View style={styles.summary}>
         <View style={styles.texts}>
@@ -66,10 +70,12 @@ export function DailyCard({hub, progress}: DailyCardProps): ReactNode {
             role="heading"
             variant="display"
             color="onColor"
-            style={styles.heading}>
+            style={isTablet ? styles.tabletHeading : styles.heading}>
             {t('mode.daily')}
           </AppText>
-          <AppText color="onColor">{getCaption()}</AppText>
+          <AppText variant={isTablet ? 'article' : 'body'} color="onColor">
+            {getCaption()}
+          </AppText>
         </View>
         <PosterPair titles={hub?.posterTitles ?? []} />
       </View>
@@ -81,6 +87,7 @@ export function DailyCard({hub, progress}: DailyCardProps): ReactNode {
         <Button
           label={t(`daily.action.${dailyQuiz?.state ?? 'unplayed'}`)}
           variant="white"
+          isCompact={contentWidth < MIN_REGULAR_WIDTH}
           isBusy={isOpening}
           onPress={openDailyQuiz}
           style={styles.button}
@@ -92,9 +99,11 @@ export function DailyCard({hub, progress}: DailyCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: {gap: 12, padding: 18, borderRadius: radii.sheet, overflow: 'hidden'},
+  tabletCard: {padding: spacing.xl},
   summary: {flexDirection: 'row', gap: spacing.xs},
   texts: {flex: 1},
   heading: {fontSize: 27},
+  tabletHeading: {fontSize: 48, lineHeight: 62},
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,17 +1,18 @@
 import {ClapperboardIcon} from '@solar-icons/react-native/bold/clapperboard';
 import {TicketIcon} from '@solar-icons/react-native/bold/ticket';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {Gradient} from '@/components/base/Gradient';
 import {RemoteImage} from '@/components/base/RemoteImage';
 import {POSTER_HEIGHT_RATIO} from '@/components/titles/Poster';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
+import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles, useColors} from '@/styles/theme';
 
-const MAX_POSTER_WIDTH = 72;
 const POSTER_SCREEN_FRACTION = 0.16;
 const SLOTS = [
-  {side: 'left', Icon: TicketIcon, colorName: 'pink'},
+  {side: 'left', Icon: TicketIcon, colorName: 'blue'},
   {side: 'right', Icon: ClapperboardIcon, colorName: 'gold'},
 ] as const;
 
@@ -19,15 +20,20 @@ const SLOTS = [
 export function PosterPair({titles}: {titles: TitleSummary[]}): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const width = Math.min(
-    useScreenLayout().contentWidth * POSTER_SCREEN_FRACTION,
-    MAX_POSTER_WIDTH,
-  );
+  const width = useScreenLayout().contentWidth * POSTER_SCREEN_FRACTION;
   const height = width * POSTER_HEIGHT_RATIO;
   return (
     <View aria-hidden style={{width: height, height}}>
       {SLOTS.map(({side, Icon, colorName}, index) => (
         <View key={side} style={[styles.poster, styles[side], {width, height}]}>
+          <Gradient
+            colors={[
+              applyOpacity(colors[colorName], 0.55),
+              applyOpacity(colors[colorName], 0),
+            ]}
+            direction="vertical"
+            style={StyleSheet.absoluteFill}
+          />
           <Icon size={width / 2} color={colors[colorName]} />
           <RemoteImage
             path={titles[index]?.posterPath ?? null}

@@ -66,7 +66,7 @@ export function StreakStrip({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  strip: {flex: 1, minWidth: 148, maxWidth: 200, flexDirection: 'row', gap: 3},
+  strip: {flex: 1, minWidth: 140, maxWidth: 200, flexDirection: 'row', gap: 3},
   day: {flex: 1, gap: 1},
   circle: {
     width: '100%',
