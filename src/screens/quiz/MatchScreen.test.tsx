@@ -197,9 +197,7 @@ describe('quitting', () => {
 
     await pressButton('Encerrar');
 
-    expect(
-      await screen.findByText('Corta! Fica para a próxima'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Corta! Até a próxima')).toBeOnTheScreen();
   });
 
   it('pauses the daily quiz and reloads the hub', async () => {

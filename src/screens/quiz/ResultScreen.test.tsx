@@ -40,6 +40,16 @@ describe('the result', () => {
     ).toBeOnTheScreen();
   });
 
+  it('opens a title that the match asked about', async () => {
+    const {api} = await renderEndedMatch('result');
+
+    await pressButton('Matrix');
+
+    await waitFor(() =>
+      expect(api.getRequests('GET /titles/:id')).toHaveLength(1),
+    );
+  });
+
   it('previews a share image with no question or answer', async () => {
     await renderEndedMatch('result');
 

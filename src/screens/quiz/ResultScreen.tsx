@@ -7,11 +7,17 @@ import type {ScreenProps} from '@/navigation/routeTypes';
 import {radii, spacing} from '@/styles/tokens';
 import {MatchSummaryPage} from './MatchSummaryPage';
 import {ResultView} from './result/ResultView';
+import {useScoreRingSize} from './result/useScoreRingSize';
 
 function ResultSkeleton(): ReactNode {
+  const ringSize = useScoreRingSize();
   return (
     <View style={styles.skeleton}>
-      <SkeletonBlock width={164} height={164} borderRadius={radii.pill} />
+      <SkeletonBlock
+        width={ringSize}
+        height={ringSize}
+        borderRadius={radii.pill}
+      />
       <SkeletonBlock width="60%" height={34} />
       <SkeletonBlock width="80%" height={22} />
       <SkeletonBlock width="100%" height={72} borderRadius={radii.card} />

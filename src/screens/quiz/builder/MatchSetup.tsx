@@ -7,6 +7,7 @@ import {EmptyState} from '@/components/feedback/EmptyState';
 import {useStartMatch} from '@/hooks/useStartMatch';
 import type {CustomMatchMode} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
+import {FooterFade} from '../FooterFade';
 import {MAX_QUESTION_COUNT, MIN_QUESTION_COUNT} from './builderLimits';
 import {ModeSelector} from './ModeSelector';
 import {QuestionCountCard} from './QuestionCountCard';
@@ -75,6 +76,7 @@ export function MatchSetup({
           />
         )}
       </ScrollView>
+      <FooterFade />
       <Button
         label={t('builder.start')}
         disabled={!isPlayable}
@@ -94,7 +96,7 @@ export function MatchSetup({
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingBottom: spacing.sm},
+  content: {flexGrow: 1, paddingBottom: spacing.md},
   settings: {gap: 12, marginTop: 12, paddingHorizontal: spacing.gutter},
-  startButton: {marginHorizontal: spacing.gutter, marginTop: spacing.sm},
+  startButton: {marginHorizontal: spacing.gutter},
 });

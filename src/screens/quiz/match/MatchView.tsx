@@ -52,7 +52,9 @@ export function MatchView({session}: {session: MatchSession}): ReactNode {
         />
       ) : (
         <View style={{paddingBottom: bottomPadding}}>
-          {rankingStrip && <LiveRanking strip={rankingStrip} />}
+          {rankingStrip && !failedRequest && (
+            <LiveRanking strip={rankingStrip} />
+          )}
         </View>
       )}
       <QuitDialog

@@ -65,7 +65,7 @@ export function ResultActions({summary}: {summary: MatchSummary}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: {paddingHorizontal: spacing.gutter, paddingTop: spacing.sm},
+  actions: {paddingHorizontal: spacing.gutter},
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -44,7 +44,7 @@ export function ResultShareCard({summary}: {summary: MatchSummary}): ReactNode {
       <CardText variant="display">
         {t(`result.headline.${gradeMatch(summary)}`)}
       </CardText>
-      <AnswerMarks answerResults={summary.answerResults} />
+      <AnswerMarks summary={summary} />
       <View>
         <CardText variant="subtitle">
           {joinDetails([

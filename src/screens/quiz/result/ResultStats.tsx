@@ -6,7 +6,6 @@ import {Card} from '@/components/base/Card';
 import {useCountUp} from '@/hooks/useCountUp';
 import {useFormatters} from '@/hooks/useFormatters';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
-import {spacing} from '@/styles/tokens';
 
 interface StatProps {
   value: number;
@@ -55,7 +54,11 @@ export function ResultStats({summary}: {summary: MatchSummary}): ReactNode {
           caption={t('result.accuracy')}
         />
       )}
-      <Stat value={summary.xpGained} prefix="+" caption="XP" />
+      <Stat
+        value={summary.xpGained}
+        prefix={summary.xpGained > 0 ? '+' : ''}
+        caption="XP"
+      />
       {progressChange && (
         <Stat
           value={progressChange.streakDays}
@@ -71,7 +74,7 @@ const styles = StyleSheet.create({
   stat: {
     flex: 1,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: 11,
   },
 });

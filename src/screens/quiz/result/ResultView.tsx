@@ -10,16 +10,19 @@ import type {MatchSummary} from '@/services/quiz/quizTypes';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {playSuccessHaptic} from '@/utils/haptics';
+import {FooterFade} from '../FooterFade';
 import {useMatchLayout} from '../match/useMatchLayout';
 import {AnswerMarks} from './AnswerMarks';
 import {Confetti} from './Confetti';
 import {gradeMatch} from './gradeMatch';
 import {LevelCard} from './LevelCard';
+import {MatchTitles} from './MatchTitles';
 import {ResultActions} from './ResultActions';
 import {ResultStats} from './ResultStats';
 import {ScoreRing} from './ScoreRing';
 import {UnlockedTrophyCard} from './UnlockedTrophyCard';
 import {UploadNotice} from './UploadNotice';
+import {useScoreRingSize} from './useScoreRingSize';
 
 const CARDS_DELAY_MS = 200;
 
@@ -55,7 +58,7 @@ export function ResultView({summary}: {summary: MatchSummary}): ReactNode {
   const {isCompact} = useMatchLayout();
   const {progressChange, unlockedTrophies} = summary;
   const grade = gradeMatch(summary);
-  const ringSize = isCompact ? 124 : 164;
+  const ringSize = useScoreRingSize();
   const isLevelUp =
     progressChange !== null &&
     progressChange.levelAfter.level > progressChange.levelBefore.level;
@@ -80,7 +83,7 @@ export function ResultView({summary}: {summary: MatchSummary}): ReactNode {
             align="center">
             {t(`result.headline.${grade}`)}
           </AppText>
-          <AnswerMarks answerResults={summary.answerResults} />
+          <AnswerMarks summary={summary} />
         </View>
         <Animated.View
           entering={FadeInDown.delay(CARDS_DELAY_MS)}
@@ -97,7 +100,9 @@ export function ResultView({summary}: {summary: MatchSummary}): ReactNode {
           ))}
         </Animated.View>
         <UploadNotice matchId={summary.id} />
+        <MatchTitles review={summary.review} />
       </ScrollView>
+      <FooterFade />
       <ResultActions summary={summary} />
     </>
   );
@@ -105,7 +110,7 @@ export function ResultView({summary}: {summary: MatchSummary}): ReactNode {
 
 const styles = StyleSheet.create({
   glow: {top: -60, left: '-20%', width: '140%', height: 500, zIndex: -1},
-  content: {paddingBottom: spacing.sm},
+  content: {paddingBottom: spacing.md},
   score: {
     alignItems: 'center',
     gap: 10,
