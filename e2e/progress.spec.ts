@@ -120,7 +120,7 @@ test('a deleted account leaves only an anonymous ranking entry', async ({
   await device.signIn();
   await device.openApp('play/rankings');
   await expect(
-    getEntry(device, '1º lugar: Jogador anônimo, 90.000 pontos'),
+    getEntry(device, '1º lugar: Anônimo, 90.000 pontos'),
   ).toBeVisible();
   await expect(device.getText('Entre no ranking')).toBeVisible();
 });

@@ -40,7 +40,7 @@ export function LibraryScreen({route}: ScreenProps<'Library'>): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen glowColor="pink">
       <DetailHeader heading={t('library.heading')} />
       <View style={styles.lists}>
         <SegmentedControl<LibraryList>

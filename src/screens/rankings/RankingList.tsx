@@ -46,7 +46,7 @@ export function RankingList({
           icon={CrownIcon}
           message={t('empty.message')}
           caption={t('empty.caption')}>
-          <Button label={t('play')} onPress={openPlayHub} />
+          <Button label={t('empty.action')} onPress={openPlayHub} />
         </EmptyState>
       </ScrollContent>
     );

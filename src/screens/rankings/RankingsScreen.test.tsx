@@ -81,7 +81,7 @@ it('shows a deleted account as anonymous', async () => {
     items: [createRankedPlayer(1, {displayName: null})],
   }));
 
-  expect(await screen.findByText('Jogador anônimo')).toBeOnTheScreen();
+  expect(await screen.findByText('Anônimo')).toBeOnTheScreen();
 });
 
 it('loads the next page at the end of the list', async () => {

@@ -39,7 +39,7 @@ export function CreditsScreen(): ReactNode {
   const {t} = useTranslation('settings');
   return (
     <Screen glowColor="violet">
-      <DetailHeader heading={t('credits.heading')} />
+      <DetailHeader heading={t('about')} />
       <ScrollContent>
         <View style={styles.hero}>
           <Wordmark size={48} />
