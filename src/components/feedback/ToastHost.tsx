@@ -83,6 +83,7 @@ const useStyles = createThemedStyles(colors => ({
     right: spacing.gutter,
     alignItems: 'center',
     gap: spacing.sm,
+    marginBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
   toast: {
