@@ -15,9 +15,8 @@ export function useWatchlistToggle(
   const {t} = useTranslation();
   const enqueueWrite = useEnqueueWrite();
   const showToast = useShowToast();
-  const isListed = useAppSelector(state =>
-    selectWatchlist(state).has(title.id),
-  );
+  const item = useAppSelector(state => selectWatchlist(state).get(title.id));
+  const isListed = item !== undefined;
 
   function toggleListed(): void {
     const write = {
@@ -31,7 +30,7 @@ export function useWatchlistToggle(
       showToast({
         tone: 'success',
         message: t('removedFromWatchlist', {name: title.name}),
-        undoWrite: {...write, deleted: false},
+        undoWrite: {...write, deleted: false, restoredItem: item},
       });
     }
   }

@@ -45,18 +45,19 @@ export function applyWritesToWatchlist(
     } else {
       items.set(
         title.id,
-        serverItems[title.id] ?? {
-          titleId: title.id,
-          title,
-          state: streamingServices.length > 0 ? 'available' : 'waiting',
-          streamingServices,
-          hasRentOrBuy,
-          availableSince: null,
-          releaseDateBR: title.releaseDateBR,
-          addedAt: updatedAt,
-          updatedAt,
-          deleted,
-        },
+        serverItems[title.id] ??
+          write.restoredItem ?? {
+            titleId: title.id,
+            title,
+            state: streamingServices.length > 0 ? 'available' : 'waiting',
+            streamingServices,
+            hasRentOrBuy,
+            availableSince: null,
+            releaseDateBR: title.releaseDateBR,
+            addedAt: updatedAt,
+            updatedAt,
+            deleted,
+          },
       );
     }
   }

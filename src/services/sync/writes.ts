@@ -6,6 +6,7 @@ import type {
   Rating,
   StreamingService,
   TitleSummary,
+  WatchlistItem,
 } from '@/services/api/generated/api';
 
 export const GUEST_OWNER_ID = 'guest';
@@ -18,6 +19,8 @@ export type Write =
       deleted: boolean;
       streamingServices?: StreamingService[];
       hasRentOrBuy?: boolean;
+      /** The removed item, when the write undoes its removal. */
+      restoredItem?: WatchlistItem;
     }
   | {
       type: 'interaction';

@@ -13,6 +13,9 @@ import {
   type UnsavedWatchlistItem,
 } from './saveWatchlistItems.js';
 
+/** A title added this soon after its removal keeps its dates, and so its position in the list. */
+const UNDO_WINDOW_MS = 30_000;
+
 interface WatchlistEdit extends EditVersion {
   titleId: string;
 }
@@ -51,14 +54,20 @@ export async function storeWatchlistEdits(
       continue;
     }
     const availability = availabilityByTitleId.get(titleId) ?? NO_AVAILABILITY;
+    const isUndo =
+      stored &&
+      updatedAt.getTime() - stored.updatedAt.getTime() < UNDO_WINDOW_MS;
     items.push({
       ...availability,
       userId,
       titleId,
       deleted,
       updatedAt,
-      addedAt: updatedAt,
-      availableSince: null,
+      addedAt: isUndo ? stored.addedAt : updatedAt,
+      availableSince:
+        isUndo && availability.state === 'available'
+          ? stored.availableSince
+          : null,
       lastCheckedAt: now,
       // A tombstone keeps its alert history, so undoing a removal repeats no alert.
       notifiedProviderIds: union(

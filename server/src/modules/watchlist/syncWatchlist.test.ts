@@ -98,6 +98,16 @@ it('sends the tombstone of an offline removal to a device that pulled in between
   ]);
 });
 
+it('keeps the time of addition when a removal is undone', async () => {
+  const {phone, titleId, addedAt} = await setUpListedTitle();
+  await phone.removeTitle(titleId);
+  clock.advanceTime(3000);
+
+  await phone.addTitle(titleId);
+
+  expect((await phone.pullWatchlist()).items).toMatchObject([{addedAt}]);
+});
+
 it('lets a removal win a tie', async () => {
   const {phone, tablet, titleId, addedAt} = await setUpListedTitle();
 
