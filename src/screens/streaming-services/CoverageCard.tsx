@@ -14,7 +14,7 @@ import type {ServiceCoverage} from '@/services/api/generated/api';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 
-const POSTER_WIDTH = 88;
+const POSTER_WIDTH = 82;
 
 interface CoverageCardProps {
   coverage: ServiceCoverage;

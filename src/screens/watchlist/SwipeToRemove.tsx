@@ -46,6 +46,7 @@ export function SwipeToRemove({
   return (
     <Swipeable
       ref={swipeableRef}
+      testID="swipeable-row"
       overshootFriction={8}
       childrenContainerStyle={styles.content}
       onSwipeableOpenStartDrag={() => onSwipeChange(true)}
@@ -76,7 +77,7 @@ export function SwipeToRemove({
 
 const useStyles = createThemedStyles(colors => ({
   content: {backgroundColor: colors.background},
-  actions: {width: 100, paddingRight: spacing.gutter, paddingVertical: 6},
+  actions: {width: 88, paddingRight: spacing.gutter, paddingVertical: 6},
   button: {
     flex: 1,
     alignItems: 'center',
