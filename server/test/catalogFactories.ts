@@ -10,13 +10,12 @@ import {
   titles,
 } from '../src/db/schema/catalog.js';
 import type {LocalizedText} from '../src/i18n/locale.js';
+import {getNextId} from './idSequence.js';
 
 type TitleOverrides = Omit<Partial<typeof titles.$inferInsert>, 'name'> & {
   name?: string | LocalizedText;
   details?: Partial<typeof titleDetails.$inferInsert>;
 };
-
-let lastId = 1_000_000;
 
 export function localizeText(text: string): LocalizedText {
   return {pt: text, en: text, es: text};
@@ -28,8 +27,8 @@ export async function insertTitle(
   overrides: TitleOverrides = {},
 ): Promise<string> {
   const {
-    id = `${overrides.type ?? 'movie'}:${++lastId}`,
-    name = `Title ${++lastId}`,
+    id = `${overrides.type ?? 'movie'}:${getNextId()}`,
+    name = `Title ${getNextId()}`,
     details,
     ...columns
   } = overrides;
@@ -53,7 +52,7 @@ export async function insertPerson(
   database: Database,
   overrides: Partial<typeof people.$inferInsert> = {},
 ): Promise<number> {
-  const id = overrides.id ?? ++lastId;
+  const id = overrides.id ?? getNextId();
   await database
     .insert(people)
     .values({name: `Person ${id}`, ...overrides, id});

@@ -4,8 +4,7 @@ import {questions} from '../src/db/schema/questions.js';
 import {refreshQuestionPools} from '../src/modules/questions/generation/refreshQuestionPools.js';
 import {OPTION_COUNT} from '../src/modules/questions/questionTemplates.js';
 import {insertTitle, localizeText} from './catalogFactories.js';
-
-let lastQuestionNumber = 0;
+import {getNextId} from './idSequence.js';
 
 /**
  * Inserts selectable release-year questions and returns their ids. `correctIndex`
@@ -28,7 +27,7 @@ export async function insertQuestions(
     const titleId =
       overrides.titleId ?? (await insertTitle(database, {genreIds, year}));
     rows.push({
-      id: `releaseYear:${titleId}:${++lastQuestionNumber}`,
+      id: `releaseYear:${titleId}:${getNextId()}`,
       template: 'releaseYear',
       kind,
       titleId,

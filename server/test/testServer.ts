@@ -17,6 +17,7 @@ import {findOrCreateUser} from '../src/modules/account/findOrCreateUser.js';
 import {createSession} from '../src/modules/auth/createSession.js';
 import {invalidateCatalogCache} from '../src/modules/catalog/catalogCache.js';
 import {createAbsentSources} from './absentSources.js';
+import {resetIdSequence} from './idSequence.js';
 import {createTestDatabase, deleteAllRows} from './testDatabase.js';
 
 /** A Monday, at noon in São Paulo. */
@@ -30,6 +31,7 @@ export interface TestUser {
 }
 
 export interface TestServer extends AppContext {
+  url: string;
   clock: FakeClock;
   mailer: RecordingMailer;
   /** Sends no token. */
@@ -40,13 +42,16 @@ export interface TestServer extends AppContext {
 }
 
 /** Starts the app on a database of its own. Each test begins with no rows, at `TEST_START_TIME`. */
-export async function setUpTestServer(): Promise<TestServer> {
+export async function setUpTestServer(
+  logger = createLogger('error'),
+): Promise<TestServer> {
+  resetIdSequence();
   const {database, drop} = await createTestDatabase();
   const context = {
     database,
     clock: createFakeClock(TEST_START_TIME),
     mailer: createRecordingMailer(),
-    logger: createLogger('error'),
+    logger,
     imageBaseUrl: '/artwork',
     trustedProxyCount: 0,
   };
@@ -65,6 +70,7 @@ export async function setUpTestServer(): Promise<TestServer> {
 
   return {
     ...context,
+    url: server.url,
     api: supertest.agent(server.url),
     signIn: async (user = {}) => {
       const userId = await findOrCreateUser(database, {

@@ -1,4 +1,4 @@
-import {beforeEach, expect, it, onTestFinished, vi} from 'vitest';
+import {beforeEach, expect, it, vi} from 'vitest';
 import {
   createMatch,
   fetchProgress,
@@ -77,7 +77,6 @@ it('counts for Monday when it starts at 23:59 and finishes on Tuesday', async ()
 });
 
 it('has the same 10 questions in Manaus, Recife and Lisbon while the bank grows', async () => {
-  onTestFinished(() => vi.unstubAllEnvs());
   clock.setTime('2027-01-11T22:30:00-03:00');
 
   for (const timeZone of [

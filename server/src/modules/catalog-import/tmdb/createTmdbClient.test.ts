@@ -1,5 +1,5 @@
 import {range} from 'es-toolkit';
-import {afterEach, beforeEach, expect, it, vi} from 'vitest';
+import {beforeEach, expect, it, vi} from 'vitest';
 import {z} from 'zod';
 import {getFakeSourceConfig} from '../../../../dev/fake-sources/startFakeSources.js';
 import {createTmdbClient, TmdbAccessError} from './createTmdbClient.js';
@@ -26,11 +26,6 @@ beforeEach(() => {
   });
   fetchMock.mockReset().mockImplementation(async () => Response.json({id: 1}));
   vi.stubGlobal('fetch', fetchMock);
-});
-
-afterEach(() => {
-  vi.useRealTimers();
-  vi.unstubAllGlobals();
 });
 
 it('names the variable when the token is missing', () => {
