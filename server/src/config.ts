@@ -1,4 +1,5 @@
 import dotenv from 'dotenv';
+import {pickBy} from 'es-toolkit';
 import {z} from 'zod';
 
 export const databaseConfigSchema = z.object({
@@ -7,7 +8,7 @@ export const databaseConfigSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
 
-export const catalogSourceConfigSchema = z.object({
+const catalogSourceConfigSchema = z.object({
   TMDB_ACCESS_TOKEN: z.string().trim().optional(),
   TMDB_REQUESTS_PER_SECOND: z.coerce.number().positive().default(20),
   TMDB_API_URL: z.url().default('https://api.themoviedb.org/3'),
@@ -38,7 +39,8 @@ export type CatalogSourceConfig = z.infer<typeof catalogSourceConfigSchema>;
 /** Parses the environment and `.env`; on failure, lists the invalid variables and exits. */
 export function loadConfig<Config>(schema: z.ZodType<Config>): Config {
   dotenv.config({quiet: true});
-  const result = schema.safeParse(process.env);
+  // An empty value means unset: `HOST=` would otherwise listen on every interface.
+  const result = schema.safeParse(pickBy(process.env, value => value !== ''));
   if (!result.success) {
     console.error(
       `Invalid environment (see .env.example):\n${z.prettifyError(result.error)}`,

@@ -1,5 +1,11 @@
 import {DrizzleQueryError} from 'drizzle-orm';
-import {pino, stdSerializers, type Level, type Logger} from 'pino';
+import {
+  pino,
+  stdSerializers,
+  type DestinationStream,
+  type Level,
+  type Logger,
+} from 'pino';
 
 /** A `DrizzleQueryError` message lists the query's parameters, which hold users' data. */
 function serializeError(error: Error): object {
@@ -14,6 +20,9 @@ function serializeError(error: Error): object {
   return {type, message, stack};
 }
 
-export function createLogger(level: Level | 'silent' = 'info'): Logger {
-  return pino({level, serializers: {err: serializeError}});
+export function createLogger(
+  level: Level | 'silent' = 'info',
+  destination?: DestinationStream,
+): Logger {
+  return pino({level, serializers: {err: serializeError}}, destination);
 }

@@ -12,7 +12,7 @@ import {systemClock} from './time/clock.js';
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 const config = loadConfig(serverConfigSchema);
-await checkDatabaseOrExit(config.DATABASE_URL);
+await checkDatabaseOrExit(config.DATABASE_URL, 'SELECT FROM users LIMIT 0');
 
 const logger = createLogger();
 const database = connectDatabase(config.DATABASE_URL, logger);

@@ -13,6 +13,7 @@ const FIXES_BY_ERROR_CODE: Record<string, string> = {
   '28P01': LOGIN_FIX,
   '3D000':
     'The database in DATABASE_URL does not exist. Create it with `createdb NAME`.',
+  '42P01': 'The database in DATABASE_URL has no tables. Run `npm run migrate`.',
   '42501':
     'The role in DATABASE_URL may not create databases. As a superuser, run `ALTER ROLE name CREATEDB`.',
 };
@@ -43,9 +44,12 @@ export async function useConnection<Result>(
 }
 
 /** Exits with one message that names the fix when the database cannot be used. */
-export async function checkDatabaseOrExit(databaseUrl: string): Promise<void> {
+export async function checkDatabaseOrExit(
+  databaseUrl: string,
+  probeQuery = 'SELECT 1',
+): Promise<void> {
   try {
-    await useConnection(databaseUrl, client => client.query('SELECT 1'));
+    await useConnection(databaseUrl, client => client.query(probeQuery));
   } catch (error) {
     console.error(describeDatabaseError(error));
     process.exit(1);

@@ -19,6 +19,10 @@ export async function startHttpServer(
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
     close: async () => {
+      // `server.close` ends idle connections only, and a proxy can keep one busy indefinitely.
+      server.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
       await once(server.close(), 'close');
     },
   };

@@ -16,7 +16,7 @@ const QUEUE_OPTIONS = {
   heartbeatSeconds: 120,
 } as const;
 
-export interface Scheduler {
+interface Scheduler {
   stop(): Promise<void>;
 }
 
@@ -29,9 +29,12 @@ export async function startScheduler(
     context.logger.error({err: error}, 'scheduler failed'),
   );
   await boss.start();
-  for (const {name, schedule} of jobs) {
+  for (const {name, schedule, runsAfterOutage} of jobs) {
     await boss.createQueue(name, {...QUEUE_OPTIONS});
-    await boss.schedule(name, schedule, null, {tz: BRAZIL_TIME_ZONE});
+    await boss.schedule(name, schedule, null, {
+      tz: BRAZIL_TIME_ZONE,
+      missed: runsAfterOutage ? 'once' : 'skip',
+    });
     await boss.work(name, {pollingIntervalSeconds: 30}, async () => {
       try {
         await runJob(context, name);
