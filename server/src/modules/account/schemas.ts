@@ -39,12 +39,23 @@ export const accountSchema = z
   })
   .meta({id: 'Account'});
 
+/** A bidirectional control would reorder the text around a name in the rankings. */
+const CONTROL_CHARACTERS = /(?!\s)[\p{Cc}\p{Bidi_Control}]/gu;
+const VISIBLE_CHARACTER = /[^\s\p{M}\p{Default_Ignorable_Code_Point}]/u;
+
+const displayNameSchema = userTextSchema
+  .overwrite(name => name.replace(CONTROL_CHARACTERS, '').replace(/\s+/g, ' '))
+  .trim()
+  .min(2)
+  .max(24)
+  .refine(
+    name => VISIBLE_CHARACTER.test(name),
+    'must have a visible character',
+  );
+
 export const accountChangesSchema = z
   .object({
-    displayName: userTextSchema
-      .overwrite(name => name.replace(/\s+/g, ' '))
-      .min(2)
-      .max(24),
+    displayName: displayNameSchema,
     locale: localeSchema,
     theme: themeSchema,
     notificationPrefs: notificationPrefsSchema.partial(),

@@ -41,10 +41,20 @@ it('collapses white space in a display name', async () => {
   expect(user.displayName).toBe('Ana Clara');
 });
 
-it('refuses a blank display name', async () => {
+it('removes control characters from a display name', async () => {
+  const user = await applyChanges({displayName: '\u202eAna\u0007'});
+
+  expect(user.displayName).toBe('Ana');
+});
+
+it.each([
+  ['spaces', '   '],
+  ['zero-width spaces', '\u200b\u200b'],
+  ['Hangul fillers', '\u3164\u3164'],
+])('refuses a display name of %s', async (_description, displayName) => {
   const {api} = await signIn();
 
-  const response = await api.patch('/account').send({displayName: '   '});
+  const response = await api.patch('/account').send({displayName});
 
   expect(response.body).toMatchObject({
     code: 'invalid_request',

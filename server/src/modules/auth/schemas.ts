@@ -2,7 +2,12 @@ import {z} from 'zod';
 import {userTextSchema} from '../../http/commonSchemas.js';
 import {accountSchema, themeSchema} from '../account/schemas.js';
 
-const emailSchema = userTextSchema.toLowerCase().max(254);
+/** An address copied from a contact card can have invisible direction marks around it. */
+const emailSchema = userTextSchema
+  .overwrite(email => email.replace(/\p{Cf}/gu, ''))
+  .trim()
+  .toLowerCase()
+  .max(254);
 
 export const codeRequestSchema = z
   .object({email: emailSchema})

@@ -3,7 +3,11 @@ import {z} from 'zod';
 import {signInCodes} from '../../db/schema/accounts.js';
 import {ApiError} from '../../http/apiError.js';
 import type {PublicRequestContext} from '../../http/defineRoute.js';
-import {consumeRateLimit, type RateLimit} from '../../http/rateLimit.js';
+import {
+  consumeRateLimit,
+  refundRateLimit,
+  type RateLimit,
+} from '../../http/rateLimit.js';
 import {CODE_LIFETIME_MINUTES, createSignInMail} from './createSignInMail.js';
 import {INVALID_EMAIL, MAIL_UNAVAILABLE} from './errors.js';
 import {hashText} from './hashText.js';
@@ -41,6 +45,8 @@ export async function sendSignInCode(
       {smtpErrorCode: (error as NodeJS.ErrnoException).code},
       'sign-in mail was not sent',
     );
+    // No code was issued, so retries during an outage must not lock the email out.
+    await refundRateLimit(database, CODES_PER_EMAIL, email);
     throw new ApiError(MAIL_UNAVAILABLE);
   }
 

@@ -1,11 +1,14 @@
 import {describe, expect, it, vi} from 'vitest';
 import {setUpTestServer} from '../../../test/testServer.js';
 import {sessions, signInCodes} from '../../db/schema/accounts.js';
+import {createLogger} from '../../logger.js';
 import {CODES_PER_ADDRESS, CODES_PER_EMAIL} from './sendSignInCode.js';
 import {MAX_ATTEMPT_COUNT} from './verifySignInCode.js';
 
 const EMAIL = 'ana@example.com';
-const {api, clock, database, mailer, runJob, signIn} = await setUpTestServer();
+const {api, clock, database, mailer, runJob, signIn} = await setUpTestServer(
+  createLogger('silent'),
+);
 
 const postEmail = (email = EMAIL) => api.post('/auth/code').send({email});
 const verifyCode = (code, email = EMAIL) =>
@@ -40,6 +43,12 @@ describe('POST /auth/code', () => {
     expect(mailer.sentMails).toEqual([]);
   });
 
+  it('accepts an address pasted with invisible characters', async () => {
+    await postEmail(`\u202a${EMAIL}\u202c`);
+
+    expect(mailer.sentMails).toMatchObject([{to: EMAIL}]);
+  });
+
   it('limits the codes sent to one email', async () => {
     await Promise.all(
       Array.from({length: CODES_PER_EMAIL.maxRequestCount}, () => postEmail()),
@@ -65,6 +74,16 @@ describe('POST /auth/code', () => {
       status: 503,
       body: {code: 'mail_unavailable'},
     });
+  });
+
+  it("does not count a failed mail against the email's limit", async () => {
+    const sendMail = vi.spyOn(mailer, 'sendMail');
+    for (let index = 0; index < CODES_PER_EMAIL.maxRequestCount; index++) {
+      sendMail.mockRejectedValueOnce(new Error('refused'));
+      await postEmail();
+    }
+
+    expect((await postEmail()).status).toBe(204);
   });
 });
 
