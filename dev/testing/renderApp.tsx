@@ -1,4 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {act, render, screen, waitFor} from '@testing-library/react-native';
@@ -30,6 +31,8 @@ interface RenderOptions {
   /** These replace the fake API's default handlers. */
   routes?: FakeRoutes;
   fault?: Fault;
+  /** AsyncStorage keys and values that exist before the launch. */
+  storedEntries?: [string, string][];
 }
 
 export interface TestApp {
@@ -94,6 +97,7 @@ export async function renderApp({
   user,
   routes,
   fault,
+  storedEntries = [],
 }: RenderOptions = {}): Promise<TestApp> {
   const account = createAccount(user);
   const adapters = createFakeAdapters();
@@ -118,6 +122,7 @@ export async function renderApp({
       `token-${account.user.email}`,
     );
   }
+  await AsyncStorage.multiSet(storedEntries);
 
   const app: TestApp = {
     api,

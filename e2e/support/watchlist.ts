@@ -1,4 +1,4 @@
-import {expect, type Locator} from '@playwright/test';
+import type {Locator} from '@playwright/test';
 import type {E2eServer} from '../../server/test/e2eServer.js';
 import type {Device} from './Device.js';
 

@@ -34,3 +34,12 @@ export function createSubscriptionAdvice(
     ...overrides,
   };
 }
+
+/** Creates one waiting movie per name, with the ids `movie:1`, `movie:2` and so on. */
+export function createNamedItems(names: string[]): WatchlistItem[] {
+  return names.map((name, index) =>
+    createWatchlistItem({
+      title: createTitleSummary({id: `movie:${index + 1}`, name}),
+    }),
+  );
+}

@@ -1,0 +1,145 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {createNamedItems} from '@dev/fake-api/factories/watchlistFactories';
+import {renderApp} from '@dev/testing/renderApp';
+import STORED_SLICES from '@dev/testing/storedStateVersion1.json';
+import {pressButton} from '@dev/testing/userActions';
+import {
+  findTitleRow,
+  listRowNames,
+  removeTitle,
+  renderWatchlist,
+  waitForEmptyQueue,
+} from '@dev/testing/watchlistActions';
+import {signOut} from '@/services/session/endSession';
+import {synchronizeAccount} from '@/services/sync/synchronizeAccount';
+import {applyWatchlistDelta} from './watchlistSlice';
+
+const ITEMS = createNamedItems(['Aquarius', 'Bacurau']);
+const VERSION_1_ENTRIES = Object.entries(STORED_SLICES).flatMap(
+  ([sliceName, value]) => [
+    [`state/${sliceName}`, '1'],
+    [`state/${sliceName}/0`, JSON.stringify(value)],
+  ],
+);
+const writeEntries = AsyncStorage.multiSet.getMockImplementation();
+
+const renderStoredState = (...damagedEntries) =>
+  renderApp({
+    path: 'watchlist',
+    fault: {isUnreachable: true},
+    storedEntries: [...VERSION_1_ENTRIES, ...damagedEntries],
+  });
+const readStorage = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const hasCachedResponses = async () =>
+  (await AsyncStorage.getAllKeys()).some(key => key.startsWith('query'));
+
+function rejectWritesWhile(isDeviceFull) {
+  AsyncStorage.multiSet.mockImplementation(async entries => {
+    if (await isDeviceFull()) {
+      throw new Error('database or disk is full');
+    }
+    return writeEntries(entries);
+  });
+}
+
+afterEach(() => AsyncStorage.multiSet.mockImplementation(writeEntries));
+
+describe('format version 1', () => {
+  it('opens whole', async () => {
+    const {runtime} = await renderStoredState();
+
+    await waitFor(() => expect(listRowNames()).toEqual(['Matrix', 'Bacurau']));
+    for (const [sliceName, {state}] of Object.entries(STORED_SLICES)) {
+      expect(runtime.store.getState()[sliceName]).toMatchObject(state);
+    }
+  });
+
+  it('has its pending writes sent', async () => {
+    const app = await renderStoredState();
+    app.api.setFault(null);
+
+    await act(() => app.runtime.store.dispatch(synchronizeAccount()));
+
+    expect(app.runtime.store.getState().pendingWrites).toEqual([]);
+    expect(app.api.getRequests('POST /ratings')).toMatchObject([
+      {body: {stars: 5, review: 'Ótimo 🎬'}},
+    ]);
+  });
+});
+
+describe('a damaged store', () => {
+  it.each([
+    ['truncated', ['state/watchlist/0', '{"formatVersion":1,"state":{"ite']],
+    [
+      'of another shape',
+      ['state/watchlist/0', '{"formatVersion":1,"state":{}}'],
+    ],
+    ['unreadable', ['state/watchlist', '1e12']],
+  ])(
+    'keeps the session and the pending writes when the watchlist is %s',
+    async (_damage, entry) => {
+      await renderStoredState(entry);
+
+      await waitFor(() => expect(listRowNames()).toEqual(['Bacurau']));
+    },
+  );
+
+  it('recovers from a render error on retry', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const {runtime} = await renderWatchlist(ITEMS);
+    const items = [{...ITEMS[0], title: null}];
+    await act(() =>
+      runtime.store.dispatch(applyWatchlistDelta({revision: 1, items})),
+    );
+    await screen.findByText('Algo deu errado nesta tela');
+
+    await pressButton('Tentar de novo');
+
+    expect(await findTitleRow('Aquarius')).toBeOnTheScreen();
+    consoleError.mockRestore();
+  });
+});
+
+describe('a full device', () => {
+  it('evicts the cache to store a write', async () => {
+    const app = await renderWatchlist(ITEMS);
+    await waitFor(async () => expect(await hasCachedResponses()).toBe(true));
+    await app.setOnline(false);
+    rejectWritesWhile(hasCachedResponses);
+
+    await removeTitle('Aquarius');
+
+    await app.restart('watchlist');
+    await waitFor(() => expect(listRowNames()).toEqual(['Bacurau']));
+  });
+
+  it('warns, and still sends a write that it cannot store', async () => {
+    const app = await renderWatchlist(ITEMS);
+    rejectWritesWhile(() => true);
+
+    await removeTitle('Aquarius');
+
+    expect(await screen.findByText(/Libere espaço/)).toBeOnTheScreen();
+    await waitForEmptyQueue(app);
+    expect(listRowNames()).toEqual(['Bacurau']);
+  });
+});
+
+it("removes the account's cache, watchlist, writes and token at sign-out", async () => {
+  const app = await renderWatchlist(ITEMS);
+  await waitFor(async () =>
+    expect(await readStorage()).toContain('subscriptionAdvice'),
+  );
+  await app.setOnline(false);
+  await removeTitle('Aquarius');
+
+  await act(() => app.runtime.store.dispatch(signOut()));
+
+  await waitFor(async () =>
+    expect(await readStorage()).not.toMatch(
+      /subscriptionAdvice|Aquarius|Bacurau|ana@example/,
+    ),
+  );
+});
