@@ -44,7 +44,7 @@ export async function createActiveUser(server: TestServer): Promise<TestUser> {
   await api.put('/resume').send({lastTitleId: titleId});
   await api.put('/push-token').send({pushToken: 'ana-phone'}).expect(204);
   await enqueueNotifications(database, clock.getCurrentTime(), [
-    {userId, type: 'release', titleId, title: text, body: text},
+    {userId, type: 'release', titleId, heading: text, body: text},
   ]);
   await uploadOfflineMatch(user);
   const match = await playMatch(user);

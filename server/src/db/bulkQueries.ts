@@ -25,7 +25,10 @@ export function selectRows<Table extends PgTable>(
     as input(${sql.join(columnDefinitions, sql`, `)})`;
 }
 
-/** Inserts `rows` in one statement, replacing the stored rows that have the same key. */
+/**
+ * Inserts `rows` in one statement, replacing the stored rows that have the same
+ * key. An equal row is skipped, because rewriting it can add index entries.
+ */
 export async function upsertRows<Table extends PgTable>(
   queryable: Queryable,
   table: Table,
@@ -47,5 +50,6 @@ export async function upsertRows<Table extends PgTable>(
         valueColumns,
         (_column, key) => sql`excluded.${sql.identifier(toSnakeCase(key))}`,
       ),
+      setWhere: sql`${table} IS DISTINCT FROM excluded`,
     });
 }

@@ -1,6 +1,7 @@
 import {sql, type SQL} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 import type {SelectResultFields} from 'drizzle-orm/query-builders/select.types';
+import {buildJsonObject} from './buildJsonObject.js';
 
 /**
  * Builds a subquery whose rows arrive as one JSON array, so that one statement
@@ -12,10 +13,5 @@ export function selectJsonArray<Fields extends Record<string, PgColumn | SQL>>(
   fields: Fields,
   clauses: SQL,
 ): SQL<SelectResultFields<Fields>[]> {
-  const keyValuePairs = Object.entries(fields).map(
-    ([key, value]) => sql`${sql.raw(`'${key}'`)}, ${value}`,
-  );
-  return sql`to_json(ARRAY(
-    SELECT json_build_object(${sql.join(keyValuePairs, sql`, `)}) ${clauses}
-  ))`;
+  return sql`to_json(ARRAY(SELECT ${buildJsonObject(fields)} ${clauses}))`;
 }

@@ -28,6 +28,10 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return parseIsoDate(date).plus({days: dayCount}).toISODate();
 }
 
+export function subtractDays(instant: Date, dayCount: number): Date {
+  return toBrazilTime(instant).minus({days: dayCount}).toJSDate();
+}
+
 /** Returns the Monday and the Sunday of the week that contains `date`. */
 export function getWeekRange(date: IsoDate): {
   startDate: IsoDate;

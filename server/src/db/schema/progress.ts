@@ -9,7 +9,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import {users} from './accounts.js';
 
-export const TITLE_ACTIONS = ['rating', 'favorite', 'watched'] as const;
+const TITLE_ACTIONS = ['rating', 'favorite', 'watched'] as const;
 
 export type TitleAction = (typeof TITLE_ACTIONS)[number];
 

@@ -18,7 +18,7 @@ import type {
 import {localizedText} from '../columns.js';
 import {users} from './accounts.js';
 
-export const QUESTION_KINDS = ['fact', 'quote'] as const;
+const QUESTION_KINDS = ['fact', 'quote'] as const;
 export const REPORT_REASONS = [
   'wrongAnswer',
   'multipleAnswers',

@@ -6,7 +6,7 @@ export const countrySchema = z
   .object({code: z.string().describe('ISO 3166-1 alpha-2.'), name: z.string()})
   .meta({id: 'Country'});
 
-export type Country = z.infer<typeof countrySchema>;
+type Country = z.infer<typeof countrySchema>;
 
 /** TMDB's codes for former countries, which `Intl` omits or maps to a successor. */
 const FORMER_COUNTRY_NAMES: Record<string, LocalizedText> = {

@@ -38,7 +38,7 @@ export const genreSchema = z
   .object({id: z.int(), name: z.string()})
   .meta({id: 'Genre'});
 
-export type Genre = z.infer<typeof genreSchema>;
+type Genre = z.infer<typeof genreSchema>;
 
 /** Omits ids that have no name. */
 export function toGenres(genreIds: number[], locale: Locale): Genre[] {

@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {defineRoute, type Route} from '../../http/defineRoute.js';
+import {offsetPageQuerySchema} from '../../http/paging.js';
 import {getIndexes} from './indexes/getIndexes.js';
 import {listFranchises} from './indexes/listFranchises.js';
 import {catalogIndexesSchema, franchisePageSchema} from './indexes/schemas.js';
-import {offsetPageQuerySchema} from './offsetPage.js';
 import {getPerson} from './people/getPerson.js';
 import {personDetailsSchema} from './people/schemas.js';
 import {listReleases} from './releases/listReleases.js';

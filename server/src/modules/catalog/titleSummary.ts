@@ -1,6 +1,6 @@
-import {inArray} from 'drizzle-orm';
 import {compact, keyBy} from 'es-toolkit';
 import {z} from 'zod';
+import {equalsAny} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
 import {TITLE_TYPES, titles, type TitleRow} from '../../db/schema/catalog.js';
 import type {Locale} from '../../i18n/locale.js';
@@ -57,7 +57,7 @@ export async function getTitleSummaries(
   const rows = await database
     .select(titleSummaryColumns)
     .from(titles)
-    .where(inArray(titles.id, titleIds));
+    .where(equalsAny(titles.id, titleIds));
   const rowsById = keyBy(rows, row => row.id);
   return compact(titleIds.map(id => rowsById[id])).map(row =>
     toTitleSummary(row, locale),

@@ -1,8 +1,9 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import {z} from 'zod';
 import {matches} from '../../db/schema/matches.js';
 import {toBrazilTime} from '../../time/brazilDate.js';
 import type {PlayerContext} from '../progress/getProgress.js';
+import {matchCountColumns} from './matchCountColumns.js';
 import {DEFAULT_QUESTION_COUNT} from './matchRules.js';
 
 export const dailyQuizSchema = z
@@ -36,8 +37,7 @@ export async function getDailyQuiz({
     .select({
       matchId: matches.id,
       status: matches.status,
-      questionCount: sql<number>`cardinality(${matches.questionIds})`,
-      answeredCount: sql<number>`jsonb_array_length(${matches.answers})`,
+      ...matchCountColumns,
       correctCount: matches.correctCount,
       score: matches.score,
     })

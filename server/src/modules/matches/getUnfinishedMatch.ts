@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {matches} from '../../db/schema/matches.js';
 import {addDays, toBrazilDate} from '../../time/brazilDate.js';
 import type {PlayerContext} from '../progress/getProgress.js';
+import {matchCountColumns} from './matchCountColumns.js';
 import {matchModeSchema} from './matchRules.js';
 
 export const unfinishedMatchSchema = z
@@ -29,8 +30,7 @@ export async function getUnfinishedMatch({
     .select({
       id: matches.id,
       mode: matches.mode,
-      questionCount: sql<number>`cardinality(${matches.questionIds})`,
-      answeredCount: sql<number>`jsonb_array_length(${matches.answers})`,
+      ...matchCountColumns,
       score: matches.score,
       startedAt: matches.startedAt,
     })

@@ -4,7 +4,7 @@ import {streamingServiceSchema} from '../catalog/streamingServiceSummary.js';
 import {titleSummarySchema} from '../catalog/titleSummary.js';
 import {levelProgressSchema} from '../progress/schemas.js';
 import {rankingStripSchema} from '../rankings/schemas.js';
-import {unlockedTrophySchema} from '../trophies/describeTrophies.js';
+import {unlockedTrophySchema} from '../trophies/schemas.js';
 import {matchModeSchema} from './matchRules.js';
 import {questionPromptSchema} from './questionPrompt.js';
 import {matchScopeSchema} from './requestSchemas.js';

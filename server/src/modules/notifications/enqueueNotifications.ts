@@ -7,8 +7,7 @@ export interface NewNotification {
   userId: string;
   type: NotificationType;
   titleId: string | null;
-  /** The heading. */
-  title: LocalizedText;
+  heading: LocalizedText;
   body: LocalizedText;
 }
 
@@ -27,10 +26,10 @@ export async function enqueueNotifications(
   await queryable.execute(sql`
     with inserted as (
       insert into notifications (user_id, type, heading, body, title_id, created_at)
-      select users.id, input.type, input.title ->> users.locale,
+      select users.id, input.type, input.heading ->> users.locale,
         input.body ->> users.locale, input."titleId", ${now}
       from jsonb_to_recordset(${JSON.stringify(newNotifications)})
-        as input("userId" uuid, type text, "titleId" text, title jsonb, body jsonb)
+        as input("userId" uuid, type text, "titleId" text, heading jsonb, body jsonb)
       join users on users.id = input."userId" and users.deleted_at is null
       join notification_prefs prefs
         on prefs.user_id = users.id and prefs.type = input.type and prefs.enabled

@@ -1,6 +1,7 @@
 import {desc, lt} from 'drizzle-orm';
 import {notifications} from '../../db/schema/notifications.js';
 import type {RequestContext} from '../../http/defineRoute.js';
+import {toPage} from '../../http/paging.js';
 import type {NotificationPage} from './schemas.js';
 import {selectNotifications} from './selectNotifications.js';
 
@@ -15,6 +16,5 @@ export async function listNotifications(
     orderBy: desc(notifications.id),
     limit: PAGE_SIZE + 1,
   });
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  return {items: rows.slice(0, PAGE_SIZE), nextCursor: lastRow?.id ?? null};
+  return toPage(rows, PAGE_SIZE, row => row.id);
 }

@@ -29,7 +29,7 @@ function sendMessages({userId}, bodies, queryable: Queryable = database) {
       userId,
       type: 'trophy',
       titleId: null,
-      title: localizeText('Novo troféu'),
+      heading: localizeText('Novo troféu'),
       body: localizeText(body),
     })),
   );

@@ -7,7 +7,7 @@ import {getProgress} from '../progress/getProgress.js';
 import {MATCH_COUNT_METRIC_ID} from '../trophies/definitions/volumeMetrics.js';
 import {describeTrophies} from '../trophies/describeTrophies.js';
 import {findBestGenres, getOverallAccuracy} from './accuracy.js';
-import {prepareProfileQuery, type ProfileListRow} from './profileQuery.js';
+import {getProfileQuery, type ProfileListRow} from './profileQuery.js';
 import type {Profile, ProfileList} from './schemas.js';
 
 const HEAT_MAP_WEEK_COUNT = 26;
@@ -33,7 +33,7 @@ export async function getProfile(context: RequestContext): Promise<Profile> {
     .minus({weeks: HEAT_MAP_WEEK_COUNT - 1})
     .toISODate();
   const [[row], progress] = await Promise.all([
-    prepareProfileQuery(database).execute({userId, startDate, today}),
+    getProfileQuery(database).execute({userId, startDate, today}),
     getProgress(context),
   ]);
   invariant(row, `userId ${userId} does not exist`);

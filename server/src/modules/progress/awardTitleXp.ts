@@ -19,8 +19,6 @@ interface TitleActions {
 
 interface TitleXpAward {
   xpGained: number;
-  /** The actions that had not earned XP for this title before. */
-  awardedActions: TitleAction[];
   level: number;
 }
 
@@ -46,5 +44,5 @@ export async function awardTitleXp(
   const awardedActions = await insertAwards(transaction, titleActions);
   const xpGained = sumBy(awardedActions, action => XP_BY_ACTION[action]);
   const xp = await addXp(transaction, titleActions.userId, xpGained);
-  return {xpGained, awardedActions, level: calculateLevel(xp)};
+  return {xpGained, level: calculateLevel(xp)};
 }

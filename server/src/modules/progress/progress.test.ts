@@ -115,7 +115,7 @@ describe('title XP', () => {
 
     const award = await awardXp('movie:605', ['rating', 'watched']);
 
-    expect(award).toMatchObject({xpGained: 15, awardedActions: ['rating']});
+    expect(award).toMatchObject({xpGained: 15});
   });
 
   it('is separate for a movie and a series with the same number', async () => {

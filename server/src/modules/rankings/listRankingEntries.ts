@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.js';
 import {rankingEntries} from '../../db/schema/rankings.js';
+import {toPage} from '../../http/paging.js';
 import {buildEntryColumns} from './buildEntryColumns.js';
 import {buildPositionSql, buildTieCountSql} from './histogram.js';
 import type {Ranking} from './schemas.js';
@@ -43,9 +44,5 @@ export async function listRankingEntries(
     .orderBy(sql`entry.points DESC, entry.id DESC`)
     .prepare('list_ranking_entries')
     .execute();
-  const lastEntry = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  return {
-    items: rows.slice(0, PAGE_SIZE),
-    nextCursor: lastEntry ? `${lastEntry.points}_${lastEntry.id}` : null,
-  };
+  return toPage(rows, PAGE_SIZE, ({points, id}) => `${points}_${id}`);
 }

@@ -136,13 +136,21 @@ it.each([
   });
 });
 
-it('starts a new week on Monday in São Paulo and keeps the previous one', async () => {
+it('starts a new week on Monday in São Paulo', async () => {
   clock.setTime('2027-01-17T23:59:59-03:00');
   const user = await createPlayer(10);
 
   clock.advanceTime(1000);
 
   expect((await fetchRanking(user)).items).toEqual([]);
+});
+
+it('keeps the ranking of a week that has ended', async () => {
+  clock.setTime('2027-01-17T23:59:59-03:00');
+  const user = await createPlayer(10);
+
+  clock.advanceTime(1000);
+
   expect((await fetchRanking(user, '2027-W02')).items).toMatchObject([
     {points: 10},
   ]);

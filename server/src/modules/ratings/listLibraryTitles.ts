@@ -1,31 +1,15 @@
-import {and, desc, eq, isNotNull, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, sql, type SQL} from 'drizzle-orm';
 import {alias, type PgColumn} from 'drizzle-orm/pg-core';
 import {titles} from '../../db/schema/catalog.js';
-import {interactions, ratings} from '../../db/schema/library.js';
+import {ratings} from '../../db/schema/library.js';
 import type {RequestContext} from '../../http/defineRoute.js';
+import {toPage} from '../../http/paging.js';
 import {titleSummaryColumns, toTitleSummary} from '../catalog/titleSummary.js';
+import {LIBRARY_SOURCES} from './librarySources.js';
 import type {LibraryList, LibraryPage} from './schemas.js';
 import {toRating} from './toRating.js';
 
 const PAGE_SIZE = 30;
-
-const LIST_SOURCES = {
-  ratings: {
-    table: ratings,
-    isListed: isNotNull(ratings.stars),
-    listedAt: ratings.updatedAt,
-  },
-  watched: {
-    table: interactions,
-    isListed: interactions.watched,
-    listedAt: interactions.watchedUpdatedAt,
-  },
-  favorites: {
-    table: interactions,
-    isListed: interactions.favorite,
-    listedAt: interactions.favoriteUpdatedAt,
-  },
-};
 
 const ownRatings = alias(ratings, 'own_ratings');
 
@@ -44,7 +28,7 @@ export async function listLibraryTitles(
   list: LibraryList,
   cursor?: string,
 ): Promise<LibraryPage> {
-  const {table, isListed, listedAt} = LIST_SOURCES[list];
+  const {table, isListed, listedAt} = LIBRARY_SOURCES[list];
   const rows = await database
     .select({
       listedAt,
@@ -73,14 +57,16 @@ export async function listLibraryTitles(
     )
     .orderBy(desc(listedAt), desc(table.titleId))
     .limit(PAGE_SIZE + 1);
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  const {items, nextCursor} = toPage(
+    rows,
+    PAGE_SIZE,
+    row => `${Number(row.listedAt)}_${row.title.id}`,
+  );
   return {
-    items: rows.slice(0, PAGE_SIZE).map(row => ({
+    items: items.map(row => ({
       title: toTitleSummary(row.title, locale),
       rating: toRating(row.rating),
     })),
-    nextCursor: lastRow
-      ? `${Number(lastRow.listedAt)}_${lastRow.title.id}`
-      : null,
+    nextCursor,
   };
 }

@@ -61,14 +61,23 @@ it('changes only the sum when a rating is edited', async () => {
   expect(await getAggregate()).toEqual({count: 2, sum: 5});
 });
 
-it('counts and rewards concurrent copies of one rating once', async () => {
+it('counts concurrent copies of one rating once', async () => {
+  const user = await signIn();
+
+  await Promise.all(
+    [1, 2, 3].map(() => rateTitle(user, {updatedAt: TEST_START_TIME})),
+  );
+
+  expect(await getAggregate()).toEqual({count: 1, sum: 4});
+});
+
+it('rewards concurrent copies of one rating once', async () => {
   const user = await signIn();
 
   const responses = await Promise.all(
     [1, 2, 3].map(() => rateTitle(user, {updatedAt: TEST_START_TIME})),
   );
 
-  expect(await getAggregate()).toEqual({count: 1, sum: 4});
   expect(responses.map(({body}) => body.xpGained).sort()).toEqual([0, 0, 20]);
 });
 

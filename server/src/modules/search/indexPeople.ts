@@ -1,11 +1,10 @@
 import {and, eq, gte, or, sql} from 'drizzle-orm';
-import {equalsAny} from '../../db/bulkQueries.js';
+import {equalsAny, upsertRows} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
 import {credits, people, titles} from '../../db/schema/catalog.js';
 import {personDocuments} from '../../db/schema/search.js';
 import {createDocument} from './createDocument.js';
 import {normalizeName} from './normalizeName.js';
-import {upsertChangedRows} from './upsertChangedRows.js';
 
 const FAME_PER_POPULARITY = 100;
 const MIN_PERSON_POPULARITY = 1;
@@ -59,5 +58,5 @@ export async function indexPeople(
         !indexed.names.startsWith(`| ${normalizeName(name)} |`),
     )
     .map(({id, name, fame}) => ({id, ...createDocument([name], fame)}));
-  await upsertChangedRows(database, personDocuments, documents);
+  await upsertRows(database, personDocuments, [personDocuments.id], documents);
 }

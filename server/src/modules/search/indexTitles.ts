@@ -1,11 +1,10 @@
 import {and, eq, sql} from 'drizzle-orm';
 import {partition} from 'es-toolkit';
-import {equalsAny} from '../../db/bulkQueries.js';
+import {equalsAny, upsertRows} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
 import {offers, titleDetails, titles} from '../../db/schema/catalog.js';
 import {browseEntries, titleDocuments} from '../../db/schema/search.js';
 import {createTitleIndexRows} from './createTitleIndexRows.js';
-import {upsertChangedRows} from './upsertChangedRows.js';
 
 /** Call after a title, its offers or its `deletedAt` change. */
 export async function indexTitles(
@@ -33,14 +32,16 @@ export async function indexTitles(
   );
 
   const rows = current.map(createTitleIndexRows);
-  await upsertChangedRows(
+  await upsertRows(
     database,
     titleDocuments,
+    [titleDocuments.id],
     rows.map(row => row.document),
   );
-  await upsertChangedRows(
+  await upsertRows(
     database,
     browseEntries,
+    [browseEntries.id],
     rows.map(row => row.browseEntry),
   );
 

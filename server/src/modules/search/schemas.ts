@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {userTextSchema} from '../../http/commonSchemas.js';
+import {personSummarySchema} from '../catalog/personSummary.js';
 import {streamingServiceIdSchema} from '../catalog/streamingServiceSummary.js';
 import {titleSummarySchema} from '../catalog/titleSummary.js';
 
@@ -55,7 +56,7 @@ export const searchRequestSchema = z.object({
 });
 
 const personResultSchema = z
-  .object({id: z.int(), name: z.string(), profilePath: z.string().nullable()})
+  .object(personSummarySchema.shape)
   .meta({id: 'PersonResult'});
 
 export const searchResultsSchema = z

@@ -3,6 +3,7 @@ import type {Database} from '../../db/database.js';
 import {people} from '../../db/schema/catalog.js';
 import {personDocuments} from '../../db/schema/search.js';
 import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
+import {personSummaryColumns} from '../catalog/personSummary.js';
 import {createRankingParameters, rankDocuments} from './rankDocuments.js';
 import type {PersonResult} from './schemas.js';
 
@@ -10,7 +11,7 @@ const MAX_PERSON_COUNT = 8;
 
 const getStatement = memoizePerDatabase(database =>
   database
-    .select({id: people.id, name: people.name, profilePath: people.profilePath})
+    .select(personSummaryColumns)
     .from(rankDocuments(personDocuments))
     .innerJoin(people, eq(people.id, sql`ranked.id`))
     .orderBy(sql`ranked.position`)

@@ -2,7 +2,7 @@ import {desc, sql} from 'drizzle-orm';
 import {stories} from '../../db/schema/editorial.js';
 import type {RequestContext} from '../../http/defineRoute.js';
 import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
-import {readOffsetPage} from '../catalog/offsetPage.js';
+import {readOffsetPage} from '../../http/paging.js';
 import type {StoryPage} from './schemas.js';
 import {isStoryPublished, storySummaryColumns} from './storySummary.js';
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {defineRoute, type Route} from '../../http/defineRoute.js';
-import {offsetPageQuerySchema} from '../catalog/offsetPage.js';
+import {offsetPageQuerySchema} from '../../http/paging.js';
 import {getStory} from './getStory.js';
 import {listStories} from './listStories.js';
 import {storyIdSchema, storyPageSchema, storySchema} from './schemas.js';

@@ -1,7 +1,7 @@
 import {lt} from 'drizzle-orm';
 import {receivedEdits} from '../../db/schema/library.js';
 import type {JobContext} from '../../jobs/job.js';
-import {toBrazilTime} from '../../time/brazilDate.js';
+import {subtractDays} from '../../time/brazilDate.js';
 
 const RETENTION_DAYS = 30;
 
@@ -9,9 +9,7 @@ export async function deleteOldReceivedEdits({
   database,
   clock,
 }: JobContext): Promise<void> {
-  const cutoffTime = toBrazilTime(clock.getCurrentTime())
-    .minus({days: RETENTION_DAYS})
-    .toJSDate();
+  const cutoffTime = subtractDays(clock.getCurrentTime(), RETENTION_DAYS);
   await database
     .delete(receivedEdits)
     .where(lt(receivedEdits.receivedAt, cutoffTime));

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {unlockedTrophySchema} from '../trophies/describeTrophies.js';
+import {unlockedTrophySchema} from '../trophies/schemas.js';
 
 const MAX_DEVICE_TIME_MS = Date.UTC(2200, 0, 1);
 

@@ -1,4 +1,5 @@
 import {mapValues} from 'es-toolkit';
+import {formatList} from '../../i18n/formatList.js';
 import type {NewNotification} from '../notifications/enqueueNotifications.js';
 import {describeTrophies} from './describeTrophies.js';
 
@@ -27,12 +28,12 @@ export function createTrophyNotification(
     userId,
     type: 'trophy',
     titleId: null,
-    title: trophyIds.length === 1 ? SINGULAR_HEADING : PLURAL_HEADING,
+    heading: trophyIds.length === 1 ? SINGULAR_HEADING : PLURAL_HEADING,
     body: mapValues(BODY_PREFIX, (prefix, locale) => {
       const names = describeTrophies(trophyIds, locale).map(
         ({name}) => `“${name}”`,
       );
-      return `${prefix} ${new Intl.ListFormat(locale).format(names)}.`;
+      return `${prefix} ${formatList(names, locale)}.`;
     }),
   };
 }

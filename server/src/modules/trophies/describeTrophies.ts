@@ -3,8 +3,6 @@ import type {Locale} from '../../i18n/locale.js';
 import {TROPHIES_BY_ID} from './definitions/trophyDefinitions.js';
 import type {UnlockedTrophy} from './schemas.js';
 
-export {unlockedTrophySchema, type UnlockedTrophy} from './schemas.js';
-
 /** Reveals secret trophies, so `trophyIds` must be unlocked ones. Omits unknown ids. */
 export function describeTrophies(
   trophyIds: string[],

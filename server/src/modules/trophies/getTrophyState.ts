@@ -1,6 +1,7 @@
 import {eq, sql} from 'drizzle-orm';
-import {invariant, memoize} from 'es-toolkit';
+import {invariant} from 'es-toolkit';
 import type {Database} from '../../db/database.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {users} from '../../db/schema/accounts.js';
 import {userTrophies} from '../../db/schema/trophies.js';
 import {COUNTER_VALUES_SQL, type CounterValues} from './counterValues.js';
@@ -14,7 +15,7 @@ export interface TrophyState {
 
 const OWN_TROPHIES = sql`${userTrophies} where user_id = ${sql.placeholder('userId')}`;
 
-const prepareQuery = memoize((database: Database) =>
+const getStateQuery = memoizePerDatabase(database =>
   database
     .select({
       counterValues: COUNTER_VALUES_SQL,
@@ -36,7 +37,7 @@ export async function getTrophyState(
   userId: string,
   pageTrophyIds: string[],
 ): Promise<TrophyState> {
-  const [row] = await prepareQuery(database).execute({userId, pageTrophyIds});
+  const [row] = await getStateQuery(database).execute({userId, pageTrophyIds});
   invariant(row, `userId ${userId} does not exist`);
   return {...row, unlockedIds: new Set(row.unlockedIds)};
 }

@@ -1,5 +1,5 @@
 /** A builder match has the mode of its rules: `competitive` or `practice`. */
-export type TrophyMatchMode = 'daily' | 'competitive' | 'quote' | 'practice';
+type TrophyMatchMode = 'daily' | 'competitive' | 'quote' | 'practice';
 
 /** Sent once per answer, wrong answers and timeouts included. */
 export interface QuestionAnsweredEvent {

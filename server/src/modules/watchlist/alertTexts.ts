@@ -1,3 +1,4 @@
+import {formatList} from '../../i18n/formatList.js';
 import type {LocalizedText} from '../../i18n/locale.js';
 import type {IsoDate} from '../../time/brazilDate.js';
 
@@ -13,12 +14,6 @@ const DATE_FORMATS = {
   es: new Intl.DateTimeFormat('es', DAY_AND_MONTH),
 };
 
-const LIST_FORMATS = {
-  pt: new Intl.ListFormat('pt-BR'),
-  en: new Intl.ListFormat('en'),
-  es: new Intl.ListFormat('es'),
-};
-
 function addPortuguesePreposition(serviceName: string): string {
   return `${FEMININE_SERVICE_NAME.test(serviceName) ? 'à' : 'ao'} ${serviceName}`;
 }
@@ -28,9 +23,9 @@ export function describeArrival(
   serviceNames: string[],
 ): LocalizedText {
   return {
-    pt: `${name.pt} chegou ${LIST_FORMATS.pt.format(serviceNames.map(addPortuguesePreposition))}.`,
-    en: `${name.en} is now on ${LIST_FORMATS.en.format(serviceNames)}.`,
-    es: `${name.es} llegó a ${LIST_FORMATS.es.format(serviceNames)}.`,
+    pt: `${name.pt} chegou ${formatList(serviceNames.map(addPortuguesePreposition), 'pt')}.`,
+    en: `${name.en} is now on ${formatList(serviceNames, 'en')}.`,
+    es: `${name.es} llegó a ${formatList(serviceNames, 'es')}.`,
   };
 }
 

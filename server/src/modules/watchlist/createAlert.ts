@@ -50,7 +50,7 @@ function createArrivalAlert({
     userId: item.userId,
     titleId: item.titleId,
     type: 'availability',
-    title: ALERT_HEADINGS.arrival,
+    heading: ALERT_HEADINGS.arrival,
     body: describeArrival(titleName, serviceNames),
   };
 }
@@ -74,7 +74,7 @@ function createReleaseAlert({
     userId: item.userId,
     titleId: item.titleId,
     type: 'release',
-    title: ALERT_HEADINGS[releaseAlert],
+    heading: ALERT_HEADINGS[releaseAlert],
     body: describeRelease(titleName, item.releaseDateBR),
   };
 }

@@ -1,9 +1,9 @@
 import {eq, gt, sql} from 'drizzle-orm';
 import {franchises} from '../../../db/schema/catalog.js';
 import {rankedFranchises} from '../../../db/schema/catalogIndexes.js';
+import {readOffsetPage} from '../../../http/paging.js';
 import type {CatalogContext} from '../catalogCache.js';
 import {memoizePerDatabase} from '../../../db/memoizePerDatabase.js';
-import {readOffsetPage} from '../offsetPage.js';
 import type {FranchisePage} from './schemas.js';
 
 const PAGE_SIZE = 20;

@@ -1,6 +1,6 @@
+import {readOffsetPage} from '../../../http/paging.js';
 import {getWeekRange, toBrazilDate} from '../../../time/brazilDate.js';
 import type {CatalogContext} from '../catalogCache.js';
-import {readOffsetPage} from '../offsetPage.js';
 import {listReleasesBetween} from './listReleasesBetween.js';
 import type {ReleasePage, ReleaseQuery} from './schemas.js';
 

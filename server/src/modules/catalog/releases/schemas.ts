@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {offsetPageQuerySchema} from '../offsetPage.js';
+import {offsetPageQuerySchema} from '../../../http/paging.js';
 import {titleSummarySchema} from '../titleSummary.js';
 
 export const releaseQuerySchema = offsetPageQuerySchema.extend({

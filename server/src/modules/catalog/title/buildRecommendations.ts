@@ -1,8 +1,8 @@
 import {intersection, uniqBy} from 'es-toolkit';
+import {formatList} from '../../../i18n/formatList.js';
 import type {Locale, LocalizedText} from '../../../i18n/locale.js';
 import {toGenres} from '../genres.js';
 import {toTitleSummary} from '../titleSummary.js';
-import {formatList} from './formatText.js';
 import type {Recommendation} from './schemas.js';
 import type {TitleRecord} from './titleQuery.js';
 

@@ -1,6 +1,7 @@
 import {compact, uniq} from 'es-toolkit';
+import {formatList} from '../../../i18n/formatList.js';
 import type {Locale, LocalizedText} from '../../../i18n/locale.js';
-import {formatDollars, formatList} from './formatText.js';
+import {formatDollars} from './formatDollars.js';
 import type {TitleRecord} from './titleQuery.js';
 import {TRIVIA_TEMPLATES} from './triviaTemplates.js';
 

@@ -2,9 +2,6 @@ import {memoize} from 'es-toolkit';
 import type {Locale} from '../../../i18n/locale.js';
 
 // Constructing an `Intl` formatter takes longer than a title's query does.
-
-const getListFormat = memoize((locale: Locale) => new Intl.ListFormat(locale));
-
 const getAmountFormat = memoize(
   (locale: Locale) =>
     new Intl.NumberFormat(locale, {
@@ -12,10 +9,6 @@ const getAmountFormat = memoize(
       compactDisplay: 'long',
     }),
 );
-
-export function formatList(items: string[], locale: Locale): string {
-  return getListFormat(locale).format(items);
-}
 
 /** Returns text such as "US$ 63 milhões"; the `currency` style has no long compact form. */
 export function formatDollars(amount: number, locale: Locale): string {

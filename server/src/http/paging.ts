@@ -12,7 +12,20 @@ interface Page<Item> {
   nextCursor: string | null;
 }
 
-/** Reads one row past `pageSize` to detect the next page. The cursor is a row offset. */
+/** `rows` must be read with a limit of `pageSize + 1`: the extra row shows that a next page exists. */
+export function toPage<Row>(
+  rows: Row[],
+  pageSize: number,
+  createCursor: (lastRow: Row) => string,
+): Page<Row> {
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
+  return {
+    items: rows.slice(0, pageSize),
+    nextCursor: lastRow ? createCursor(lastRow) : null,
+  };
+}
+
+/** The cursor is a row offset. */
 export async function readOffsetPage<Item>(
   cursor: string | undefined,
   pageSize: number,
@@ -20,8 +33,5 @@ export async function readOffsetPage<Item>(
 ): Promise<Page<Item>> {
   const offset = Number(cursor ?? 0);
   const items = await readItems({offset, limit: pageSize + 1});
-  return {
-    items: items.slice(0, pageSize),
-    nextCursor: items.length > pageSize ? String(offset + pageSize) : null,
-  };
+  return toPage(items, pageSize, () => String(offset + pageSize));
 }
