@@ -15,7 +15,7 @@ import {
 import {INVALID_REQUEST} from './commonErrors.js';
 import {getRequestLocale} from './getRequestLocale.js';
 
-const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
+export const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
 
 export interface PublicRequestContext extends AppContext {
   locale: Locale;

@@ -10,13 +10,11 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
-/** Counts one request for `subject` and throws a 429 past the limit. The subject is stored hashed. */
-export async function consumeRateLimit(
+function createLimiter(
   database: Database,
   limit: RateLimit,
-  subject: string,
-): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: database.$client,
     storeType: 'pool',
     tableName: 'rate_limits',
@@ -26,11 +24,28 @@ export async function consumeRateLimit(
     points: limit.maxRequestCount,
     duration: limit.windowSeconds,
   });
+}
+
+/** Counts one request for `subject` and throws a 429 past the limit. The subject is stored hashed. */
+export async function consumeRateLimit(
+  database: Database,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   try {
-    await limiter.consume(hashText(subject));
+    await createLimiter(database, limit).consume(hashText(subject));
   } catch (rejection) {
     throw rejection instanceof RateLimiterRes
       ? new ApiError(TOO_MANY_REQUESTS)
       : rejection;
   }
+}
+
+/** Reverses one `consumeRateLimit` call. */
+export async function refundRateLimit(
+  database: Database,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await createLimiter(database, limit).reward(hashText(subject));
 }
