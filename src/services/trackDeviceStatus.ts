@@ -12,9 +12,12 @@ export function trackDeviceStatus(): void {
     ),
   );
   focusManager.setEventListener(setFocused => {
-    const subscription = AppState.addEventListener('change', status =>
-      setFocused(status === 'active'),
-    );
+    // iOS reports `inactive` under a system panel or prompt, while the app is still visible.
+    const updateFocus = (): void =>
+      setFocused(AppState.currentState !== 'background');
+    // The manager removes this listener with the last component, so it can have missed a change.
+    updateFocus();
+    const subscription = AppState.addEventListener('change', updateFocus);
     return () => subscription.remove();
   });
 }
