@@ -1,4 +1,5 @@
 import {QueryClientProvider} from '@tanstack/react-query';
+import {hide as hideSplashScreen} from 'expo-splash-screen';
 import type {ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -25,6 +26,8 @@ function AppContent(): ReactNode {
   return (
     <ThemeProvider>
       <ErrorBoundary
+        // An error before the navigator is ready would stay behind the splash screen.
+        onError={hideSplashScreen}
         fallbackRender={({resetErrorBoundary}) => (
           <ErrorFallback hasBackButton={false} onRetry={resetErrorBoundary} />
         )}>
