@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
+import {Keyboard} from 'react-native';
 import {ErrorFallback} from '@/components/feedback/ErrorFallback';
 import {useSessionStatus} from '@/hooks/useAccount';
 import {HasTabBarContext} from '@/hooks/useScreenLayout';
@@ -63,6 +64,9 @@ export function TabStack({
     <Stack.Navigator
       initialRouteName={firstRouteName}
       screenOptions={{headerShown: false}}
+      // A covered screen stays mounted, so its text field would keep the keyboard.
+      screenListeners={{blur: () => Keyboard.dismiss()}}
+      UNSTABLE_router={ignoreRepeatedPush}
       screenLayout={({route, children}) => (
         <ScreenGuard
           routeName={route.name}

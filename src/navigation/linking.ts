@@ -71,7 +71,7 @@ export const linking: LinkingOptions<RootParamList> = {
   prefixes: [LINK_PREFIX],
   // The root path names no screen, so a guest opens on the Play hub.
   getStateFromPath: (path, config) =>
-    path === '/' ? undefined : getStateFromPath(path, config),
+    ['', '/'].includes(path) ? undefined : getStateFromPath(path, config),
   config: {
     screens: {
       Tabs: {

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '@/components/base/Button';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useOpenTab, useStackNavigation} from '@/hooks/useStackNavigation';
 import type {HistoryCounts} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 import {CountTiles} from './CountTiles';
@@ -22,6 +22,7 @@ export function SummaryHeader({
 }: SummaryHeaderProps): ReactNode {
   const {t} = useTranslation('history');
   const navigation = useStackNavigation();
+  const openTab = useOpenTab();
   return (
     <View style={stepStyles.column}>
       <StepHeading
@@ -35,9 +36,7 @@ export function SummaryHeader({
           isCompact
           variant="secondary"
           label={t('summary.openWatchlist')}
-          onPress={() =>
-            navigation.navigate('WatchlistTab', {screen: 'Watchlist'})
-          }
+          onPress={() => openTab('WatchlistTab')}
           style={styles.link}
         />
         <Button

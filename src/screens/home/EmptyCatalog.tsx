@@ -4,22 +4,19 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useOpenTab} from '@/hooks/useStackNavigation';
 import {spacing} from '@/styles/tokens';
 
 export function EmptyCatalog(): ReactNode {
   const {t} = useTranslation('home');
-  const navigation = useStackNavigation();
+  const openTab = useOpenTab();
   return (
     <View style={styles.container}>
       <EmptyState
         icon={ClapperboardIcon}
         message={t('empty.message')}
         caption={t('empty.caption')}>
-        <Button
-          label={t('empty.action')}
-          onPress={() => navigation.navigate('PlayTab')}
-        />
+        <Button label={t('empty.action')} onPress={() => openTab('PlayTab')} />
       </EmptyState>
     </View>
   );

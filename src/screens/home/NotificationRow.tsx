@@ -10,7 +10,7 @@ import {AppText} from '@/components/base/AppText';
 import {TouchableCard} from '@/components/base/Card';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {Poster} from '@/components/titles/Poster';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useOpenTab, useStackNavigation} from '@/hooks/useStackNavigation';
 import type {
   AppNotification,
   NotificationType,
@@ -43,6 +43,7 @@ export function NotificationRow({
   const {t} = useTranslation('notifications');
   const styles = useStyles();
   const navigation = useStackNavigation();
+  const openTab = useOpenTab();
   const formatDay = useDayLabel({day: 'numeric', month: 'long'});
   const status = joinDetails([
     !isRead && t('unread'),
@@ -55,7 +56,7 @@ export function NotificationRow({
     } else if (type === 'trophy') {
       navigation.push('Trophies');
     } else {
-      navigation.navigate('PlayTab');
+      openTab('PlayTab');
     }
   }
 

@@ -7,12 +7,12 @@ import {PagedQueryContent} from '@/components/feedback/PagedQueryContent';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {useReleases} from '@/hooks/useReleases';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useOpenTab} from '@/hooks/useStackNavigation';
 import {ReleaseRow, ReleaseRowsSkeleton} from './ReleaseRow';
 
 export function ReleasesScreen(): ReactNode {
   const {t} = useTranslation('home');
-  const navigation = useStackNavigation();
+  const openTab = useOpenTab();
   const query = useReleases();
   return (
     <Screen glowColor="pink">
@@ -32,7 +32,7 @@ export function ReleasesScreen(): ReactNode {
           <EmptyState icon={CalendarIcon} message={t('releases.empty')}>
             <Button
               label={t('releases.emptyAction')}
-              onPress={() => navigation.navigate('SearchTab')}
+              onPress={() => openTab('SearchTab')}
             />
           </EmptyState>
         }

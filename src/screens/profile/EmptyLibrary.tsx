@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {ScrollContent} from '@/components/layout/ScrollContent';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useOpenTab, useStackNavigation} from '@/hooks/useStackNavigation';
 import type {LibraryList} from '@/services/api/generated/api';
 
 const LIST_ICONS = {ratings: StarIcon, watched: EyeIcon, favorites: HeartIcon};
@@ -14,6 +14,7 @@ const LIST_ICONS = {ratings: StarIcon, watched: EyeIcon, favorites: HeartIcon};
 export function EmptyLibrary({list}: {list: LibraryList}): ReactNode {
   const {t} = useTranslation('profile');
   const navigation = useStackNavigation();
+  const openTab = useOpenTab();
   return (
     <ScrollContent>
       <EmptyState
@@ -22,9 +23,7 @@ export function EmptyLibrary({list}: {list: LibraryList}): ReactNode {
         caption={t(`library.hint.${list}`)}>
         <Button
           label={t('library.findTitles')}
-          onPress={() =>
-            navigation.navigate('SearchTab', {screen: 'Search', pop: true})
-          }
+          onPress={() => openTab('SearchTab')}
         />
         <Button
           label={t('library.importHistory')}

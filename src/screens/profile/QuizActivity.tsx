@@ -10,7 +10,7 @@ import {Card} from '@/components/base/Card';
 import type {IconComponent} from '@/components/base/IconComponent';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useLocalProgress} from '@/hooks/useLocalProgress';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useOpenTab} from '@/hooks/useStackNavigation';
 import type {Profile} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import type {ColorName} from '@/styles/tokens';
@@ -53,7 +53,7 @@ export function QuizActivity({
   profile: Profile;
 }): ReactNode {
   const {t} = useTranslation('profile');
-  const navigation = useStackNavigation();
+  const openTab = useOpenTab();
   const {formatNumber} = useFormatters();
   const {longestStreak} = useLocalProgress(progress);
   return (
@@ -81,12 +81,7 @@ export function QuizActivity({
           />
         </View>
       ) : (
-        <Button
-          label={t('firstMatch')}
-          onPress={() =>
-            navigation.navigate('PlayTab', {screen: 'PlayHub', pop: true})
-          }
-        />
+        <Button label={t('firstMatch')} onPress={() => openTab('PlayTab')} />
       )}
     </Card>
   );

@@ -9,7 +9,7 @@ import {PagedList} from '@/components/layout/PagedList';
 import {ScrollContent} from '@/components/layout/ScrollContent';
 import type {RankingQuery} from '@/hooks/useRanking';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useOpenTab} from '@/hooks/useStackNavigation';
 import type {Ranking} from '@/services/api/generated/api';
 import {applyOpacity} from '@/styles/colorUtils';
 import {useColors} from '@/styles/theme';
@@ -30,13 +30,11 @@ export function RankingList({
 }: RankingListProps): ReactNode {
   const {t} = useTranslation('rankings');
   const {background} = useColors();
-  const navigation = useStackNavigation();
+  const openTab = useOpenTab();
   const {bottomPadding} = useScreenLayout();
   const [overlayHeight, setOverlayHeight] = useState(bottomPadding);
 
-  function openPlayHub(): void {
-    navigation.navigate('PlayTab', {screen: 'PlayHub', pop: true});
-  }
+  const openPlayHub = (): void => openTab('PlayTab');
 
   if (items.length === 0) {
     return (

@@ -10,7 +10,7 @@ import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {STORY_CARD_HEIGHT, StoryCard} from '@/components/stories/StoryCard';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useOpenTab} from '@/hooks/useStackNavigation';
 import {useStories} from '@/hooks/useStories';
 import {radii, spacing} from '@/styles/tokens';
 
@@ -26,7 +26,7 @@ function StoriesSkeleton(): ReactNode {
 
 export function StoriesScreen(): ReactNode {
   const {t} = useTranslation('story');
-  const navigation = useStackNavigation();
+  const openTab = useOpenTab();
   const query = useStories();
   const cardWidth = useScreenLayout().contentWidth - 2 * spacing.gutter;
   return (
@@ -44,7 +44,7 @@ export function StoriesScreen(): ReactNode {
           <EmptyState icon={BookIcon} message={t('empty')}>
             <Button
               label={t('emptyAction')}
-              onPress={() => navigation.navigate('SearchTab')}
+              onPress={() => openTab('SearchTab')}
             />
           </EmptyState>
         }
