@@ -27,11 +27,11 @@ export function PlayHubScreen(): ReactNode {
 
   return (
     <Screen glowColor="violet">
+      <TabHeader heading={t('hub.heading')}>
+        {progress && <StreakBadge progress={progress} />}
+      </TabHeader>
       <ScrollContent
         refreshControl={query.isEnabled ? refreshControl : undefined}>
-        <TabHeader heading={t('hub.heading')}>
-          {progress && <StreakBadge progress={progress} />}
-        </TabHeader>
         <OutdatedTag query={query} />
         {query.isLoadingError && (
           <Banner

@@ -59,7 +59,8 @@ export function QuestionCountCard({
           </AppText>
           <View style={styles.middle}>
             <Slider
-              aria-label={t('builder.countLabel')}
+              // Only React Native's own components map `aria-label` on a phone.
+              accessibilityLabel={t('builder.countLabel')}
               aria-valuemin={MIN_QUESTION_COUNT}
               aria-valuemax={maxCount}
               aria-valuenow={count}

@@ -1,4 +1,10 @@
-import {useEffect, useRef, type ComponentRef, type ReactNode} from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Touchable} from '@/components/base/Touchable';
@@ -12,6 +18,13 @@ const FRAME_WIDTH = 3;
 const CELL_WIDTH = THUMBNAIL_WIDTH + 2 * FRAME_WIDTH;
 /** How many thumbnails stay in view before the selected one. */
 const LEADING_CELL_COUNT = 1.5;
+
+function getScrollOffset(selectedIndex: number): {x: number; y: number} {
+  return {
+    x: Math.max(0, selectedIndex - LEADING_CELL_COUNT) * CELL_WIDTH,
+    y: 0,
+  };
+}
 
 interface ThumbnailStripProps extends TitleProps {
   selectedIndex: number;
@@ -27,10 +40,10 @@ export function ThumbnailStrip({
   const styles = useStyles();
   const stripRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
+  const [initialIndex] = useState(selectedIndex);
+
   useEffect(() => {
-    stripRef.current?.scrollTo({
-      x: Math.max(0, selectedIndex - LEADING_CELL_COUNT) * CELL_WIDTH,
-    });
+    stripRef.current?.scrollTo(getScrollOffset(selectedIndex));
   }, [selectedIndex]);
 
   return (
@@ -38,6 +51,7 @@ export function ThumbnailStrip({
       ref={stripRef}
       role="radiogroup"
       horizontal
+      contentOffset={getScrollOffset(initialIndex)}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}>
