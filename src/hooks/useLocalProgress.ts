@@ -5,6 +5,7 @@ import {
 } from '@/services/quiz/practiceProgress';
 import {useSessionStatus} from './useAccount';
 import {useDeviceDate} from './useCurrentTime';
+import {useIsOnline} from './useIsOnline';
 import {useLevels} from './usePracticePack';
 import {usePendingWrites} from './useWriteQueue';
 
@@ -13,11 +14,13 @@ export function useLocalProgress<ServerProgress extends Progress | undefined>(
   serverProgress: ServerProgress,
 ): Progress | ServerProgress {
   const isGuest = useSessionStatus() === 'guest';
+  const isOnline = useIsOnline();
   const today = useDeviceDate();
   const writes = usePendingWrites().filter(
     write => write.type === 'practiceMatch',
   );
-  const hasOverlay = isGuest || writes.length > 0;
+  // Offline, cached progress can be days old, so its streak is evaluated for today.
+  const hasOverlay = isGuest || !isOnline || writes.length > 0;
   const levels = useLevels(hasOverlay);
   const progress = isGuest ? INITIAL_PROGRESS : serverProgress;
 

@@ -9,7 +9,8 @@ import {ProgressBar} from '@/components/base/ProgressBar';
 import {Poster} from '@/components/titles/Poster';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useLastTitle} from '@/hooks/useHome';
-import {useOpenTitle, useStackNavigation} from '@/hooks/useStackNavigation';
+import {useResumableMatches} from '@/hooks/useResumableMatches';
+import {useOpenTitle} from '@/hooks/useStackNavigation';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
@@ -64,23 +65,20 @@ function ResumeLink({
 /** The unfinished match, or else the last title. Today's paused quiz is left to `DailyQuizCard`. */
 export function ContinueCard({home}: HomeProps): ReactNode {
   const {t} = useTranslation(['home', 'quiz']);
-  const navigation = useStackNavigation();
+  const [match] = useResumableMatches(home);
   const openTitle = useOpenTitle();
   const {formatTitleType} = useFormatters();
   const lastTitle = useLastTitle(home.lastTitle);
 
-  if (
-    home.unfinishedMatch &&
-    home.unfinishedMatch.id !== home.dailyQuiz.matchId
-  ) {
-    const {id, mode, answeredCount, questionCount} = home.unfinishedMatch;
+  if (match) {
+    const {mode, answeredCount, questionCount, openMatch} = match;
     return (
       <ResumeLink
         leading={<IconTile icon={GamepadIcon} color="violet" />}
         heading={t(`quiz:mode.${mode}`)}
         caption={t('answeredCount', {answeredCount, questionCount})}
         fraction={answeredCount / questionCount}
-        onPress={() => navigation.navigate('Match', {matchId: id})}
+        onPress={openMatch}
       />
     );
   }

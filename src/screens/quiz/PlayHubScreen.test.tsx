@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import searchMessages from '@/i18n/messages/search.json';
 import {
   createMatch,
   createMatchResult,
@@ -12,7 +13,6 @@ import {
 import {createTitleDetails} from '@dev/fake-api/factories/titleFactories';
 import {renderApp} from '@dev/testing/renderApp';
 import {chooseOption, fillField, pressButton} from '@dev/testing/userActions';
-import searchMessages from '@/i18n/messages/search.json';
 
 const renderHub = (hub = {}, routes = {}) =>
   renderApp({
@@ -37,6 +37,20 @@ describe('the Play hub', () => {
 
   it('warns when the streak is at risk', async () => {
     await renderHub({progress: createProgress({isStreakAtRisk: true})});
+
+    expect(
+      await screen.findByLabelText('Sequência de 12 dias em risco'),
+    ).toBeOnTheScreen();
+  });
+
+  it('warns offline when the cached streak was last credited yesterday', async () => {
+    jest.useFakeTimers({advanceTimers: true, now: new Date(2027, 0, 14, 9)});
+    const app = await renderHub({
+      progress: createProgress({lastStreakDate: '2027-01-13'}),
+    });
+    await screen.findByText('Continuísta');
+
+    await app.setOnline(false);
 
     expect(
       await screen.findByLabelText('Sequência de 12 dias em risco'),

@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import type {Home} from '@/services/api/generated/api';
 import {
   createPlayHub,
   createPracticePack,
@@ -109,6 +110,17 @@ it('continues after a restart', async () => {
   await app.restart('play');
 
   await pressButton('Continuar partida, Treino • 1 de 2');
+
+  expect(await screen.findByText('Pergunta 2 de 2')).toBeOnTheScreen();
+});
+
+it("continues from Home's card", async () => {
+  const app = await startOfflinePractice();
+  await pressButton('A: 1999');
+  await app.setOnline(true);
+  await app.restart();
+
+  await pressButton(/^Continue de onde parou: Treino/);
 
   expect(await screen.findByText('Pergunta 2 de 2')).toBeOnTheScreen();
 });

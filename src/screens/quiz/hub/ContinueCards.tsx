@@ -3,22 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {LinkCard} from '@/components/base/LinkCard';
 import {ProgressRing} from '@/components/base/ProgressRing';
 import {useAnimatedFraction} from '@/hooks/useAnimatedFraction';
-import {useActivePracticeMatch} from '@/hooks/usePracticeMatch';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
-import type {PlayHub, UnfinishedMatch} from '@/services/api/generated/api';
+import {
+  useResumableMatches,
+  type ResumableMatch,
+} from '@/hooks/useResumableMatches';
+import type {PlayHub} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {joinDetails} from '@/utils/joinDetails';
 import {MODE_APPEARANCE} from '../modeAppearance';
 
-interface ContinueCardProps {
-  match: Pick<UnfinishedMatch, 'mode' | 'answeredCount' | 'questionCount'>;
-  onPress(): void;
-}
-
-function ContinueCard({
-  match: {mode, answeredCount, questionCount},
-  onPress,
-}: ContinueCardProps): ReactNode {
+function ContinueCard({match}: {match: ResumableMatch}): ReactNode {
+  const {mode, answeredCount, questionCount, openMatch} = match;
   const {t} = useTranslation('quiz');
   const colors = useColors();
   const fraction = useAnimatedFraction(answeredCount / questionCount);
@@ -35,36 +30,13 @@ function ContinueCard({
           <Icon size={20} color={colors[colorName]} />
         </ProgressRing>
       }
-      onPress={onPress}
+      onPress={openMatch}
     />
   );
 }
 
-/** Omits today's daily quiz, which continues from its own card. */
 export function ContinueCards({hub}: {hub: PlayHub | undefined}): ReactNode {
-  const navigation = useStackNavigation();
-  const practiceMatch = useActivePracticeMatch();
-  const serverMatch = hub?.unfinishedMatch;
-  return (
-    <>
-      {serverMatch && serverMatch.id !== hub.dailyQuiz.matchId && (
-        <ContinueCard
-          match={serverMatch}
-          onPress={() =>
-            navigation.navigate('Match', {matchId: serverMatch.id})
-          }
-        />
-      )}
-      {practiceMatch && (
-        <ContinueCard
-          match={{
-            mode: 'practice',
-            answeredCount: practiceMatch.optionIndexes.length,
-            questionCount: practiceMatch.questions.length,
-          }}
-          onPress={() => navigation.navigate('PracticeMatch')}
-        />
-      )}
-    </>
-  );
+  return useResumableMatches(hub).map(match => (
+    <ContinueCard key={match.id} match={match} />
+  ));
 }
