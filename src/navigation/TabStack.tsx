@@ -3,9 +3,9 @@ import type {ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {Keyboard} from 'react-native';
 import {ErrorFallback} from '@/components/feedback/ErrorFallback';
+import {SignInPrompt} from '@/components/feedback/SignInPrompt';
 import {useSessionStatus} from '@/hooks/useAccount';
 import {HasTabBarContext} from '@/hooks/useScreenLayout';
-import {SignInPrompt} from '@/screens/auth/SignInPrompt';
 import {
   FIRST_ROUTE_BY_TAB,
   FULL_SCREEN_ROUTES,

@@ -67,8 +67,6 @@ export const gradients = {
   action: ['#9333EA', '#DB2F68'],
   /** For rings and marks, never under text. */
   mark: [sharedColors.violet, sharedColors.pink],
-  /** Keeps white text legible at the foot of artwork. */
-  captionScrim: ['#05040D00', '#05040DB3', '#05040DE6'],
   /** Keeps a light status bar legible over artwork. */
   statusBarScrim: ['#05040DCC', '#05040D00'],
 };
@@ -91,7 +89,11 @@ export const sizes = {
   tabBar: 68,
   maxContentWidth: 720,
   maxDialogWidth: 440,
+  /** YouTube's terms require a player of at least 200×200, with nothing drawn over it. */
+  minPlayerHeight: 200,
 };
+
+export const LANDSCAPE_ASPECT_RATIO = 16 / 9;
 
 export const fonts = {
   regular: 'Inter-Regular',

@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getTintGradient} from '@/styles/colorUtils';
 import {radii} from '@/styles/tokens';
 import type {ImageKind} from '@/utils/getImageUrl';
 import {getInitials} from '@/utils/getInitials';
+import {RemoteImage} from '../artwork/RemoteImage';
+import {TintFill} from '../artwork/TintFill';
 import {AppText} from './AppText';
-import {Gradient} from './Gradient';
-import {RemoteImage} from './RemoteImage';
 
 interface AvatarProps {
   name: string;
@@ -28,11 +27,7 @@ export function Avatar({
     <View
       aria-hidden
       style={[styles.avatar, {width: size, height: size, borderRadius}]}>
-      <Gradient
-        colors={getTintGradient(name)}
-        direction="diagonal"
-        style={StyleSheet.absoluteFill}
-      />
+      <TintFill seed={name} />
       <AppText
         variant="bodyStrong"
         color="onColor"

@@ -1,13 +1,13 @@
 import {AltArrowRightIcon} from '@solar-icons/react-native/linear/alt-arrow-right';
 import {Children, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {spacing, type ColorName} from '@/styles/tokens';
 import {playSelectionHaptic} from '@/utils/haptics';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import type {IconComponent} from './IconComponent';
+import {IconTile} from './IconTile';
 import {SwitchIndicator} from './SwitchIndicator';
 import {Touchable} from './Touchable';
 
@@ -22,7 +22,7 @@ interface RowContentProps {
 }
 
 function RowContent({
-  icon: Icon,
+  icon,
   iconColor = 'accent',
   label,
   description,
@@ -30,13 +30,14 @@ function RowContent({
   isDestructive,
 }: RowContentProps): ReactNode {
   const styles = useStyles();
-  const color = useColors()[isDestructive ? 'error' : iconColor];
+
   return (
     <>
-      <View
-        style={[styles.iconTile, {backgroundColor: applyOpacity(color, 0.16)}]}>
-        <Icon size={20} color={color} />
-      </View>
+      <IconTile
+        icon={icon}
+        iconColor={isDestructive ? 'error' : iconColor}
+        size={36}
+      />
       <View style={styles.texts}>
         <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
           {label}
@@ -172,7 +173,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 14,
     paddingVertical: 12,
   },
-  iconTile: {padding: spacing.sm, borderRadius: 12},
   texts: {flex: 1},
   value: {maxWidth: '45%'},
 }));

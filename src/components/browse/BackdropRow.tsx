@@ -3,8 +3,8 @@ import {useFormatters} from '@/hooks/useFormatters';
 import {useOpenTitle} from '@/hooks/useStackNavigation';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {joinDetails} from '@/utils/joinDetails';
+import {BackdropCard} from '../artwork/BackdropCard';
 import {HorizontalList} from '../layout/HorizontalList';
-import {BackdropCard} from './BackdropCard';
 
 const CARD_SIZE = {width: 248, height: 148};
 

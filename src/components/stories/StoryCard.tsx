@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import type {StorySummary} from '@/services/api/generated/api';
+import {ArtworkCard} from '../artwork/ArtworkCard';
 import {AppText} from '../base/AppText';
-import {ArtworkCard} from '../base/ArtworkCard';
 
 export const STORY_CARD_HEIGHT = 300;
 

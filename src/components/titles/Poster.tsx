@@ -1,13 +1,12 @@
 import {useState, type ReactNode} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import type {TitleSummary} from '@/services/api/generated/api';
-import {getTintGradient} from '@/styles/colorUtils';
 import {createThemedStyles} from '@/styles/theme';
 import {radii} from '@/styles/tokens';
 import {getInitials} from '@/utils/getInitials';
+import {RemoteImage} from '../artwork/RemoteImage';
+import {TintFill} from '../artwork/TintFill';
 import {AppText} from '../base/AppText';
-import {Gradient} from '../base/Gradient';
-import {RemoteImage} from '../base/RemoteImage';
 
 export const POSTER_HEIGHT_RATIO = 1.5;
 const MIN_WIDTH_FOR_NAME = 84;
@@ -36,11 +35,7 @@ export function Poster({
       ]}>
       {posterPath === null || posterPath === failedPath ? (
         <>
-          <Gradient
-            colors={getTintGradient(name)}
-            direction="diagonal"
-            style={StyleSheet.absoluteFill}
-          />
+          <TintFill seed={name} />
           <AppText
             variant="captionStrong"
             color="onColor"

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackdropCard} from '@/components/browse/BackdropCard';
+import {BackdropCard} from '@/components/artwork/BackdropCard';
 import {useFranchises} from '@/hooks/useBrowse';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {joinDetails} from '@/utils/joinDetails';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {PageFade} from '@/components/base/PageFade';
-import {EdgeFade} from '@/components/browse/EdgeFade';
+import {EdgeFade} from '@/components/artwork/EdgeFade';
+import {PageFade} from '@/components/artwork/PageFade';
 import {Poster} from '@/components/titles/Poster';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';

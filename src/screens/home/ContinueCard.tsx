@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {TouchableCard} from '@/components/base/Card';
+import {IconTile} from '@/components/base/IconTile';
 import {ProgressBar} from '@/components/base/ProgressBar';
 import {Poster} from '@/components/titles/Poster';
 import {useFormatters} from '@/hooks/useFormatters';
@@ -14,8 +15,8 @@ import {useOpenTitle} from '@/hooks/useStackNavigation';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
+import {TILE_WIDTH} from './DateTile';
 import type {HomeProps} from './HomeProps';
-import {IconTile, TILE_WIDTH} from './IconTile';
 
 interface ResumeLinkProps {
   leading: ReactNode;
@@ -74,7 +75,9 @@ export function ContinueCard({home}: HomeProps): ReactNode {
     const {mode, answeredCount, questionCount, openMatch} = match;
     return (
       <ResumeLink
-        leading={<IconTile icon={GamepadIcon} color="violet" />}
+        leading={
+          <IconTile icon={GamepadIcon} iconColor="violet" size={TILE_WIDTH} />
+        }
         heading={t(`quiz:mode.${mode}`)}
         caption={t('answeredCount', {answeredCount, questionCount})}
         fraction={answeredCount / questionCount}

@@ -5,7 +5,9 @@ import {Gradient} from '@/components/base/Gradient';
 import {useFormatters} from '@/hooks/useFormatters';
 import {createThemedStyles} from '@/styles/theme';
 import type {IsoDate} from '@/utils/calendarDates';
-import {TILE_WIDTH} from './IconTile';
+
+/** Also the width of the icons and posters that lead Home's other rows. */
+export const TILE_WIDTH = 52;
 
 interface DateTileProps {
   date: IsoDate;

@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {AmbientBackdrop} from '@/components/artwork/AmbientBackdrop';
 import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import {QueryContent} from '@/components/feedback/QueryContent';
 import {Screen} from '@/components/layout/Screen';
@@ -8,7 +9,6 @@ import {usePullToRefresh} from '@/hooks/usePullToRefresh';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {useScrollThreshold} from '@/hooks/useScrollThreshold';
 import {spacing} from '@/styles/tokens';
-import {AmbientBackdrop} from '../title/AmbientBackdrop';
 import {ContinueCard} from './ContinueCard';
 import {DailyQuizCard} from './DailyQuizCard';
 import {listSlides} from './feed/slides';

@@ -1,37 +1,23 @@
-import {CalendarIcon} from '@solar-icons/react-native/bold/calendar';
-import {CupStarIcon} from '@solar-icons/react-native/bold/cup-star';
-import {FireIcon} from '@solar-icons/react-native/bold/fire';
-import {GamepadIcon} from '@solar-icons/react-native/bold/gamepad';
-import {TvIcon} from '@solar-icons/react-native/bold/tv';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {TouchableCard} from '@/components/base/Card';
+import {IconTile} from '@/components/base/IconTile';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
+import {NOTIFICATION_ICONS} from '@/components/notifications/notificationIcons';
 import {Poster} from '@/components/titles/Poster';
 import {useOpenTab, useStackNavigation} from '@/hooks/useStackNavigation';
-import type {
-  AppNotification,
-  NotificationType,
-} from '@/services/api/generated/api';
+import type {AppNotification} from '@/services/api/generated/api';
 import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
 import {toDeviceDate} from '@/utils/calendarDates';
 import {joinDetails} from '@/utils/joinDetails';
-import {IconTile, TILE_WIDTH, type IconTileProps} from './IconTile';
+import {TILE_WIDTH} from './DateTile';
 import {useDayLabel} from './useDayLabel';
 
 const SKELETON_ROW_COUNT = 6;
-
-const TILES_BY_TYPE: Record<NotificationType, IconTileProps> = {
-  availability: {icon: TvIcon, color: 'green'},
-  release: {icon: CalendarIcon, color: 'pink'},
-  streak: {icon: FireIcon, color: 'flame'},
-  daily: {icon: GamepadIcon, color: 'violet'},
-  trophy: {icon: CupStarIcon, color: 'amber'},
-};
 
 export function NotificationRow({
   notification,
@@ -66,7 +52,7 @@ export function NotificationRow({
       onPress={openSubject}
       style={[styles.row, !isRead && styles.unreadRow]}>
       {posterPath === null ? (
-        <IconTile {...TILES_BY_TYPE[type]} />
+        <IconTile {...NOTIFICATION_ICONS[type]} size={TILE_WIDTH} />
       ) : (
         <Poster title={{name: heading, posterPath}} width={TILE_WIDTH} />
       )}

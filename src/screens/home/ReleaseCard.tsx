@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ArtworkCard} from '@/components/artwork/ArtworkCard';
 import {AppText} from '@/components/base/AppText';
-import {ArtworkCard} from '@/components/base/ArtworkCard';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useOpenTitle} from '@/hooks/useStackNavigation';
 import type {TitleSummary} from '@/services/api/generated/api';

@@ -6,8 +6,7 @@ import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
-import {DateTile} from './DateTile';
-import {TILE_WIDTH} from './IconTile';
+import {DateTile, TILE_WIDTH} from './DateTile';
 import {getReleaseCardHeight, ReleaseCard} from './ReleaseCard';
 
 const COLUMN_GAP = 12;

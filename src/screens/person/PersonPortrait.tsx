@@ -1,10 +1,10 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {EdgeFade} from '@/components/artwork/EdgeFade';
+import {PageFade} from '@/components/artwork/PageFade';
+import {RemoteImage} from '@/components/artwork/RemoteImage';
+import {TintFill} from '@/components/artwork/TintFill';
 import {AppText} from '@/components/base/AppText';
-import {Gradient} from '@/components/base/Gradient';
-import {PageFade} from '@/components/base/PageFade';
-import {RemoteImage} from '@/components/base/RemoteImage';
-import {EdgeFade} from '@/components/browse/EdgeFade';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {PersonResult} from '@/services/api/generated/api';
@@ -47,22 +47,18 @@ function OuterFades(): ReactNode {
 
 /** The initials on a ringed disc, in the tint of the person's round portraits. */
 function Monogram({name}: {name: string}): ReactNode {
-  const tints = getTintGradient(name);
+  const [ringColor] = getTintGradient(name);
   return (
     <>
       {RINGS.map(({size, opacity}) => (
         <View
           key={size}
-          style={[getCircleStyle(size), {opacity, backgroundColor: tints[0]}]}
+          style={[getCircleStyle(size), {opacity, backgroundColor: ringColor}]}
         />
       ))}
       <OuterFades />
       <View style={[getCircleStyle(DISC_SIZE), styles.disc]}>
-        <Gradient
-          colors={tints}
-          direction="diagonal"
-          style={StyleSheet.absoluteFill}
-        />
+        <TintFill seed={name} />
         <AppText
           variant="display"
           color="onColor"

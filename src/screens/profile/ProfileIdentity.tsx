@@ -8,11 +8,11 @@ import {ProgressRing} from '@/components/base/ProgressRing';
 import {Touchable} from '@/components/base/Touchable';
 import {useUser} from '@/hooks/useAccount';
 import {useAnimatedFraction} from '@/hooks/useAnimatedFraction';
+import {useLevelCompletion} from '@/hooks/useLevelCompletion';
 import {useLocalProgress} from '@/hooks/useLocalProgress';
 import type {Profile} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {sizes, spacing} from '@/styles/tokens';
-import {useLevelCompletion} from '../quiz/useLevelCompletion';
 import {DisplayNameSheet} from './DisplayNameSheet';
 
 export function ProfileIdentity({profile}: {profile: Profile}): ReactNode {

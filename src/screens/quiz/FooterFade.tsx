@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {PageFade} from '@/components/base/PageFade';
+import {PageFade} from '@/components/artwork/PageFade';
 import {spacing} from '@/styles/tokens';
 
 /** Goes between a scroll view and a fixed footer, and fades the scroll view's last `spacing.md` points. */

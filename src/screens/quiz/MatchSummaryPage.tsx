@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import {QueryContent} from '@/components/feedback/QueryContent';
+import {SignInPrompt} from '@/components/feedback/SignInPrompt';
 import {Screen} from '@/components/layout/Screen';
 import {useSessionStatus} from '@/hooks/useAccount';
 import {useMatchSummary} from '@/hooks/useMatchSummary';
-import {SignInPrompt} from '@/screens/auth/SignInPrompt';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
 import {MatchRedirect} from './MatchRedirect';
 

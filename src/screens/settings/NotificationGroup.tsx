@@ -1,9 +1,4 @@
-import {CalendarIcon} from '@solar-icons/react-native/bold/calendar';
-import {CupStarIcon} from '@solar-icons/react-native/bold/cup-star';
 import {DangerCircleIcon} from '@solar-icons/react-native/bold/danger-circle';
-import {FireIcon} from '@solar-icons/react-native/bold/fire';
-import {GamepadIcon} from '@solar-icons/react-native/bold/gamepad';
-import {TvIcon} from '@solar-icons/react-native/bold/tv';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -11,17 +6,10 @@ import {
   SettingsRow,
   SettingsSwitchRow,
 } from '@/components/base/SettingsRow';
+import {NOTIFICATION_ICONS} from '@/components/notifications/notificationIcons';
 import {useNotificationSettings} from '@/hooks/useNotificationSettings';
 import type {NotificationPrefs} from '@/services/api/generated/api';
 import {NOTIFICATION_TYPES} from '@/services/notifications/notificationTypes';
-
-const ICONS_BY_TYPE = {
-  availability: {icon: TvIcon, iconColor: 'green'},
-  release: {icon: CalendarIcon, iconColor: 'pink'},
-  streak: {icon: FireIcon, iconColor: 'flame'},
-  daily: {icon: GamepadIcon, iconColor: 'violet'},
-  trophy: {icon: CupStarIcon, iconColor: 'amber'},
-} as const;
 
 export function NotificationGroup({
   prefs,
@@ -57,7 +45,7 @@ export function NotificationGroup({
       {NOTIFICATION_TYPES.map(type => (
         <SettingsSwitchRow
           key={type}
-          {...ICONS_BY_TYPE[type]}
+          {...NOTIFICATION_ICONS[type]}
           label={t(`notificationType.${type}.label`)}
           description={t(`notificationType.${type}.description`)}
           isOn={prefs[type]}

@@ -1,13 +1,12 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import {PageFade} from '@/components/artwork/PageFade';
+import {RemoteImage} from '@/components/artwork/RemoteImage';
+import {TintFill} from '@/components/artwork/TintFill';
 import {Gradient} from '@/components/base/Gradient';
-import {PageFade} from '@/components/base/PageFade';
-import {RemoteImage} from '@/components/base/RemoteImage';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {Story} from '@/services/api/generated/api';
-import {getTintGradient} from '@/styles/colorUtils';
-import {gradients} from '@/styles/tokens';
-import {LANDSCAPE_ASPECT_RATIO} from '../title/Thumbnail';
+import {gradients, LANDSCAPE_ASPECT_RATIO} from '@/styles/tokens';
 
 const SCREEN_HEIGHT_FRACTION = 0.44;
 
@@ -20,11 +19,7 @@ export function StoryCover({story}: {story: Story}): ReactNode {
   const height = useCoverHeight();
   return (
     <View aria-hidden style={{height}}>
-      <Gradient
-        colors={getTintGradient(story.title)}
-        direction="diagonal"
-        style={StyleSheet.absoluteFill}
-      />
+      <TintFill seed={story.title} />
       <RemoteImage
         path={story.coverPath}
         kind="backdrop"

@@ -11,9 +11,9 @@ import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {useTitle} from '@/hooks/useTitle';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import {ThemeContext} from '@/styles/theme';
+import {LANDSCAPE_ASPECT_RATIO} from '@/styles/tokens';
 import {GalleryViewer} from './gallery/GalleryViewer';
 import {MissingContent} from './MissingContent';
-import {LANDSCAPE_ASPECT_RATIO} from './Thumbnail';
 
 /** The viewer is dark in both themes. */
 export function GalleryScreen({route}: ScreenProps<'Gallery'>): ReactNode {

@@ -1,6 +1,7 @@
 import {ShareIcon} from '@solar-icons/react-native/linear/share';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AmbientBackdrop} from '@/components/artwork/AmbientBackdrop';
 import {IconButton} from '@/components/base/IconButton';
 import {QueryContent} from '@/components/feedback/QueryContent';
 import {FloatingHeader} from '@/components/layout/DetailHeader';
@@ -9,7 +10,6 @@ import {ShareImageSheet} from '@/components/sharing/ShareImageSheet';
 import {useScrollThreshold} from '@/hooks/useScrollThreshold';
 import {useTitle} from '@/hooks/useTitle';
 import type {ScreenProps} from '@/navigation/routeTypes';
-import {AmbientBackdrop} from './AmbientBackdrop';
 import {useBackdropLayout} from './hero/heroLayout';
 import {RatingSheet} from './rating/RatingSheet';
 import {TitleSectionList} from './TitleSectionList';

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {PageFade} from '@/components/artwork/PageFade';
+import {RemoteImage} from '@/components/artwork/RemoteImage';
 import {AppText} from '@/components/base/AppText';
-import {PageFade} from '@/components/base/PageFade';
-import {RemoteImage} from '@/components/base/RemoteImage';
 import {CANVAS_WIDTH} from '@/components/sharing/ShareCanvas';
 import {Poster} from '@/components/titles/Poster';
 import {StarRating} from '@/components/titles/StarRating';

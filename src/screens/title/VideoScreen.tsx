@@ -2,6 +2,7 @@ import {ClapperboardPlayIcon} from '@solar-icons/react-native/bold/clapperboard-
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {AmbientBackdrop} from '@/components/artwork/AmbientBackdrop';
 import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import {QueryContent} from '@/components/feedback/QueryContent';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
@@ -13,10 +14,8 @@ import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {useTitle} from '@/hooks/useTitle';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import type {TitleDetails} from '@/services/api/generated/api';
-import {radii, spacing} from '@/styles/tokens';
-import {AmbientBackdrop} from './AmbientBackdrop';
+import {LANDSCAPE_ASPECT_RATIO, radii, spacing} from '@/styles/tokens';
 import {MissingContent} from './MissingContent';
-import {LANDSCAPE_ASPECT_RATIO} from './Thumbnail';
 import {VideoDetails} from './video/VideoDetails';
 import {VideoPlayer} from './video/VideoPlayer';
 

@@ -6,12 +6,12 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
+import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {Touchable} from '@/components/base/Touchable';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {useOpenTitle} from '@/hooks/useStackNavigation';
 import {radii} from '@/styles/tokens';
 import {getInitials} from '@/utils/getInitials';
-import {Thumbnail} from '../../title/Thumbnail';
 import type {Slide} from './slides';
 import {usePlayerSize} from './usePlayerSize';
 

@@ -1,8 +1,6 @@
 import {useScreenLayout} from '@/hooks/useScreenLayout';
-import {LANDSCAPE_ASPECT_RATIO} from '../../title/Thumbnail';
+import {LANDSCAPE_ASPECT_RATIO, sizes} from '@/styles/tokens';
 
-/** YouTube's terms require a player of at least 200×200. */
-const MIN_PLAYER_HEIGHT = 200;
 const PLAYER_MARGIN = 12;
 
 export function usePlayerSize(): {width: number; height: number} {
@@ -10,7 +8,7 @@ export function usePlayerSize(): {width: number; height: number} {
   return {
     width,
     height: Math.max(
-      MIN_PLAYER_HEIGHT,
+      sizes.minPlayerHeight,
       Math.round(width / LANDSCAPE_ASPECT_RATIO),
     ),
   };

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {RemoteImage} from '@/components/artwork/RemoteImage';
 import {AppText} from '@/components/base/AppText';
 import {TouchableCard} from '@/components/base/Card';
-import {RemoteImage} from '@/components/base/RemoteImage';
 import {HorizontalList} from '@/components/layout/HorizontalList';
-import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
 import {ROW_POSTER_WIDTH} from '@/components/titles/PosterRow';
+import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {spacing} from '@/styles/tokens';
 import type {HomeProps} from '../HomeProps';

@@ -6,8 +6,8 @@ import {KeyboardAvoidingContent} from '@/components/layout/KeyboardAvoidingConte
 import {TitlePicker} from '@/components/titles/TitlePicker';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {QuizScopes} from '@/services/api/generated/api';
+import {DEFAULT_QUESTION_COUNT} from '@/services/quiz/questionCountLimits';
 import {spacing} from '@/styles/tokens';
-import {DEFAULT_QUESTION_COUNT} from './builderLimits';
 import type {MatchSettings} from './MatchSetup';
 import {TileScopeSetup} from './TileScopeSetup';
 import {TitleScopeSetup} from './TitleScopeSetup';

@@ -6,9 +6,12 @@ import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {useStartMatch} from '@/hooks/useStartMatch';
 import type {CustomMatchMode} from '@/services/api/generated/api';
+import {
+  MAX_QUESTION_COUNT,
+  MIN_QUESTION_COUNT,
+} from '@/services/quiz/questionCountLimits';
 import {spacing} from '@/styles/tokens';
 import {FooterFade} from '../FooterFade';
-import {MAX_QUESTION_COUNT, MIN_QUESTION_COUNT} from './builderLimits';
 import {ModeSelector} from './ModeSelector';
 import {QuestionCountCard} from './QuestionCountCard';
 

@@ -7,9 +7,9 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
 import {IconButton} from '@/components/base/IconButton';
+import {MIN_QUESTION_COUNT} from '@/services/quiz/questionCountLimits';
 import {useColors} from '@/styles/theme';
 import {sizes} from '@/styles/tokens';
-import {MIN_QUESTION_COUNT} from './builderLimits';
 
 interface QuestionCountCardProps {
   count: number;

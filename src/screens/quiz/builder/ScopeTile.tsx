@@ -1,10 +1,9 @@
 import {CheckCircleIcon} from '@solar-icons/react-native/bold/check-circle';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {TintFill} from '@/components/artwork/TintFill';
 import {AppText} from '@/components/base/AppText';
-import {Gradient} from '@/components/base/Gradient';
 import {Touchable} from '@/components/base/Touchable';
-import {getTintGradient} from '@/styles/colorUtils';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii} from '@/styles/tokens';
 import type {QuizScope} from './MatchSetup';
@@ -40,11 +39,7 @@ export function ScopeTile({
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.tile}>
-      <Gradient
-        colors={getTintGradient(name)}
-        direction="diagonal"
-        style={StyleSheet.absoluteFill}
-      />
+      <TintFill seed={name} />
       <AppText
         aria-hidden
         variant="display"

@@ -1,10 +1,10 @@
 import {useState, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {MIN_QUESTION_COUNT} from '@/services/quiz/questionCountLimits';
 import {spacing} from '@/styles/tokens';
 import {playSelectionHaptic} from '@/utils/haptics';
 import {splitIntoRows} from '@/utils/splitIntoRows';
 import {useMatchLayout} from '../match/useMatchLayout';
-import {MIN_QUESTION_COUNT} from './builderLimits';
 import {MatchSetup, type MatchSettingsProps} from './MatchSetup';
 import {ScopeTile, type ScopeOption} from './ScopeTile';
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {MAX_QUESTION_COUNT} from './builderLimits';
+import {MAX_QUESTION_COUNT} from '@/services/quiz/questionCountLimits';
 
 /** The server stops counting a scope's questions at `MAX_QUESTION_COUNT`. */
 export function useAvailableCountFormatter(): (count: number) => string {

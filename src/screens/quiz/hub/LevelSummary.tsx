@@ -6,9 +6,9 @@ import {ProgressBar} from '@/components/base/ProgressBar';
 import {ProgressRing} from '@/components/base/ProgressRing';
 import {Skeleton, SkeletonBlock} from '@/components/feedback/Skeleton';
 import {useAnimatedFraction} from '@/hooks/useAnimatedFraction';
+import {useLevelCompletion} from '@/hooks/useLevelCompletion';
 import type {LevelProgress} from '@/services/api/generated/api';
 import {radii, spacing} from '@/styles/tokens';
-import {useLevelCompletion} from '../useLevelCompletion';
 
 const RING_SIZE = 60;
 

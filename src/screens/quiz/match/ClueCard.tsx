@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Text as SvgText} from 'react-native-svg';
+import {RemoteImage} from '@/components/artwork/RemoteImage';
+import {TintFill} from '@/components/artwork/TintFill';
 import {AppText} from '@/components/base/AppText';
-import {Gradient} from '@/components/base/Gradient';
-import {RemoteImage} from '@/components/base/RemoteImage';
-import {getTintGradient} from '@/styles/colorUtils';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {fonts, radii, spacing, type TextVariant} from '@/styles/tokens';
 import {useMatchLayout} from './useMatchLayout';
@@ -38,11 +37,7 @@ export function ClueCard({clue, imagePath}: ClueCardProps): ReactNode {
   return (
     <View style={[styles.card, {minHeight: artworkHeight + EXTRA_HEIGHT}]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Gradient
-          colors={getTintGradient(clue)}
-          direction="diagonal"
-          style={StyleSheet.absoluteFill}
-        />
+        <TintFill seed={clue} />
         <Svg width={MARK_SIZE} height={MARK_SIZE} style={styles.mark}>
           <SvgText
             x={0}

@@ -2,9 +2,9 @@ import {ClapperboardOpenPlayIcon} from '@solar-icons/react-native/bold/clapperbo
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Line, Text as SvgText} from 'react-native-svg';
+import {RemoteImage} from '@/components/artwork/RemoteImage';
 import {Glow} from '@/components/base/Glow';
 import {Gradient} from '@/components/base/Gradient';
-import {RemoteImage} from '@/components/base/RemoteImage';
 import {useColors} from '@/styles/theme';
 import {fonts, radii} from '@/styles/tokens';
 import {useMatchLayout} from './useMatchLayout';

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
@@ -8,7 +9,6 @@ import {useFormatters} from '@/hooks/useFormatters';
 import type {Episode} from '@/services/api/generated/api';
 import {radii, spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
-import {Thumbnail} from '../Thumbnail';
 
 const STILL_WIDTH = 116;
 const SKELETON_HEIGHT = 88;

@@ -7,10 +7,10 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
+import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {Touchable} from '@/components/base/Touchable';
 import {createThemedStyles} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
-import {Thumbnail} from '../Thumbnail';
 import type {TitleProps} from '../TitleProps';
 
 const THUMBNAIL_WIDTH = 80;

@@ -7,7 +7,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {Thumbnail} from '../Thumbnail';
+import {Thumbnail} from '@/components/artwork/Thumbnail';
 
 const MAX_SCALE = 4;
 

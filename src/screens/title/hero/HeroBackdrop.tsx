@@ -3,12 +3,12 @@ import {PlayIcon} from '@solar-icons/react-native/bold/play';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {AppText} from '@/components/base/AppText';
 import {Touchable} from '@/components/base/Touchable';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
-import {Thumbnail} from '../Thumbnail';
 import type {TitleProps} from '../TitleProps';
 import {heroStyles, useBackdropLayout} from './heroLayout';
 

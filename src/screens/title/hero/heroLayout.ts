@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
-import {radii, spacing} from '@/styles/tokens';
-import {LANDSCAPE_ASPECT_RATIO} from '../Thumbnail';
+import {LANDSCAPE_ASPECT_RATIO, radii, spacing} from '@/styles/tokens';
 
 export const HERO_POSTER_WIDTH = 90;
 const POSTER_OVERLAP = 46;

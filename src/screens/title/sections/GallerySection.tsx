@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
-import {Thumbnail} from '../Thumbnail';
 import type {TitleProps} from '../TitleProps';
 import {TitleSection} from './TitleSection';
 

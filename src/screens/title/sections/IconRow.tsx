@@ -1,30 +1,23 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
-import type {IconComponent} from '@/components/base/IconComponent';
-import {applyOpacity} from '@/styles/colorUtils';
-import {useColors} from '@/styles/theme';
-import {radii, spacing} from '@/styles/tokens';
+import {IconTile, type IconAppearance} from '@/components/base/IconTile';
+import {spacing} from '@/styles/tokens';
 
-interface IconRowProps {
-  icon: IconComponent;
-  iconColor: 'accent' | 'warning' | 'secondaryText';
+interface IconRowProps extends IconAppearance {
   heading: string;
   caption: string;
 }
 
 export function IconRow({
-  icon: Icon,
+  icon,
   iconColor,
   heading,
   caption,
 }: IconRowProps): ReactNode {
-  const color = useColors()[iconColor];
   return (
     <View accessible style={styles.row}>
-      <View style={[styles.tile, {backgroundColor: applyOpacity(color, 0.14)}]}>
-        <Icon size={22} color={color} />
-      </View>
+      <IconTile icon={icon} iconColor={iconColor} size={42} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{heading}</AppText>
         {caption !== '' && (
@@ -44,6 +37,5 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: spacing.sm,
   },
-  tile: {padding: 10, borderRadius: radii.poster},
   texts: {flex: 1},
 });

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LinkCard} from '@/components/base/LinkCard';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
-import {MIN_QUESTION_COUNT} from '@/screens/quiz/builder/builderLimits';
+import {MIN_QUESTION_COUNT} from '@/services/quiz/questionCountLimits';
 import {useColors} from '@/styles/theme';
 import type {TitleProps} from '../TitleProps';
 

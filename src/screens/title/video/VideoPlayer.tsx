@@ -4,18 +4,15 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAdapters} from '@/adapters/AdaptersContext';
+import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {useIsForeground} from '@/hooks/useIsForeground';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
-import {spacing} from '@/styles/tokens';
-import {Thumbnail} from '../Thumbnail';
+import {sizes, spacing} from '@/styles/tokens';
 import type {TitleProps} from '../TitleProps';
-
-/** YouTube's terms require this height, and nothing drawn over the player. */
-const MIN_PLAYER_HEIGHT = 200;
 
 interface VideoPlayerProps extends TitleProps {
   youtubeKey: string;
@@ -79,7 +76,7 @@ export function VideoPlayer({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: {minHeight: MIN_PLAYER_HEIGHT, borderRadius: 0},
+  frame: {minHeight: sizes.minPlayerHeight, borderRadius: 0},
   failure: {
     alignItems: 'center',
     justifyContent: 'center',

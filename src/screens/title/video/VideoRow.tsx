@@ -2,6 +2,7 @@ import {PlayIcon} from '@solar-icons/react-native/bold/play';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {AppText} from '@/components/base/AppText';
 import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
@@ -10,7 +11,6 @@ import type {Video} from '@/services/api/generated/api';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
-import {Thumbnail} from '../Thumbnail';
 import type {TitleProps} from '../TitleProps';
 
 const CARD_WIDTH = 240;

@@ -1,12 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {AppText} from '@/components/base/AppText';
-import {Gradient} from '@/components/base/Gradient';
-import {RemoteImage} from '@/components/base/RemoteImage';
-import {getTintGradient} from '@/styles/colorUtils';
-import {radii} from '@/styles/tokens';
-
-export const LANDSCAPE_ASPECT_RATIO = 16 / 9;
+import {LANDSCAPE_ASPECT_RATIO, radii} from '@/styles/tokens';
+import {AppText} from '../base/AppText';
+import {RemoteImage} from './RemoteImage';
+import {TintFill} from './TintFill';
 
 interface ThumbnailProps {
   path: string | null;
@@ -33,11 +30,7 @@ export function Thumbnail({
   const height = width / LANDSCAPE_ASPECT_RATIO;
   return (
     <View style={[styles.tile, {width, height}, style]}>
-      <Gradient
-        colors={getTintGradient(tintSeed)}
-        direction="diagonal"
-        style={StyleSheet.absoluteFill}
-      />
+      <TintFill seed={tintSeed} />
       {fallbackText !== undefined && (
         <AppText
           aria-hidden

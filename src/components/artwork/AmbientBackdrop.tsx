@@ -1,14 +1,15 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {PageFade} from '@/components/base/PageFade';
-import {RemoteImage} from '@/components/base/RemoteImage';
-import {useBackdropLayout} from './hero/heroLayout';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {LANDSCAPE_ASPECT_RATIO} from '@/styles/tokens';
+import {PageFade} from './PageFade';
+import {RemoteImage} from './RemoteImage';
 
 /** The blur hides all detail, so the smallest image size is enough. */
 const IMAGE_WIDTH = 80;
 const BLUR_RADIUS = 50;
-const HEIGHT_BELOW_BACKDROP = 280;
+const HEIGHT_BELOW_BACKDROP = 270;
 
 interface AmbientBackdropProps {
   path?: string | null;
@@ -20,7 +21,9 @@ export function AmbientBackdrop({
   path = null,
   isHidden = false,
 }: AmbientBackdropProps): ReactNode {
-  const height = useBackdropLayout().height + HEIGHT_BELOW_BACKDROP;
+  const height =
+    useScreenLayout().contentWidth / LANDSCAPE_ASPECT_RATIO +
+    HEIGHT_BELOW_BACKDROP;
   const opacityStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isHidden ? 0 : 1),
   }));

@@ -1,14 +1,14 @@
 import {TicketIcon} from '@solar-icons/react-native/bold/ticket';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@/components/base/Button';
-import {EmptyState} from '@/components/feedback/EmptyState';
-import {DetailHeader} from '@/components/layout/DetailHeader';
-import {Screen} from '@/components/layout/Screen';
-import {ScrollContent} from '@/components/layout/ScrollContent';
-import {TabHeader} from '@/components/layout/TabHeader';
 import {useGuestMode} from '@/hooks/useSignIn';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {Button} from '../base/Button';
+import {DetailHeader} from '../layout/DetailHeader';
+import {Screen} from '../layout/Screen';
+import {ScrollContent} from '../layout/ScrollContent';
+import {TabHeader} from '../layout/TabHeader';
+import {EmptyState} from './EmptyState';
 
 /** What a guest sees instead of a screen that needs an account. */
 export function SignInPrompt({

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {applyOpacity} from '@/styles/colorUtils';
 import {useColors} from '@/styles/theme';
-import {Gradient} from './Gradient';
+import {Gradient} from '../base/Gradient';
 
 interface PageFadeProps {
   /** Where the fade begins, from 0 (the top) to 1. */

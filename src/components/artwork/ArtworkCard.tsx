@@ -1,12 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {applyOpacity, getTintGradient} from '@/styles/colorUtils';
-import {darkColors, spacing} from '@/styles/tokens';
-import {TouchableCard} from './Card';
-import {Gradient} from './Gradient';
+import {applyOpacity} from '@/styles/colorUtils';
+import {darkColors, LANDSCAPE_ASPECT_RATIO, spacing} from '@/styles/tokens';
+import {TouchableCard} from '../base/Card';
+import {Gradient} from '../base/Gradient';
 import {RemoteImage} from './RemoteImage';
+import {TintFill} from './TintFill';
 
-const BACKDROP_ASPECT_RATIO = 16 / 9;
+const FADE_HEIGHT_RATIO = 0.25;
 /** Keeps white text at a contrast of 4.5:1 over a white image. */
 const TEXT_SCRIM = applyOpacity(darkColors.background, 0.58);
 const FADE_COLORS = [applyOpacity(darkColors.background, 0), TEXT_SCRIM];
@@ -36,17 +37,17 @@ export function ArtworkCard({
       label={label}
       onPress={onPress}
       style={[styles.card, {width, minHeight}]}>
-      <Gradient
-        colors={getTintGradient(label)}
-        direction="diagonal"
-        style={StyleSheet.absoluteFill}
-      />
+      <TintFill seed={label} />
       <RemoteImage
         path={backdropPath}
         kind="backdrop"
-        width={Math.max(width, minHeight * BACKDROP_ASPECT_RATIO)}
+        width={Math.max(width, minHeight * LANDSCAPE_ASPECT_RATIO)}
       />
-      <Gradient colors={FADE_COLORS} direction="vertical" style={styles.fade} />
+      <Gradient
+        colors={FADE_COLORS}
+        direction="vertical"
+        style={{height: Math.round(minHeight * FADE_HEIGHT_RATIO)}}
+      />
       <View>
         <Gradient
           colors={SCRIM_COLORS}
@@ -62,5 +63,4 @@ export function ArtworkCard({
 const styles = StyleSheet.create({
   card: {justifyContent: 'flex-end', padding: 0},
   content: {gap: spacing.xs, padding: spacing.md, paddingTop: 0},
-  fade: {height: 72},
 });
