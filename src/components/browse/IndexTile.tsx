@@ -6,6 +6,7 @@ import type {ColorName} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import {TouchableCard} from '../base/Card';
 import {Gradient} from '../base/Gradient';
+import type {TouchableProps} from '../base/Touchable';
 
 export const INDEX_TILE_SIZE = {width: 120, height: 100};
 const TINTS: ColorName[] = [
@@ -18,15 +19,15 @@ const TINTS: ColorName[] = [
   'flame',
 ];
 
-interface IndexTileProps {
+interface IndexTileProps extends Omit<TouchableProps, 'label'> {
   name: string;
   caption?: string;
   /** The two oversized characters behind the name. */
   monogram: string;
   /** The tile's position in its list, which selects the tint. */
   tileIndex: number;
-  width: number;
-  onPress(): void;
+  /** Drawn over the tile. */
+  children?: ReactNode;
 }
 
 export function IndexTile({
@@ -34,15 +35,16 @@ export function IndexTile({
   caption,
   monogram,
   tileIndex,
-  width,
-  onPress,
+  style,
+  children,
+  ...touchableProps
 }: IndexTileProps): ReactNode {
   const tint = useColors()[TINTS[tileIndex % TINTS.length] ?? 'violet'];
   return (
     <TouchableCard
       label={caption ? `${name}, ${caption}` : name}
-      onPress={onPress}
-      style={[styles.tile, {width}]}>
+      style={[styles.tile, style]}
+      {...touchableProps}>
       <Gradient
         colors={[applyOpacity(tint, 0.34), applyOpacity(tint, 0.05)]}
         direction="diagonal"
@@ -62,6 +64,7 @@ export function IndexTile({
           {caption}
         </AppText>
       )}
+      {children}
     </TouchableCard>
   );
 }

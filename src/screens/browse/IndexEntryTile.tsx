@@ -20,7 +20,8 @@ interface IndexEntryTileProps {
 
 export function IndexEntryTile({
   entry: {name, monogram, titleCount, listParams},
-  ...tileProps
+  width,
+  tileIndex,
 }: IndexEntryTileProps): ReactNode {
   const {t} = useTranslation('browse');
   const navigation = useStackNavigation();
@@ -32,7 +33,8 @@ export function IndexEntryTile({
       onPress={() =>
         navigation.push('TitleList', {heading: name, ...listParams})
       }
-      {...tileProps}
+      tileIndex={tileIndex}
+      style={{width}}
     />
   );
 }

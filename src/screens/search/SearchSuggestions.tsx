@@ -53,7 +53,7 @@ function IndexLinks(): ReactNode {
             name={t(`index.${indexName}`)}
             monogram={MONOGRAMS[indexName]}
             tileIndex={tileIndex}
-            width={INDEX_TILE_SIZE.width}
+            style={styles.indexTile}
             onPress={() => navigation.push('Indexes', {index: indexName})}
           />
         )}
@@ -88,4 +88,7 @@ export function SearchSuggestions(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({section: {marginBottom: spacing.md}});
+const styles = StyleSheet.create({
+  section: {marginBottom: spacing.md},
+  indexTile: {width: INDEX_TILE_SIZE.width},
+});

@@ -4,10 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Avatar} from '@/components/base/Avatar';
 import {Gradient} from '@/components/base/Gradient';
-import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
+import {PersonCard} from '@/components/people/PersonCard';
 import {useDeviceDate} from '@/hooks/useCurrentTime';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
 import type {Birthday} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 import {gradients, radii} from '@/styles/tokens';
@@ -23,19 +22,19 @@ interface BirthdayPortraitProps {
 }
 
 function BirthdayPortrait({
-  birthday: {id, name, profilePath, age},
+  birthday,
   dayLabel,
   isToday,
 }: BirthdayPortraitProps): ReactNode {
   const {t} = useTranslation('home');
   const styles = useStyles();
-  const navigation = useStackNavigation();
+  const {name, profilePath, age} = birthday;
   const ageLabel = t('age', {count: age});
   return (
-    <Touchable
-      label={`${name}, ${dayLabel}, ${ageLabel}`}
-      onPress={() => navigation.push('Person', {personId: id})}
-      style={styles.person}>
+    <PersonCard
+      person={birthday}
+      caption={ageLabel}
+      label={`${name}, ${dayLabel}, ${ageLabel}`}>
       <View style={styles.ring}>
         {isToday && (
           <Gradient
@@ -54,13 +53,7 @@ function BirthdayPortrait({
         align="center">
         {dayLabel}
       </AppText>
-      <AppText variant="captionStrong" align="center" numberOfLines={2}>
-        {name}
-      </AppText>
-      <AppText variant="caption" color="secondaryText">
-        {ageLabel}
-      </AppText>
-    </Touchable>
+    </PersonCard>
   );
 }
 
@@ -83,7 +76,6 @@ export function BirthdayRow({home}: HomeProps): ReactNode {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  person: {width: 98, alignItems: 'center'},
   ring: {
     marginBottom: 8,
     padding: 2,

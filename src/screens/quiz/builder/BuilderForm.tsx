@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {SegmentedControl} from '@/components/base/SegmentedControl';
 import {KeyboardAvoidingContent} from '@/components/layout/KeyboardAvoidingContent';
 import {TitlePicker} from '@/components/titles/TitlePicker';
+import {useFormatDecade} from '@/hooks/useFormatDecade';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {QuizScopes} from '@/services/api/generated/api';
 import {DEFAULT_QUESTION_COUNT} from '@/services/quiz/questionCountLimits';
@@ -25,6 +26,7 @@ export function BuilderForm({
   initialTitleId,
 }: BuilderFormProps): ReactNode {
   const {t} = useTranslation('quiz');
+  const formatDecade = useFormatDecade();
   const {bottomPadding} = useScreenLayout();
   const [scopeType, setScopeType] = useState<(typeof SCOPE_TYPES)[number]>(
     initialTitleId ? 'title' : 'genre',
@@ -39,13 +41,13 @@ export function BuilderForm({
   const genreOptions = scopes.genres.map(({genreId, name, questionCount}) => ({
     scope: {genreId},
     name,
-    watermark: name.slice(0, 2),
+    monogram: name.slice(0, 2),
     questionCount,
   }));
   const decadeOptions = scopes.decades.map(({decade, questionCount}) => ({
     scope: {decade},
-    name: t('builder.decade', {decade}),
-    watermark: String(decade).slice(2),
+    name: formatDecade(decade),
+    monogram: String(decade).slice(2),
     questionCount,
   }));
 

@@ -1,9 +1,7 @@
 import {CheckCircleIcon} from '@solar-icons/react-native/bold/check-circle';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TintFill} from '@/components/artwork/TintFill';
-import {AppText} from '@/components/base/AppText';
-import {Touchable} from '@/components/base/Touchable';
+import {IndexTile} from '@/components/browse/IndexTile';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii} from '@/styles/tokens';
 import type {QuizScope} from './MatchSetup';
@@ -12,76 +10,48 @@ import {useAvailableCountFormatter} from './useAvailableCountFormatter';
 export interface ScopeOption {
   scope: QuizScope;
   name: string;
-  /** Two characters drawn faintly behind the name. */
-  watermark: string;
+  monogram: string;
   questionCount: number;
 }
 
 interface ScopeTileProps {
   option: ScopeOption;
+  tileIndex: number;
   isSelected: boolean;
   onPress(): void;
 }
 
 export function ScopeTile({
-  option: {name, watermark, questionCount},
+  option: {name, monogram, questionCount},
+  tileIndex,
   isSelected,
   onPress,
 }: ScopeTileProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const formatAvailableCount = useAvailableCountFormatter();
-  const caption = formatAvailableCount(questionCount);
+
   return (
-    <Touchable
-      label={`${name}, ${caption}`}
+    <IndexTile
+      name={name}
+      caption={formatAvailableCount(questionCount)}
+      monogram={monogram}
+      tileIndex={tileIndex}
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.tile}>
-      <TintFill seed={name} />
-      <AppText
-        aria-hidden
-        variant="display"
-        color="onColor"
-        allowFontScaling={false}
-        style={styles.watermark}>
-        {watermark}
-      </AppText>
-      <AppText variant="bodyStrong" color="onColor">
-        {name}
-      </AppText>
-      <AppText variant="caption" color="onColor">
-        {caption}
-      </AppText>
       {isSelected && (
         <View style={[StyleSheet.absoluteFill, styles.selection]}>
-          <CheckCircleIcon size={22} color={colors.onColor} />
+          <CheckCircleIcon size={22} color={colors.text} />
         </View>
       )}
-    </Touchable>
+    </IndexTile>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  tile: {
-    minWidth: 132,
-    minHeight: 80,
-    justifyContent: 'flex-end',
-    paddingHorizontal: 12,
-    paddingVertical: 10,
-    borderRadius: radii.card,
-    overflow: 'hidden',
-  },
-  watermark: {
-    position: 'absolute',
-    top: -8,
-    right: -2,
-    fontSize: 68,
-    lineHeight: 76,
-    opacity: 0.1,
-    textTransform: 'uppercase',
-  },
+  tile: {minWidth: 132, minHeight: 80},
   selection: {
     alignItems: 'flex-end',
     padding: 6,

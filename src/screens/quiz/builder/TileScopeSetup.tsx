@@ -40,6 +40,7 @@ export function TileScopeSetup({
               <ScopeTile
                 key={option.name}
                 option={option}
+                tileIndex={options.indexOf(option)}
                 isSelected={option === selected}
                 onPress={() => {
                   playSelectionHaptic();

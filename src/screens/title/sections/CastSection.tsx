@@ -1,13 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {AppText} from '@/components/base/AppText';
-import {Avatar} from '@/components/base/Avatar';
-import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
+import {PersonCard} from '@/components/people/PersonCard';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
-import type {TitleProps} from '../TitleProps';
 import {useCredits} from '../credits/useCredits';
+import type {TitleProps} from '../TitleProps';
 import {TitleSection} from './TitleSection';
 
 const MAX_PORTRAIT_COUNT = 15;
@@ -25,37 +22,9 @@ export function CastSection({title}: TitleProps): ReactNode {
       <HorizontalList
         data={credits[group].slice(0, MAX_PORTRAIT_COUNT)}
         renderItem={({item: credit}) => (
-          <Touchable
-            label={`${credit.name}, ${credit.caption}`}
-            onPress={() => navigation.push('Person', {personId: credit.id})}
-            style={styles.card}>
-            <Avatar
-              name={credit.name}
-              imagePath={credit.profilePath}
-              size={76}
-            />
-            <AppText
-              variant="captionStrong"
-              align="center"
-              numberOfLines={2}
-              style={styles.name}>
-              {credit.name}
-            </AppText>
-            <AppText
-              variant="caption"
-              color="secondaryText"
-              align="center"
-              numberOfLines={2}>
-              {credit.caption}
-            </AppText>
-          </Touchable>
+          <PersonCard person={credit} caption={credit.caption} />
         )}
       />
     </TitleSection>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {width: 92, alignItems: 'center'},
-  name: {marginTop: 6},
-});
