@@ -3,8 +3,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import {getRanking, type Ranking} from '@/services/api/generated/api';
-import {mergePages} from '@/services/api/mergePages';
-import {cursorPaging} from '@/services/api/paging';
+import {cursorPaging, mergePages} from '@/services/api/paging';
 import {USER_DATA_KEY} from '@/services/cache/queryKeys';
 
 export const RANKING_PERIODS = ['global', 'weekly', 'monthly'] as const;

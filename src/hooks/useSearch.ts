@@ -23,7 +23,7 @@ interface SearchMatches {
   people: PersonResult[];
 }
 
-function mergePages(
+function toSearchMatches(
   data: InfiniteData<SearchResults & {query: string}, unknown>,
 ): SearchMatches {
   return {
@@ -50,7 +50,7 @@ export function useSearch({
       ...(await searchCatalog({...params, cursor}, {signal})),
       query: debouncedQuery,
     }),
-    select: mergePages,
+    select: toSearchMatches,
     placeholderData: keepPreviousData,
     persister: undefined,
   });

@@ -7,8 +7,7 @@ import {
   type GetTrophiesParams,
   type TrophyRoom,
 } from '@/services/api/generated/api';
-import {mergePages} from '@/services/api/mergePages';
-import {cursorPaging} from '@/services/api/paging';
+import {cursorPaging, mergePages} from '@/services/api/paging';
 import {USER_DATA_KEY} from '@/services/cache/queryKeys';
 
 export type TrophyFilters = Pick<GetTrophiesParams, 'category' | 'tier'>;

@@ -1,20 +1,11 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
-import type {ReactNode, Ref} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useGridLayout, useScreenLayout} from '@/hooks/useScreenLayout';
+import {useGridLayout} from '@/hooks/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 import {splitIntoRows} from '@/utils/splitIntoRows';
-import {
-  loadNextPage,
-  PagingFooter,
-  type PagingState,
-} from '../feedback/PagingFooter';
 import {SkeletonBlock} from '../feedback/Skeleton';
+import {VerticalList, type VerticalListProps} from '../layout/VerticalList';
 import {POSTER_HEIGHT_RATIO} from './Poster';
 import {PosterCard} from './PosterCard';
 
@@ -56,11 +47,8 @@ export function PosterGridRow<Title extends TitleSummary>({
 interface PosterGridProps<Title>
   extends
     PosterGridRowProps<Title>,
-    Omit<FlashListProps<Title[]>, 'data' | 'renderItem'> {
+    Omit<VerticalListProps<Title[]>, 'data' | 'renderItem'> {
   renderRowHeader?(rowTitles: Title[]): ReactNode;
-  /** The infinite query that supplies `titles`. */
-  paging?: PagingState;
-  ref?: Ref<FlashListRef<Title[]>>;
 }
 
 /** A page's virtualized grid of titles. Its headers span the full width. */
@@ -72,10 +60,9 @@ export function PosterGrid<Title extends TitleSummary>({
   paging,
   ...listProps
 }: PosterGridProps<Title>): ReactNode {
-  const {bottomPadding} = useScreenLayout();
   const {columnCount} = usePosterGridLayout();
   return (
-    <FlashList
+    <VerticalList
       data={splitIntoRows(titles, columnCount)}
       renderItem={({item: rowTitles}) => (
         <>
@@ -87,14 +74,7 @@ export function PosterGrid<Title extends TitleSummary>({
           />
         </>
       )}
-      onEndReached={paging && (() => loadNextPage(paging))}
-      onEndReachedThreshold={1}
-      ListFooterComponent={paging && <PagingFooter paging={paging} />}
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{paddingBottom: bottomPadding}}
+      paging={paging}
       {...listProps}
     />
   );

@@ -1,21 +1,17 @@
-import {FlashList} from '@shopify/flash-list';
 import {Fragment, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {NoTitles} from '@/components/browse/NoTitles';
 import {OutdatedTag} from '@/components/feedback/OutdatedTag';
-import {
-  loadNextPage,
-  PagingFooter,
-  type PagingState,
-} from '@/components/feedback/PagingFooter';
+import type {PagingState} from '@/components/feedback/PagingFooter';
 import {
   QueryContent,
   type QueryState,
 } from '@/components/feedback/QueryContent';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
-import {useGridLayout, useScreenLayout} from '@/hooks/useScreenLayout';
+import {VerticalList} from '@/components/layout/VerticalList';
+import {useGridLayout} from '@/hooks/useScreenLayout';
 import {radii, spacing} from '@/styles/tokens';
 import {splitIntoRows} from '@/utils/splitIntoRows';
-import {NoTitles} from '@/components/browse/NoTitles';
 
 const SKELETON_ROW_COUNT = 6;
 
@@ -40,7 +36,6 @@ export function IndexGrid<Item>({
   minCellSize,
   renderCell,
 }: IndexGridProps<Item>): ReactNode {
-  const {bottomPadding} = useScreenLayout();
   const {columnCount, columnWidth} = useGridLayout(minCellSize.width);
   const skeleton = (
     <GridRow>
@@ -57,7 +52,7 @@ export function IndexGrid<Item>({
   return (
     <QueryContent query={query} skeleton={skeleton}>
       {() => (
-        <FlashList
+        <VerticalList
           data={splitIntoRows(items, columnCount)}
           renderItem={({item: rowItems, index: rowIndex}) => (
             <GridRow>
@@ -74,11 +69,7 @@ export function IndexGrid<Item>({
           )}
           ListHeaderComponent={<OutdatedTag query={query} />}
           ListEmptyComponent={<NoTitles />}
-          ListFooterComponent={paging && <PagingFooter paging={paging} />}
-          onEndReached={paging && (() => loadNextPage(paging))}
-          showsVerticalScrollIndicator={false}
-          maintainVisibleContentPosition={{disabled: true}}
-          contentContainerStyle={{paddingBottom: bottomPadding}}
+          paging={paging}
         />
       )}
     </QueryContent>

@@ -1,11 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/base/Button';
 import {Sheet} from '@/components/feedback/Sheet';
 import {SectionHeader} from '@/components/layout/Section';
+import {VerticalList} from '@/components/layout/VerticalList';
 import type {Resolution} from '@/hooks/useHistoryImport';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {
   HistoryPreview,
   UnmatchedHistoryEntry,
@@ -36,7 +35,6 @@ function sortEntries(
 
 export function SummaryStep({preview, onRestart}: SummaryStepProps): ReactNode {
   const {t} = useTranslation('history');
-  const {bottomPadding} = useScreenLayout();
   const {chosenTitles, counts, addResolution} = useResolutions(preview.counts);
   const [openEntry, setOpenEntry] = useState<UnmatchedHistoryEntry | null>(
     null,
@@ -50,7 +48,7 @@ export function SummaryStep({preview, onRestart}: SummaryStepProps): ReactNode {
 
   return (
     <>
-      <FlashList
+      <VerticalList
         data={entries}
         extraData={chosenTitles}
         renderItem={({item: entry}) => (
@@ -84,9 +82,6 @@ export function SummaryStep({preview, onRestart}: SummaryStepProps): ReactNode {
             onPress={onRestart}
           />
         }
-        maintainVisibleContentPosition={{disabled: true}}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={{paddingBottom: bottomPadding}}
       />
       <Sheet
         isOpen={openEntry !== null}

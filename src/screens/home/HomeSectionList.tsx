@@ -1,9 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollViewProps} from 'react-native';
 import {SectionHeader} from '@/components/layout/Section';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {VerticalList} from '@/components/layout/VerticalList';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {spacing} from '@/styles/tokens';
 import {EmptyCatalog} from './EmptyCatalog';
@@ -55,9 +54,8 @@ export function HomeSectionList({
 }: HomeSectionListProps): ReactNode {
   const {t} = useTranslation('home');
   const navigation = useStackNavigation();
-  const {bottomPadding} = useScreenLayout();
   return (
-    <FlashList
+    <VerticalList
       testID="home-sections"
       data={SECTIONS.filter(({name}) => home[name].length > 0)}
       keyExtractor={({name}) => name}
@@ -76,9 +74,6 @@ export function HomeSectionList({
           <Row home={home} />
         </View>
       )}
-      maintainVisibleContentPosition={{disabled: true}}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{paddingBottom: bottomPadding}}
       {...scrollProps}
     />
   );

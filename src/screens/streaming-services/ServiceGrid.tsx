@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {TvIcon} from '@solar-icons/react-native/bold/tv';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,8 +6,9 @@ import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {SectionHeader} from '@/components/layout/Section';
+import {VerticalList} from '@/components/layout/VerticalList';
 import {useUpdateSettings, useUser} from '@/hooks/useAccount';
-import {useGridLayout, useScreenLayout} from '@/hooks/useScreenLayout';
+import {useGridLayout} from '@/hooks/useScreenLayout';
 import type {StreamingService} from '@/services/api/generated/api';
 import {radii, spacing} from '@/styles/tokens';
 import {playSelectionHaptic} from '@/utils/haptics';
@@ -31,7 +31,6 @@ export function ServiceGrid({
   onClearSearch,
 }: ServiceGridProps): ReactNode {
   const {t} = useTranslation('streamingServices');
-  const {bottomPadding} = useScreenLayout();
   const {columnCount, columnWidth} = useGridLayout(MIN_TILE_WIDTH);
   const updateSettings = useUpdateSettings();
   const selectedIds = useUser()?.streamingServiceIds ?? [];
@@ -54,7 +53,7 @@ export function ServiceGrid({
   }
 
   return (
-    <FlashList
+    <VerticalList
       data={splitIntoRows(matches, columnCount)}
       renderItem={({item: rowServices}) => (
         <View style={styles.row}>
@@ -89,10 +88,6 @@ export function ServiceGrid({
           )}
         </EmptyState>
       }
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={{paddingBottom: bottomPadding}}
     />
   );
 }

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {TvIcon} from '@solar-icons/react-native/bold/tv';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,7 +6,7 @@ import {QueryContent} from '@/components/feedback/QueryContent';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {SectionHeader} from '@/components/layout/Section';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {VerticalList} from '@/components/layout/VerticalList';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {useSeason, useTitle} from '@/hooks/useTitle';
 import type {ScreenProps} from '@/navigation/routeTypes';
@@ -21,7 +20,6 @@ export function SeasonScreen({route}: ScreenProps<'Season'>): ReactNode {
   const {titleId, seasonNumber} = route.params;
   const {t} = useTranslation('title');
   const navigation = useStackNavigation();
-  const {bottomPadding} = useScreenLayout();
   const title = useTitle(titleId).data;
   const query = useSeason(titleId, seasonNumber);
   return (
@@ -42,7 +40,7 @@ export function SeasonScreen({route}: ScreenProps<'Season'>): ReactNode {
         skeleton={<EpisodeCardSkeletons count={SKELETON_CARD_COUNT} />}>
         {({episodes, airDate}) =>
           episodes.length > 0 ? (
-            <FlashList
+            <VerticalList
               key={seasonNumber}
               data={episodes}
               ListHeaderComponent={
@@ -54,7 +52,7 @@ export function SeasonScreen({route}: ScreenProps<'Season'>): ReactNode {
               renderItem={({item}) => (
                 <EpisodeCard titleId={titleId} episode={item} />
               )}
-              contentContainerStyle={{paddingBottom: bottomPadding}}
+              showsVerticalScrollIndicator
             />
           ) : (
             <MissingContent

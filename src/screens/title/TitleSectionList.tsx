@@ -1,10 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactNode} from 'react';
 import type {ScrollViewProps} from 'react-native';
 import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import type {QueryState} from '@/components/feedback/QueryContent';
+import {VerticalList} from '@/components/layout/VerticalList';
 import {useRecordTitleView} from '@/hooks/useRecordTitleView';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {TitleActions} from './hero/TitleActions';
 import {TitleHero} from './hero/TitleHero';
 import {UpcomingRelease} from './hero/UpcomingRelease';
@@ -26,11 +25,10 @@ export function TitleSectionList({
   onRate,
   ...scrollProps
 }: TitleSectionListProps): ReactNode {
-  const {bottomPadding} = useScreenLayout();
   const [lastReachedIndex, setLastReachedIndex] = useState(0);
   useRecordTitleView(title);
   return (
-    <FlashList
+    <VerticalList
       data={listTitleSections(title)}
       keyExtractor={({name}) => name}
       // A section has state, so its cell must not be recycled for another section.
@@ -56,9 +54,6 @@ export function TitleSectionList({
           Math.max(previousIndex, viewableItems.at(-1)?.index ?? 0),
         )
       }
-      maintainVisibleContentPosition={{disabled: true}}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{paddingBottom: bottomPadding}}
       {...scrollProps}
     />
   );

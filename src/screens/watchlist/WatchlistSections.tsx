@@ -1,9 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactNode} from 'react';
+import {VerticalList} from '@/components/layout/VerticalList';
 import {useLocale} from '@/hooks/useAccount';
 import {useDeviceDate} from '@/hooks/useCurrentTime';
 import {usePullToRefresh} from '@/hooks/usePullToRefresh';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {useWatchlistSortOrder} from '@/hooks/useWatchlist';
 import type {WatchlistItem} from '@/services/api/generated/api';
 import {AdvisorCard} from './AdvisorCard';
@@ -21,7 +20,6 @@ export function WatchlistSections({
   items,
   onRefresh,
 }: WatchlistSectionsProps): ReactNode {
-  const {bottomPadding} = useScreenLayout();
   const {sortOrder} = useWatchlistSortOrder();
   const locale = useLocale();
   const today = useDeviceDate();
@@ -38,7 +36,7 @@ export function WatchlistSections({
   }
 
   return (
-    <FlashList
+    <VerticalList
       // A new order starts at the top.
       key={sortOrder}
       data={buildWatchlistRows(items, {sortOrder, locale, today})}
@@ -62,8 +60,7 @@ export function WatchlistSections({
       ListFooterComponent={isEmpty ? <EmptyWatchlist /> : null}
       onScrollBeginDrag={() => setSwipedTitleId(null)}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={{paddingBottom: bottomPadding}}
+      showsVerticalScrollIndicator
     />
   );
 }

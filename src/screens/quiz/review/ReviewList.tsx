@@ -1,11 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {GamepadIcon} from '@solar-icons/react-native/bold/gamepad';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SegmentedControl} from '@/components/base/SegmentedControl';
 import {EmptyState} from '@/components/feedback/EmptyState';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {VerticalList} from '@/components/layout/VerticalList';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
 import {spacing} from '@/styles/tokens';
 import {ReportSheet} from '../ReportSheet';
@@ -19,7 +18,6 @@ export function ReviewList({
   summary: MatchSummary;
 }): ReactNode {
   const {t} = useTranslation('quiz');
-  const {bottomPadding} = useScreenLayout();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [reportedIndex, setReportedIndex] = useState<number | null>(null);
   const answersByFilter = {
@@ -41,7 +39,7 @@ export function ReviewList({
           />
         </View>
       )}
-      <FlashList
+      <VerticalList
         key={filter}
         data={answersByFilter[filter]}
         keyExtractor={answer => String(answer.questionIndex)}
@@ -54,7 +52,6 @@ export function ReviewList({
         ListEmptyComponent={
           <EmptyState icon={GamepadIcon} message={t('review.empty')} />
         }
-        contentContainerStyle={{paddingBottom: bottomPadding}}
       />
       <ReportSheet
         matchId={id}

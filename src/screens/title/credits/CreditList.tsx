@@ -1,10 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SegmentedControl} from '@/components/base/SegmentedControl';
 import {SectionHeader} from '@/components/layout/Section';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {VerticalList} from '@/components/layout/VerticalList';
 import {spacing} from '@/styles/tokens';
 import type {TitleProps} from '../TitleProps';
 import {CreditRow} from './CreditRow';
@@ -14,7 +13,6 @@ const CREDIT_GROUPS = ['cast', 'crew'] as const;
 
 export function CreditList({title}: TitleProps): ReactNode {
   const {t} = useTranslation('title');
-  const {bottomPadding} = useScreenLayout();
   const credits = useCredits(title);
   const [group, setGroup] = useState<keyof typeof credits>(
     credits.cast.length > 0 ? 'cast' : 'crew',
@@ -33,7 +31,7 @@ export function CreditList({title}: TitleProps): ReactNode {
           />
         </View>
       )}
-      <FlashList
+      <VerticalList
         key={group}
         data={credits[group]}
         ListHeaderComponent={
@@ -43,7 +41,7 @@ export function CreditList({title}: TitleProps): ReactNode {
           />
         }
         renderItem={({item}) => <CreditRow credit={item} />}
-        contentContainerStyle={{paddingBottom: bottomPadding}}
+        showsVerticalScrollIndicator
       />
     </>
   );
