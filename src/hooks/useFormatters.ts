@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {TitleSummary} from '@/services/api/generated/api';
 import type {IsoDate} from '@/utils/calendarDates';
+import {joinDetails} from '@/utils/joinDetails';
 
 interface Formatters {
   formatNumber(value: number, options?: Intl.NumberFormatOptions): string;
@@ -8,10 +9,13 @@ interface Formatters {
   formatDate(date: IsoDate, options: Intl.DateTimeFormatOptions): string;
   formatRuntime(runtimeMinutes: number): string;
   formatTitleType(title: Pick<TitleSummary, 'type' | 'isDrama'>): string;
+  formatTypeAndYear(title: TitleSummary): string;
 }
 
 export function useFormatters(): Formatters {
   const {t} = useTranslation();
+  const formatTitleType: Formatters['formatTitleType'] = ({type, isDrama}) =>
+    t(`titleType.${isDrama ? 'drama' : type}`);
   return {
     formatNumber: (value, options) =>
       t('format.number', {value, formatParams: {value: options}}),
@@ -27,7 +31,8 @@ export function useFormatters(): Formatters {
         .filter(Boolean)
         .join(' ');
     },
-    formatTitleType: ({type, isDrama}) =>
-      t(`titleType.${isDrama ? 'drama' : type}`),
+    formatTitleType,
+    formatTypeAndYear: title =>
+      joinDetails([formatTitleType(title), title.year]),
   };
 }

@@ -2,14 +2,13 @@ import type {ReactNode} from 'react';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useOpenTitle} from '@/hooks/useStackNavigation';
 import type {TitleSummary} from '@/services/api/generated/api';
-import {joinDetails} from '@/utils/joinDetails';
 import {BackdropCard} from '../artwork/BackdropCard';
 import {HorizontalList} from '../layout/HorizontalList';
 
 const CARD_SIZE = {width: 248, height: 148};
 
 export function BackdropRow({titles}: {titles: TitleSummary[]}): ReactNode {
-  const {formatTitleType} = useFormatters();
+  const {formatTypeAndYear} = useFormatters();
   const openTitle = useOpenTitle();
   return (
     <HorizontalList
@@ -18,7 +17,7 @@ export function BackdropRow({titles}: {titles: TitleSummary[]}): ReactNode {
       renderItem={({item: title}) => (
         <BackdropCard
           name={title.name}
-          caption={joinDetails([formatTitleType(title), title.year])}
+          caption={formatTypeAndYear(title)}
           backdropPath={title.backdropPath}
           onPress={() => openTitle(title.id)}
           {...CARD_SIZE}

@@ -6,7 +6,6 @@ import {useSearch} from '@/hooks/useSearch';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 import {getErrorMessage} from '@/utils/apiErrors';
-import {joinDetails} from '@/utils/joinDetails';
 import {AppText} from '../base/AppText';
 import {Button} from '../base/Button';
 import {Touchable} from '../base/Touchable';
@@ -40,7 +39,7 @@ interface TitleRowProps {
 }
 
 export function TitleRow({title, onPress}: TitleRowProps): ReactNode {
-  const {formatTitleType} = useFormatters();
+  const {formatTypeAndYear} = useFormatters();
   return (
     <Touchable
       label={title.year ? `${title.name}, ${title.year}` : title.name}
@@ -52,7 +51,7 @@ export function TitleRow({title, onPress}: TitleRowProps): ReactNode {
           {title.name}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {joinDetails([formatTitleType(title), title.year])}
+          {formatTypeAndYear(title)}
         </AppText>
       </View>
     </Touchable>

@@ -3,23 +3,17 @@ import {AddCircleIcon} from '@solar-icons/react-native/linear/add-circle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/base/Button';
-import {useUpdateSettings, useUser} from '@/hooks/useAccount';
-import {playSelectionHaptic} from '@/utils/haptics';
+import {useOwnServices} from '@/hooks/useOwnServices';
+import type {StreamingService} from '@/services/api/generated/api';
 
-export function OwnServiceToggle({serviceId}: {serviceId: string}): ReactNode {
+export function OwnServiceToggle({
+  service,
+}: {
+  service: StreamingService;
+}): ReactNode {
   const {t} = useTranslation('browse');
-  const updateSettings = useUpdateSettings();
-  const ownServiceIds = useUser()?.streamingServiceIds ?? [];
-  const isOwn = ownServiceIds.includes(serviceId);
-
-  function toggleService(): void {
-    playSelectionHaptic();
-    updateSettings({
-      streamingServiceIds: isOwn
-        ? ownServiceIds.filter(id => id !== serviceId)
-        : [...ownServiceIds, serviceId],
-    });
-  }
+  const {isOwnService, toggleOwnService} = useOwnServices();
+  const isOwn = isOwnService(service);
 
   return (
     <Button
@@ -28,7 +22,7 @@ export function OwnServiceToggle({serviceId}: {serviceId: string}): ReactNode {
       variant={isOwn ? 'secondary' : 'primary'}
       icon={isOwn ? CheckCircleIcon : AddCircleIcon}
       label={t(isOwn ? 'service.isOwn' : 'service.add')}
-      onPress={toggleService}
+      onPress={() => toggleOwnService(service)}
     />
   );
 }

@@ -37,7 +37,7 @@ export function ServiceHero({
         <AppText role="heading" variant="display" align="center">
           {service.name}
         </AppText>
-        <OwnServiceToggle serviceId={service.id} />
+        <OwnServiceToggle service={service} />
       </View>
     </>
   );

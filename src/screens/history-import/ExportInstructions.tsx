@@ -1,12 +1,12 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {Card} from '@/components/base/Card';
 import {SegmentedControl} from '@/components/base/SegmentedControl';
 import {Section} from '@/components/layout/Section';
-import {useShowToast} from '@/hooks/useShowToast';
+import {useOpenWebPage} from '@/hooks/useOpenWebPage';
 import {createThemedStyles} from '@/styles/theme';
 import {radii} from '@/styles/tokens';
 import {stepStyles} from './stepStyles';
@@ -24,15 +24,9 @@ const EXPORT_PAGE_URLS: Partial<Record<Source, string>> = {
 export function ExportInstructions(): ReactNode {
   const {t} = useTranslation('history');
   const styles = useStyles();
-  const showToast = useShowToast();
+  const openWebPage = useOpenWebPage();
   const [source, setSource] = useState<Source>('letterboxd');
   const pageUrl = EXPORT_PAGE_URLS[source];
-
-  function openPage(url: string): void {
-    Linking.openURL(url).catch(() =>
-      showToast({tone: 'error', message: t('instructions.linkFailed')}),
-    );
-  }
 
   return (
     <Section heading={t('instructions.heading')}>
@@ -66,7 +60,7 @@ export function ExportInstructions(): ReactNode {
               label={t('instructions.openPage', {
                 name: t(`source.${source}.name`),
               })}
-              onPress={() => openPage(pageUrl)}
+              onPress={() => openWebPage(pageUrl)}
             />
           )}
         </Card>

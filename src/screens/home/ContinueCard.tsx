@@ -14,7 +14,6 @@ import {useResumableMatches} from '@/hooks/useResumableMatches';
 import {useOpenTitle} from '@/hooks/useStackNavigation';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
-import {joinDetails} from '@/utils/joinDetails';
 import {TILE_WIDTH} from './DateTile';
 import type {HomeProps} from './HomeProps';
 
@@ -68,7 +67,7 @@ export function ContinueCard({home}: HomeProps): ReactNode {
   const {t} = useTranslation(['home', 'quiz']);
   const [match] = useResumableMatches(home);
   const openTitle = useOpenTitle();
-  const {formatTitleType} = useFormatters();
+  const {formatTypeAndYear} = useFormatters();
   const lastTitle = useLastTitle(home.lastTitle);
 
   if (match) {
@@ -90,7 +89,7 @@ export function ContinueCard({home}: HomeProps): ReactNode {
       <ResumeLink
         leading={<Poster title={lastTitle} width={TILE_WIDTH} />}
         heading={lastTitle.name}
-        caption={joinDetails([formatTitleType(lastTitle), lastTitle.year])}
+        caption={formatTypeAndYear(lastTitle)}
         onPress={() => openTitle(lastTitle.id)}
       />
     )

@@ -10,7 +10,6 @@ import {useOpenTitle} from '@/hooks/useStackNavigation';
 import type {Rating, TitleSummary} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 import {toDeviceDate} from '@/utils/calendarDates';
-import {joinDetails} from '@/utils/joinDetails';
 
 const MAX_REVIEW_LINE_COUNT = 6;
 
@@ -27,7 +26,7 @@ export function RatingCard({
 }: RatingCardProps): ReactNode {
   const {t} = useTranslation('rating');
   const openTitle = useOpenTitle();
-  const {formatDate, formatTitleType} = useFormatters();
+  const {formatDate, formatTypeAndYear} = useFormatters();
   return (
     <TouchableCard
       label={[title.name, t('stars', {count: stars}), review]
@@ -41,7 +40,7 @@ export function RatingCard({
           {title.name}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {joinDetails([formatTitleType(title), title.year])}
+          {formatTypeAndYear(title)}
         </AppText>
         <View style={styles.stars}>
           <StarRating stars={stars} />

@@ -7,14 +7,14 @@ import {StarIcon} from '@solar-icons/react-native/bold/star';
 import {TvIcon} from '@solar-icons/react-native/bold/tv';
 import type {ComponentProps, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {SettingsGroup, SettingsRow} from '@/components/base/SettingsRow';
 import {Wordmark} from '@/components/base/Wordmark';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {ScrollContent} from '@/components/layout/ScrollContent';
-import {useShowToast} from '@/hooks/useShowToast';
+import {useOpenWebPage} from '@/hooks/useOpenWebPage';
 import {spacing} from '@/styles/tokens';
 import {AppVersion} from './AppVersion';
 
@@ -23,16 +23,10 @@ interface CreditRowProps extends ComponentProps<typeof SettingsRow> {
 }
 
 function CreditRow({url, ...rowProps}: CreditRowProps): ReactNode {
-  const {t} = useTranslation('settings');
-  const showToast = useShowToast();
-
-  function openLink(): void {
-    Linking.openURL(url).catch(() =>
-      showToast({tone: 'error', message: t('credits.linkFailed')}),
-    );
-  }
-
-  return <SettingsRow role="link" onPress={openLink} {...rowProps} />;
+  const openWebPage = useOpenWebPage();
+  return (
+    <SettingsRow role="link" onPress={() => openWebPage(url)} {...rowProps} />
+  );
 }
 
 export function CreditsScreen(): ReactNode {

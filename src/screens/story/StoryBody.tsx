@@ -1,8 +1,6 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {useMarkdown} from 'react-native-marked';
-import {useShowToast} from '@/hooks/useShowToast';
+import {useOpenWebPage} from '@/hooks/useOpenWebPage';
 import {useOpenTitle} from '@/hooks/useStackNavigation';
 import type {Story} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
@@ -12,17 +10,10 @@ import {useMarkdownStyles} from './useMarkdownStyles';
 const WEB_URL_PATTERN = /^https?:\/\//i;
 
 export function StoryBody({story}: {story: Story}): ReactNode {
-  const {t} = useTranslation('story');
   const styles = useMarkdownStyles();
   const colors = useColors();
   const openTitle = useOpenTitle();
-  const showToast = useShowToast();
-
-  function openWebPage(url: string): void {
-    Linking.openURL(url).catch(() =>
-      showToast({tone: 'error', message: t('linkFailed')}),
-    );
-  }
+  const openWebPage = useOpenWebPage();
 
   function getLinkAction(href: string): (() => void) | null {
     const title = story.titles.find(({id}) => href === `title:${id}`);

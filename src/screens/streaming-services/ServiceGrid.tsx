@@ -7,11 +7,10 @@ import {EmptyState} from '@/components/feedback/EmptyState';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {SectionHeader} from '@/components/layout/Section';
 import {VerticalList} from '@/components/layout/VerticalList';
-import {useUpdateSettings, useUser} from '@/hooks/useAccount';
+import {useOwnServices} from '@/hooks/useOwnServices';
 import {useGridLayout} from '@/hooks/useScreenLayout';
 import type {StreamingService} from '@/services/api/generated/api';
 import {radii, spacing} from '@/styles/tokens';
-import {playSelectionHaptic} from '@/utils/haptics';
 import {splitIntoRows} from '@/utils/splitIntoRows';
 import {AlertScopeGroup} from './AlertScopeGroup';
 import {searchServices} from './searchServices';
@@ -32,25 +31,15 @@ export function ServiceGrid({
 }: ServiceGridProps): ReactNode {
   const {t} = useTranslation('streamingServices');
   const {columnCount, columnWidth} = useGridLayout(MIN_TILE_WIDTH);
-  const updateSettings = useUpdateSettings();
-  const selectedIds = useUser()?.streamingServiceIds ?? [];
+  const {ownServiceIds, isOwnService, toggleOwnService} = useOwnServices();
   // The order follows the selection at mount, so that a tile does not move when it is pressed.
-  const [leadingIds] = useState(selectedIds);
+  const [leadingIds] = useState(ownServiceIds);
   const matches = searchServices(services, searchText).sort(
     (first, second) =>
       Number(leadingIds.includes(second.id)) -
       Number(leadingIds.includes(first.id)),
   );
   const isSearching = searchText.trim() !== '';
-
-  function toggleService(serviceId: string): void {
-    playSelectionHaptic();
-    updateSettings({
-      streamingServiceIds: selectedIds.includes(serviceId)
-        ? selectedIds.filter(id => id !== serviceId)
-        : [...selectedIds, serviceId],
-    });
-  }
 
   return (
     <VerticalList
@@ -62,8 +51,8 @@ export function ServiceGrid({
               key={service.id}
               service={service}
               width={columnWidth}
-              isSelected={selectedIds.includes(service.id)}
-              onToggle={() => toggleService(service.id)}
+              isSelected={isOwnService(service)}
+              onToggle={() => toggleOwnService(service)}
             />
           ))}
         </View>
@@ -74,7 +63,7 @@ export function ServiceGrid({
             <AlertScopeGroup />
             <SectionHeader
               heading={t('question')}
-              caption={t('selectedCount', {count: selectedIds.length})}
+              caption={t('selectedCount', {count: ownServiceIds.length})}
             />
           </>
         )

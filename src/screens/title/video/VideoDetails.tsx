@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {ExpandableText} from '@/components/base/ExpandableText';
 import {LinkCard} from '@/components/base/LinkCard';
 import {Poster} from '@/components/titles/Poster';
+import {useOpenWebPage} from '@/hooks/useOpenWebPage';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import type {Video} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
@@ -28,6 +29,7 @@ export function VideoDetails({
 }: VideoDetailsProps): ReactNode {
   const {t} = useTranslation('title');
   const navigation = useStackNavigation();
+  const openWebPage = useOpenWebPage();
   const caption = useTitleCaption(title);
   const otherVideos = title.videos.filter(otherVideo => otherVideo !== video);
   return (
@@ -41,7 +43,7 @@ export function VideoDetails({
           variant="secondary"
           isCompact
           onPress={() =>
-            Linking.openURL(
+            openWebPage(
               YOUTUBE_WATCH_URL + encodeURIComponent(video.youtubeKey),
             )
           }
