@@ -6,6 +6,7 @@ import {ErrorFallback} from '@/components/feedback/ErrorFallback';
 import {SignInPrompt} from '@/components/feedback/SignInPrompt';
 import {useSessionStatus} from '@/hooks/useAccount';
 import {HasTabBarContext} from '@/hooks/useScreenLayout';
+import {ignoreRepeatedPush} from './ignoreRepeatedPush';
 import {
   FIRST_ROUTE_BY_TAB,
   FULL_SCREEN_ROUTES,
