@@ -8,10 +8,11 @@ import {RemoteImage} from './RemoteImage';
 import {TintFill} from './TintFill';
 
 const FADE_HEIGHT_RATIO = 0.25;
-/** Keeps white text at a contrast of 4.5:1 over a white image. */
-const TEXT_SCRIM = applyOpacity(darkColors.background, 0.58);
-const FADE_COLORS = [applyOpacity(darkColors.background, 0), TEXT_SCRIM];
-const SCRIM_COLORS = [TEXT_SCRIM, applyOpacity(darkColors.background, 0.9)];
+/** The middle stop keeps white text at a contrast of 4.5:1 over a white image. */
+const SCRIM_COLORS = [0, 0.62, 0.92].map(opacity =>
+  applyOpacity(darkColors.background, opacity),
+);
+const SCRIM_LOCATIONS = [0, 0.38, 1];
 
 interface ArtworkCardProps {
   label: string;
@@ -43,18 +44,18 @@ export function ArtworkCard({
         kind="backdrop"
         width={Math.max(width, minHeight * LANDSCAPE_ASPECT_RATIO)}
       />
-      <Gradient
-        colors={FADE_COLORS}
-        direction="vertical"
-        style={{height: Math.round(minHeight * FADE_HEIGHT_RATIO)}}
-      />
-      <View>
+      <View
+        style={[
+          styles.content,
+          {paddingTop: Math.round(minHeight * FADE_HEIGHT_RATIO)},
+        ]}>
         <Gradient
           colors={SCRIM_COLORS}
+          locations={SCRIM_LOCATIONS}
           direction="vertical"
           style={StyleSheet.absoluteFill}
         />
-        <View style={styles.content}>{children}</View>
+        {children}
       </View>
     </TouchableCard>
   );
@@ -62,5 +63,5 @@ export function ArtworkCard({
 
 const styles = StyleSheet.create({
   card: {justifyContent: 'flex-end', padding: 0},
-  content: {gap: spacing.xs, padding: spacing.md, paddingTop: 0},
+  content: {gap: spacing.xs, padding: spacing.md},
 });

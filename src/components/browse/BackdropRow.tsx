@@ -1,28 +1,54 @@
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useOpenTitle} from '@/hooks/useStackNavigation';
 import type {TitleSummary} from '@/services/api/generated/api';
-import {BackdropCard} from '../artwork/BackdropCard';
+import {getInitials} from '@/utils/getInitials';
+import {joinDetails} from '@/utils/joinDetails';
+import {AppText} from '../base/AppText';
+import {Touchable} from '../base/Touchable';
 import {HorizontalList} from '../layout/HorizontalList';
+import {Thumbnail} from '../artwork/Thumbnail';
 
-const CARD_SIZE = {width: 248, height: 148};
+const CARD_WIDTH = 232;
+
+function LandscapeCard({title}: {title: TitleSummary}): ReactNode {
+  const {formatTitleType} = useFormatters();
+  const openTitle = useOpenTitle();
+  const caption = joinDetails([formatTitleType(title), title.year]);
+  return (
+    <Touchable
+      label={`${title.name}, ${caption}`}
+      onPress={() => openTitle(title.id)}
+      style={styles.card}>
+      <Thumbnail
+        path={title.backdropPath}
+        width={CARD_WIDTH}
+        tintSeed={title.name}
+        fallbackText={getInitials(title.name)}
+        style={styles.thumbnail}
+      />
+      <AppText variant="captionStrong" numberOfLines={1}>
+        {title.name}
+      </AppText>
+      <AppText variant="caption" color="secondaryText">
+        {caption}
+      </AppText>
+    </Touchable>
+  );
+}
 
 export function BackdropRow({titles}: {titles: TitleSummary[]}): ReactNode {
-  const {formatTypeAndYear} = useFormatters();
-  const openTitle = useOpenTitle();
   return (
     <HorizontalList
       data={titles}
       keyExtractor={title => title.id}
-      renderItem={({item: title}) => (
-        <BackdropCard
-          name={title.name}
-          caption={formatTypeAndYear(title)}
-          backdropPath={title.backdropPath}
-          onPress={() => openTitle(title.id)}
-          {...CARD_SIZE}
-        />
-      )}
+      renderItem={({item: title}) => <LandscapeCard title={title} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: {width: CARD_WIDTH},
+  thumbnail: {marginBottom: 6},
+});

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackdropCard} from '@/components/artwork/BackdropCard';
 import {useFranchises} from '@/hooks/useBrowse';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import {joinDetails} from '@/utils/joinDetails';
+import {BackdropCard} from './BackdropCard';
 import {IndexGrid} from './IndexGrid';
 
 const MIN_BANNER_SIZE = {width: 280, height: 168};

@@ -1,9 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {AppText} from '../base/AppText';
-import {ArtworkCard} from './ArtworkCard';
-
-const MIN_BANNER_WIDTH = 280;
+import {ArtworkCard} from '@/components/artwork/ArtworkCard';
+import {AppText} from '@/components/base/AppText';
 
 interface BackdropCardProps {
   name: string;
@@ -23,7 +21,6 @@ export function BackdropCard({
   height,
   onPress,
 }: BackdropCardProps): ReactNode {
-  const isBanner = width >= MIN_BANNER_WIDTH;
   return (
     <ArtworkCard
       label={`${name}, ${caption}`}
@@ -32,10 +29,7 @@ export function BackdropCard({
       minHeight={height}
       onPress={onPress}>
       <View>
-        <AppText
-          variant={isBanner ? 'headline' : 'bodyStrong'}
-          color="onColor"
-          numberOfLines={isBanner ? 2 : 1}>
+        <AppText variant="headline" color="onColor" numberOfLines={2}>
           {name}
         </AppText>
         <AppText variant="caption" color="onColor">
