@@ -38,6 +38,8 @@ export const darkColors = {
   success: '#4FD8AF',
   error: '#FF7A9A',
   warning: '#FFB547',
+  /** For icons only: its light value has a contrast of 3:1. */
+  star: '#FFB547',
 };
 
 export type Colors = typeof darkColors;
@@ -60,6 +62,7 @@ export const lightColors: Colors = {
   success: '#0A7254',
   error: '#C2204D',
   warning: '#9A5B00',
+  star: '#CC7A00',
 };
 
 export const gradients = {

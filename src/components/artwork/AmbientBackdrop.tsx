@@ -34,6 +34,7 @@ export function AmbientBackdrop({
           path={path}
           kind="backdrop"
           width={IMAGE_WIDTH}
+          contentFit="fill"
           blurRadius={BLUR_RADIUS}
         />
       </View>
@@ -50,7 +51,7 @@ const styles = StyleSheet.create({
     top: '-90%',
     bottom: '-50%',
     left: '-15%',
-    right: '-200%',
+    right: '-240%',
     opacity: 0.42,
   },
 });

@@ -24,6 +24,7 @@ export function EdgeFade({edge, length}: EdgeFadeProps): ReactNode {
       colors={edge === 'right' ? [...colors].reverse() : colors}
       direction={edge === 'top' ? 'vertical' : 'horizontal'}
       style={[
+        styles.fade,
         styles[edge],
         edge === 'top' ? {height: length} : {width: length},
       ]}
@@ -32,7 +33,8 @@ export function EdgeFade({edge, length}: EdgeFadeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  top: {position: 'absolute', top: 0, left: 0, right: 0},
-  left: {position: 'absolute', top: 0, bottom: 0, left: -1},
-  right: {position: 'absolute', top: 0, bottom: 0, right: -1},
+  fade: {position: 'absolute', pointerEvents: 'none'},
+  top: {top: 0, left: 0, right: 0},
+  left: {top: 0, bottom: 0, left: -1},
+  right: {top: 0, bottom: 0, right: -1},
 });

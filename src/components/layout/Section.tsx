@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useColors} from '@/styles/theme';
 import {sizes, spacing} from '@/styles/tokens';
+import {SideFades} from '../artwork/SideFades';
 import {AppText} from '../base/AppText';
 import {Touchable} from '../base/Touchable';
 
@@ -55,6 +56,7 @@ export function Section({children, ...headerProps}: SectionProps): ReactNode {
     <Animated.View entering={FadeInDown} style={styles.section}>
       <SectionHeader {...headerProps} />
       {children}
+      <SideFades />
     </Animated.View>
   );
 }

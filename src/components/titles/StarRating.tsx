@@ -15,7 +15,7 @@ interface StarProps {
 export function Star({isFilled, size}: StarProps): ReactNode {
   const colors = useColors();
   return isFilled ? (
-    <StarIcon size={size} color={colors.warning} />
+    <StarIcon size={size} color={colors.star} />
   ) : (
     <StarOutlineIcon size={size} color={colors.secondaryText} />
   );

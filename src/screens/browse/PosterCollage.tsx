@@ -2,10 +2,11 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {EdgeFade} from '@/components/artwork/EdgeFade';
 import {PageFade} from '@/components/artwork/PageFade';
+import {SideFades} from '@/components/artwork/SideFades';
 import {Poster} from '@/components/titles/Poster';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
-import {sizes, spacing} from '@/styles/tokens';
+import {spacing} from '@/styles/tokens';
 
 const POSTER_WIDTH = 104;
 const ROW_INDEXES = [0, 1, 2];
@@ -40,12 +41,7 @@ export function PosterCollage({titles}: {titles: TitleSummary[]}): ReactNode {
         ))}
       </View>
       <EdgeFade edge="top" length={2 * topPadding} />
-      {contentWidth === sizes.maxContentWidth && (
-        <>
-          <EdgeFade edge="left" length={SIDE_FADE_LENGTH} />
-          <EdgeFade edge="right" length={SIDE_FADE_LENGTH} />
-        </>
-      )}
+      <SideFades length={SIDE_FADE_LENGTH} />
       <PageFade />
     </View>
   );

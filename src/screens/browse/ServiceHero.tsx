@@ -28,7 +28,9 @@ export function ServiceHero({
           styles.artwork,
           titlesWithPosters.length === 0 && styles.emptyArtwork,
         ]}>
-        <PosterCollage titles={titlesWithPosters} />
+        {titlesWithPosters.length > 0 && (
+          <PosterCollage titles={titlesWithPosters} />
+        )}
         <View style={styles.logo}>
           <StreamingServiceLogo streamingService={service} size={LOGO_SIZE} />
         </View>

@@ -78,8 +78,9 @@ export function StreamingServiceScreen({
 }: ScreenProps<'StreamingService'>): ReactNode {
   const query = useStreamingServiceDetails(route.params.streamingServiceId);
   const [isSearching, setIsSearching] = useState(false);
+  const hasCollage = query.data?.items.some(title => title.posterPath !== null);
   return (
-    <Screen>
+    <Screen glowColor={hasCollage ? undefined : 'violet'}>
       {isSearching && query.data ? (
         <ServiceSearch
           service={query.data}

@@ -74,7 +74,7 @@ export function StorySkeleton(): ReactNode {
   const coverHeight = useCoverHeight();
   return (
     <>
-      <SkeletonBlock height={coverHeight - spacing.xl} borderRadius={0} />
+      <SkeletonBlock height={coverHeight - spacing.lg} borderRadius={0} />
       <View style={[styles.column, styles.skeletonText]}>
         <SkeletonBlock width={180} height={12} />
         <SkeletonBlock width="90%" height={28} />
@@ -89,7 +89,7 @@ export function StorySkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   column: {alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth},
-  overCover: {marginTop: -spacing.lg},
+  overCover: {marginTop: -spacing.sm},
   header: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
   rule: {
     width: 48,

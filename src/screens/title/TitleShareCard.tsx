@@ -7,7 +7,7 @@ import {AppText} from '@/components/base/AppText';
 import {CANVAS_WIDTH} from '@/components/sharing/ShareCanvas';
 import {Poster} from '@/components/titles/Poster';
 import {StarRating} from '@/components/titles/StarRating';
-import {spacing} from '@/styles/tokens';
+import {darkColors, spacing} from '@/styles/tokens';
 import {ReadersAverage} from './hero/ReadersAverage';
 import {useTitleCaption} from './hero/useTitleCaption';
 import type {TitleProps} from './TitleProps';
@@ -20,12 +20,14 @@ export function TitleShareCard({title}: TitleProps): ReactNode {
   const caption = useTitleCaption(title);
   const {rating} = title.viewer;
   return (
-    <View style={styles.card}>
+    <View
+      style={[styles.card, title.backdropPath !== null && styles.opaqueCard]}>
       <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
         <RemoteImage
           path={title.backdropPath}
           kind="backdrop"
           width={CANVAS_WIDTH}
+          contentPosition="left"
           blurRadius={24}
         />
       </View>
@@ -71,7 +73,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: 40,
   },
-  backdrop: {margin: -spacing.xxl, opacity: 0.6},
+  // Hides the canvas's violet glow, which would turn the backdrop's colors gray.
+  opaqueCard: {backgroundColor: darkColors.background},
+  backdrop: {margin: -spacing.xxl, opacity: 0.8},
   poster: {marginBottom: spacing.md, borderRadius: 18},
   rating: {
     flexDirection: 'row',

@@ -73,7 +73,7 @@ export function TitleActions({title, onRate}: RatableTitleProps): ReactNode {
       <IconButton
         label={t(viewer.rating ? 'actions.editRating' : 'actions.rate')}
         icon={viewer.rating ? StarIcon : StarOutlineIcon}
-        color={viewer.rating ? 'warning' : 'text'}
+        color={viewer.rating ? 'star' : 'text'}
         size={buttonSize}
         onPress={() => onRate()}
       />

@@ -29,7 +29,7 @@ export function AwardsSection({title: {awards}}: TitleProps): ReactNode {
           <IconRow
             key={index}
             icon={outcome === 'won' ? CupStarIcon : StarIcon}
-            iconColor={outcome === 'won' ? 'warning' : 'secondaryText'}
+            iconColor={outcome === 'won' ? 'star' : 'secondaryText'}
             heading={name}
             caption={joinDetails([t(`awards.${outcome}`), year])}
           />

@@ -1,6 +1,7 @@
 import type {ComponentProps, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '@/components/base/Card';
+import {SideFades} from '@/components/artwork/SideFades';
 import {SectionHeader, type Section} from '@/components/layout/Section';
 import {spacing} from '@/styles/tokens';
 
@@ -13,6 +14,7 @@ export function TitleSection({
     <View style={styles.section}>
       <SectionHeader {...headerProps} />
       {children}
+      <SideFades />
     </View>
   );
 }

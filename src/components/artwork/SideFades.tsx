@@ -1,0 +1,21 @@
+import type {ReactNode} from 'react';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {sizes, spacing} from '@/styles/tokens';
+import {EdgeFade} from './EdgeFade';
+
+/** Fades both sides of its parent on a tablet, where content ends short of the screen's edges. */
+export function SideFades({
+  length = spacing.gutter,
+}: {
+  length?: number;
+}): ReactNode {
+  const {contentWidth} = useScreenLayout();
+  return (
+    contentWidth === sizes.maxContentWidth && (
+      <>
+        <EdgeFade edge="left" length={length} />
+        <EdgeFade edge="right" length={length} />
+      </>
+    )
+  );
+}
