@@ -1,12 +1,15 @@
 import {useState, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {MIN_QUESTION_COUNT} from '@/services/quiz/questionCountLimits';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {spacing} from '@/styles/tokens';
 import {playSelectionHaptic} from '@/utils/haptics';
 import {splitIntoRows} from '@/utils/splitIntoRows';
 import {useMatchLayout} from '../match/useMatchLayout';
 import {MatchSetup, type MatchSettingsProps} from './MatchSetup';
 import {ScopeTile, type ScopeOption} from './ScopeTile';
+
+const TABLET_COLUMN_COUNT = 4;
 
 interface TileScopeSetupProps extends MatchSettingsProps {
   options: ScopeOption[];
@@ -17,7 +20,11 @@ export function TileScopeSetup({
   options,
   ...settingsProps
 }: TileScopeSetupProps): ReactNode {
-  const tilesPerColumn = useMatchLayout().isCompact ? 1 : 3;
+  const {isTablet} = useScreenLayout();
+  const phoneRowCount = useMatchLayout().isCompact ? 1 : 3;
+  const tilesPerColumn = isTablet
+    ? Math.max(phoneRowCount, Math.ceil(options.length / TABLET_COLUMN_COUNT))
+    : phoneRowCount;
   const [selectedName, setSelectedName] = useState<string>();
   const selected =
     options.find(({name}) => name === selectedName) ??
@@ -57,6 +64,6 @@ export function TileScopeSetup({
 
 const styles = StyleSheet.create({
   tiles: {flexGrow: 0, flexShrink: 0},
-  columns: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
-  column: {gap: spacing.sm},
+  columns: {flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter},
+  column: {flexGrow: 1, gap: spacing.sm},
 });

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {AppText} from '@/components/base/AppText';
 import {Card, TouchableCard} from '@/components/base/Card';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, sizes, spacing} from '@/styles/tokens';
@@ -41,6 +42,7 @@ export function AnswerOption({
   const {t} = useTranslation('quiz');
   const styles = useStyles();
   const colors = useColors();
+  const {isTablet} = useScreenLayout();
   const isRevealed = state === 'correct' || state === 'wrong';
   const revealFraction = useSharedValue(0);
   const revealStyle = useAnimatedStyle(() => {
@@ -68,7 +70,11 @@ export function AnswerOption({
   }, [isRevealed, revealFraction]);
 
   const label = `${OPTION_LETTERS[index]}: ${text}`;
-  const style = [styles.option, isCompact && styles.compactOption];
+  const style = [
+    styles.option,
+    isCompact && styles.compactOption,
+    isTablet && styles.tabletOption,
+  ];
   const content = (
     <>
       <View style={styles.letter}>
@@ -129,6 +135,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.sm,
     borderRadius: 16,
   },
+  tabletOption: {minHeight: 76, paddingHorizontal: spacing.lg},
   selected: {
     borderColor: colors.accent,
     backgroundColor: applyOpacity(colors.accent, 0.14),

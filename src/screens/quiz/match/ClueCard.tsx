@@ -4,6 +4,7 @@ import Svg, {Text as SvgText} from 'react-native-svg';
 import {RemoteImage} from '@/components/artwork/RemoteImage';
 import {TintFill} from '@/components/artwork/TintFill';
 import {AppText} from '@/components/base/AppText';
+import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {fonts, radii, spacing, type TextVariant} from '@/styles/tokens';
 import {useMatchLayout} from './useMatchLayout';
@@ -33,6 +34,7 @@ interface ClueCardProps {
 export function ClueCard({clue, imagePath}: ClueCardProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const {isTablet} = useScreenLayout();
   const {isCompact, artworkWidth, artworkHeight} = useMatchLayout();
   return (
     <View style={[styles.card, {minHeight: artworkHeight + EXTRA_HEIGHT}]}>
@@ -55,7 +57,7 @@ export function ClueCard({clue, imagePath}: ClueCardProps): ReactNode {
         )}
       </View>
       <AppText
-        variant={getClueVariant(clue, isCompact)}
+        variant={isTablet ? 'display' : getClueVariant(clue, isCompact)}
         color="onColor"
         align="center">
         {clue}

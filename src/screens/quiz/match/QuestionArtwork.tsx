@@ -10,6 +10,8 @@ import {fonts, radii} from '@/styles/tokens';
 import {useMatchLayout} from './useMatchLayout';
 
 const PERFORATION_INSET = 12;
+/** The average width of an ExtraBold capital, relative to the font size. */
+const CAPITAL_WIDTH_RATIO = 0.7;
 
 interface QuestionArtworkProps {
   category: string;
@@ -26,6 +28,10 @@ export function QuestionArtwork({
   if (height === 0) {
     return null;
   }
+  const fontSize = Math.min(
+    height * 0.55,
+    width / (category.length * CAPITAL_WIDTH_RATIO),
+  );
   return (
     <View aria-hidden style={[styles.frame, {height}]}>
       <Gradient
@@ -36,10 +42,10 @@ export function QuestionArtwork({
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <SvgText
           x={width / 2}
-          y={height * 0.7}
+          y={height / 2 + fontSize * 0.36}
           textAnchor="middle"
           fontFamily={fonts.extraBold}
-          fontSize={height * 0.55}
+          fontSize={fontSize}
           fill={colors.onColor}
           opacity={0.08}>
           {category.toUpperCase()}

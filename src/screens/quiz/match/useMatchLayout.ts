@@ -3,7 +3,7 @@ import {spacing} from '@/styles/tokens';
 
 const MIN_REGULAR_HEIGHT = 700;
 /** What the header, a prompt, four options and the feedback panel take. */
-const CONTROLS_HEIGHT = {regular: 590, compact: 480};
+const CONTROLS_HEIGHT = {regular: 590, compact: 480, tablet: 670};
 const MIN_ARTWORK_HEIGHT = 72;
 const MAX_ARTWORK_HEIGHT_RATIO = 9 / 16;
 
@@ -16,12 +16,13 @@ interface MatchLayout {
 }
 
 export function useMatchLayout(): MatchLayout {
-  const {contentWidth, screenHeight, topPadding, bottomPadding} =
+  const {contentWidth, screenHeight, isTablet, topPadding, bottomPadding} =
     useScreenLayout();
   const usableHeight = screenHeight - topPadding - bottomPadding;
   const isCompact = usableHeight < MIN_REGULAR_HEIGHT;
+  const phoneSize = isCompact ? 'compact' : 'regular';
   const freeHeight =
-    usableHeight - CONTROLS_HEIGHT[isCompact ? 'compact' : 'regular'];
+    usableHeight - CONTROLS_HEIGHT[isTablet ? 'tablet' : phoneSize];
   const artworkWidth = contentWidth - 2 * spacing.gutter;
   return {
     isCompact,
