@@ -42,6 +42,8 @@ const useStyles = createThemedStyles(colors => ({
     marginVertical: spacing.sm,
     paddingHorizontal: 14,
     borderRadius: 14,
+    borderWidth: 1,
+    borderColor: colors.track,
     backgroundColor: colors.raisedSurface,
   },
   message: {flex: 1, paddingVertical: 11},
