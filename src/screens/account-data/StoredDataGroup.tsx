@@ -10,8 +10,8 @@ import {useUser} from '@/hooks/useAccount';
 const CATEGORIES = [
   {category: 'contact', icon: UserRoundedIcon, iconColor: 'blue'},
   {category: 'content', icon: PenIcon, iconColor: 'pink'},
-  {category: 'identifiers', icon: LockKeyholeIcon, iconColor: 'warning'},
-  {category: 'usage', icon: GamepadIcon, iconColor: 'success'},
+  {category: 'identifiers', icon: LockKeyholeIcon, iconColor: 'amber'},
+  {category: 'usage', icon: GamepadIcon, iconColor: 'green'},
 ] as const;
 
 export function StoredDataGroup(): ReactNode {

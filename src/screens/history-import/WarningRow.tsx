@@ -9,7 +9,9 @@ import type {HistoryWarning} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 
-const SHEET_CONTENT_HEIGHT = 300;
+const DESCRIPTION_HEIGHT = 80;
+const ROW_HEIGHT = 50;
+const MAX_VISIBLE_ROW_COUNT = 6;
 
 /** A count that opens the names of the affected titles. */
 export function WarningRow({
@@ -34,7 +36,10 @@ export function WarningRow({
       <Sheet
         isOpen={isOpen}
         heading={label}
-        contentHeight={SHEET_CONTENT_HEIGHT}
+        contentHeight={
+          DESCRIPTION_HEIGHT +
+          ROW_HEIGHT * Math.min(titleNames.length, MAX_VISIBLE_ROW_COUNT)
+        }
         onClose={() => setIsOpen(false)}>
         <FlashList
           data={titleNames}

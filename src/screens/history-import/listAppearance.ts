@@ -11,8 +11,8 @@ export const IMPORTED_LISTS = [
 ] as const;
 
 export const LIST_APPEARANCE = {
-  watched: {icon: EyeIcon, iconColor: 'success'},
-  ratings: {icon: StarIcon, iconColor: 'warning'},
+  watched: {icon: EyeIcon, iconColor: 'green'},
+  ratings: {icon: StarIcon, iconColor: 'amber'},
   watchlist: {icon: BookmarkIcon, iconColor: 'accent'},
   favorites: {icon: HeartIcon, iconColor: 'pink'},
 } as const;

@@ -14,9 +14,15 @@ import {radii, spacing} from '@/styles/tokens';
 import {splitIntoRows} from '@/utils/splitIntoRows';
 import {AlertScopeGroup} from './AlertScopeGroup';
 import {searchServices} from './searchServices';
-import {MIN_TILE_HEIGHT, MIN_TILE_WIDTH, ServiceTile} from './ServiceTile';
+import {MIN_TILE_HEIGHT, ServiceTile} from './ServiceTile';
 
 const SKELETON_ROW_COUNT = 3;
+const MIN_TILE_WIDTH = {phone: 90, tablet: 130};
+
+function useTileLayout(): ReturnType<typeof useGridLayout> {
+  const {isTablet} = useScreenLayout();
+  return useGridLayout(MIN_TILE_WIDTH[isTablet ? 'tablet' : 'phone']);
+}
 
 interface ServiceGridProps {
   services: StreamingService[];
@@ -30,7 +36,7 @@ export function ServiceGrid({
   onClearSearch,
 }: ServiceGridProps): ReactNode {
   const {t} = useTranslation('streamingServices');
-  const {columnCount, columnWidth} = useGridLayout(MIN_TILE_WIDTH);
+  const {columnCount, columnWidth} = useTileLayout();
   const {ownServiceIds, isOwnService, toggleOwnService} = useOwnServices();
   // The order follows the selection at mount, so that a tile does not move when it is pressed.
   const [leadingIds] = useState(ownServiceIds);
@@ -82,7 +88,7 @@ export function ServiceGrid({
 }
 
 export function ServiceGridSkeleton(): ReactNode {
-  const {columnCount, columnWidth} = useGridLayout(MIN_TILE_WIDTH);
+  const {columnCount, columnWidth} = useTileLayout();
   return (
     <View style={styles.row}>
       <SkeletonBlock

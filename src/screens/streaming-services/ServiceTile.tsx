@@ -7,7 +7,6 @@ import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 
-export const MIN_TILE_WIDTH = 90;
 export const MIN_TILE_HEIGHT = 116;
 
 interface ServiceTileProps {
@@ -56,6 +55,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   selectedTile: {
     borderColor: colors.success,
-    backgroundColor: applyOpacity(colors.success, 0.1),
+    backgroundColor: applyOpacity(colors.green, 0.14),
   },
 }));
