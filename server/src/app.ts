@@ -13,6 +13,11 @@ export function createApp(context: AppContext): Express {
   app.set('trust proxy', context.trustedProxyCount);
   app.use(helmet());
   app.use(compression());
+  // A phone's HTTP cache would keep an account's responses after sign-out, and iOS can reuse them unchecked.
+  app.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
   app.use(
     pinoHttp({
       logger: context.logger,
