@@ -1,6 +1,6 @@
 import {useQuery, type QueryKey} from '@tanstack/react-query';
-import type {QueryState} from '@/components/feedback/QueryContent';
 import {getMatch} from '@/services/api/generated/api';
+import type {QueryState} from '@/services/cache/QueryState';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
 import {
   summarizePracticeMatch,

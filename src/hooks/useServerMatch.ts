@@ -1,6 +1,5 @@
 import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
-import type {QueryState} from '@/components/feedback/QueryContent';
 import {
   quitMatch,
   serveQuestion,
@@ -8,6 +7,7 @@ import {
   type Match,
 } from '@/services/api/generated/api';
 import {USER_DATA_KEY} from '@/services/cache/queryKeys';
+import type {QueryState} from '@/services/cache/QueryState';
 import {
   flushAnswers,
   sendAnswer,

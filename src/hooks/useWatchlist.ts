@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
-import type {QueryState} from '@/components/feedback/QueryContent';
 import type {WatchlistItem} from '@/services/api/generated/api';
+import type {QueryState} from '@/services/cache/QueryState';
 import {synchronizeAccount} from '@/services/sync/synchronizeAccount';
 import {
   updateDeviceSettings,

@@ -4,7 +4,7 @@ import type {Locale, ThemePreference} from '@/services/api/generated/api';
 export type WatchlistSortOrder = 'recent' | 'name' | 'release' | 'runtime';
 
 /** `theme` and `locale` apply while no account is signed in. Without a `locale`, the device's language applies. */
-export interface DeviceSettings {
+interface DeviceSettings {
   theme?: ThemePreference;
   locale?: Locale;
   watchlistSortOrder?: WatchlistSortOrder;

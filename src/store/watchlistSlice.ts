@@ -6,7 +6,7 @@ import type {
 } from '@/services/api/generated/api';
 
 /** The watchlist as the server last sent it, without pending writes. */
-export interface WatchlistState {
+interface WatchlistState {
   itemsByTitleId: Record<string, WatchlistItem>;
   revision: number;
   /** Null until the whole list has been downloaded. */

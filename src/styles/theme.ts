@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import {darkColors, lightColors, type Colors} from './tokens';
 
-export type ThemeName = 'light' | 'dark';
+type ThemeName = 'light' | 'dark';
 
 export const ThemeContext = createContext<ThemeName>('dark');
 

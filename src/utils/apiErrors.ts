@@ -13,7 +13,7 @@ function getErrorBody(error: unknown): Partial<ErrorResponse> | undefined {
   return isAxiosError<ErrorResponse>(error) ? error.response?.data : undefined;
 }
 
-export function getErrorCode(error: unknown): string | undefined {
+function getErrorCode(error: unknown): string | undefined {
   return getErrorBody(error)?.code;
 }
 

@@ -1,11 +1,10 @@
 import {AltArrowRightIcon} from '@solar-icons/react-native/linear/alt-arrow-right';
-import {Children, type ReactNode} from 'react';
-import {View} from 'react-native';
-import {createThemedStyles, useColors} from '@/styles/theme';
-import {spacing, type ColorName} from '@/styles/tokens';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useColors} from '@/styles/theme';
+import type {ColorName} from '@/styles/tokens';
 import {playSelectionHaptic} from '@/utils/haptics';
 import {AppText} from './AppText';
-import {Card} from './Card';
 import type {IconComponent} from './IconComponent';
 import {IconTile} from './IconTile';
 import {SwitchIndicator} from './SwitchIndicator';
@@ -29,8 +28,6 @@ function RowContent({
   value,
   isDestructive,
 }: RowContentProps): ReactNode {
-  const styles = useStyles();
-
   return (
     <>
       <IconTile
@@ -68,7 +65,6 @@ export function SettingsRow({
   onPress,
   ...content
 }: SettingsRowProps): ReactNode {
-  const styles = useStyles();
   const colors = useColors();
   if (!onPress) {
     return (
@@ -100,8 +96,6 @@ export function SettingsSwitchRow({
   onChange,
   ...content
 }: SettingsSwitchRowProps): ReactNode {
-  const styles = useStyles();
-
   function toggleSwitch(): void {
     playSelectionHaptic();
     onChange(!isOn);
@@ -121,51 +115,7 @@ export function SettingsSwitchRow({
   );
 }
 
-interface SettingsGroupProps {
-  heading?: string;
-  children: ReactNode;
-}
-
-/** A card with a divider between its rows. It includes the gutter. */
-export function SettingsGroup({
-  heading,
-  children,
-}: SettingsGroupProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.group}>
-      {heading !== undefined && (
-        <AppText
-          role="heading"
-          variant="overline"
-          color="secondaryText"
-          style={styles.heading}>
-          {heading}
-        </AppText>
-      )}
-      <Card style={styles.card}>
-        <View style={styles.rows}>
-          {Children.map(
-            children,
-            row => row && <View style={styles.divider}>{row}</View>,
-          )}
-        </View>
-      </Card>
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(colors => ({
-  group: {
-    gap: spacing.sm,
-    marginHorizontal: spacing.gutter,
-    marginVertical: 12,
-  },
-  heading: {marginLeft: spacing.xs},
-  card: {padding: 0},
-  // The card clips the first row's divider.
-  rows: {marginTop: -1},
-  divider: {borderTopWidth: 1, borderTopColor: colors.border},
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -175,4 +125,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   texts: {flex: 1},
   value: {maxWidth: '45%'},
-}));
+});

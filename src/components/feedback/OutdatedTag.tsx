@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '@/hooks/useIsOnline';
+import type {QueryState} from '@/services/cache/QueryState';
 import {Banner} from './Banner';
-import type {QueryState} from './QueryContent';
 
 /** Marks cached data while the device is offline or after a refresh has failed. */
 export function OutdatedTag({query}: {query: QueryState<unknown>}): ReactNode {

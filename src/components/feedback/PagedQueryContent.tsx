@@ -1,10 +1,11 @@
 import type {ListRenderItem} from '@shopify/flash-list';
 import type {ReactNode} from 'react';
+import type {QueryState} from '@/services/cache/QueryState';
 import {PagedList} from '../layout/PagedList';
 import {ScrollContent} from '../layout/ScrollContent';
 import {OutdatedTag} from './OutdatedTag';
 import type {PagingState} from './PagingFooter';
-import {QueryContent, type QueryState} from './QueryContent';
+import {QueryContent} from './QueryContent';
 
 interface PagedQueryContentProps<Item> {
   query: QueryState<Item[]> & PagingState;

@@ -1,14 +1,8 @@
 import type {ReactNode} from 'react';
+import type {QueryState} from '@/services/cache/QueryState';
 import {ScrollContent} from '../layout/ScrollContent';
 import {RetryView} from './RetryView';
 import {Skeleton} from './Skeleton';
-
-export interface QueryState<Data> {
-  data: Data | undefined;
-  error: Error | null;
-  isFetching: boolean;
-  refetch(): void;
-}
 
 interface QueryContentProps<Data> {
   query: QueryState<Data>;

@@ -4,7 +4,8 @@ import {PenIcon} from '@solar-icons/react-native/bold/pen';
 import {UserRoundedIcon} from '@solar-icons/react-native/bold/user-rounded';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SettingsGroup, SettingsRow} from '@/components/base/SettingsRow';
+import {SettingsGroup} from '@/components/base/SettingsGroup';
+import {SettingsRow} from '@/components/base/SettingsRow';
 import {useUser} from '@/hooks/useAccount';
 
 const CATEGORIES = [

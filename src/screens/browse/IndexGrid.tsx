@@ -3,13 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {NoTitles} from '@/components/browse/NoTitles';
 import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import type {PagingState} from '@/components/feedback/PagingFooter';
-import {
-  QueryContent,
-  type QueryState,
-} from '@/components/feedback/QueryContent';
+import {QueryContent} from '@/components/feedback/QueryContent';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {VerticalList} from '@/components/layout/VerticalList';
 import {useGridLayout} from '@/hooks/useScreenLayout';
+import type {QueryState} from '@/services/cache/QueryState';
 import {radii, spacing} from '@/styles/tokens';
 import {splitIntoRows} from '@/utils/splitIntoRows';
 

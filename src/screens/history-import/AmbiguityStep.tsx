@@ -4,7 +4,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/base/Button';
-import {SettingsGroup, SettingsRow} from '@/components/base/SettingsRow';
+import {SettingsGroup} from '@/components/base/SettingsGroup';
+import {SettingsRow} from '@/components/base/SettingsRow';
 import {ScrollContent} from '@/components/layout/ScrollContent';
 import type {AmbiguityAnswer} from '@/hooks/useHistoryImport';
 import type {

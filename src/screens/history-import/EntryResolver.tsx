@@ -6,7 +6,7 @@ import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {Banner} from '@/components/feedback/Banner';
 import {TitlePicker} from '@/components/titles/TitlePicker';
-import {TitleRow} from '@/components/titles/TitlePickerResults';
+import {TitleRow} from '@/components/titles/TitleRow';
 import {
   useResolveHistoryEntry,
   type Resolution,

@@ -5,7 +5,8 @@ import {StarIcon} from '@solar-icons/react-native/bold/star';
 import {TvIcon} from '@solar-icons/react-native/bold/tv';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SettingsGroup, SettingsRow} from '@/components/base/SettingsRow';
+import {SettingsGroup} from '@/components/base/SettingsGroup';
+import {SettingsRow} from '@/components/base/SettingsRow';
 import type {HistoryPreview} from '@/services/api/generated/api';
 import {WarningRow} from './WarningRow';
 

@@ -20,17 +20,17 @@ import {YearAxis} from './YearAxis';
 
 const HEADER_SCROLL_OFFSET = 170;
 
-interface RolePillsProps {
+interface RoleChipsProps {
   filmography: FilmographyGroup[];
   selectedRole: CreditRole;
   onSelect(role: CreditRole): void;
 }
 
-function RolePills({
+function RoleChips({
   filmography,
   selectedRole,
   onSelect,
-}: RolePillsProps): ReactNode {
+}: RoleChipsProps): ReactNode {
   const {t} = useTranslation('person');
   return (
     <View style={styles.roles}>
@@ -77,7 +77,7 @@ export function PersonScreen({route}: ScreenProps<'Person'>): ReactNode {
                 <PersonHeader person={person} />
                 <OutdatedTag query={query} />
                 {group && (
-                  <RolePills
+                  <RoleChips
                     filmography={filmography}
                     selectedRole={group.role}
                     onSelect={setSelectedRole}

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '@/components/feedback/Banner';
-import type {QueryState} from '@/components/feedback/QueryContent';
 import {ResultsGrid} from '@/components/browse/ResultsGrid';
+import {Banner} from '@/components/feedback/Banner';
 import {useAppSelector} from '@/hooks/useStore';
+import type {QueryState} from '@/services/cache/QueryState';
 import {NoResults} from './NoResults';
 import type {ResultsProps} from './ResultsProps';
 import {searchViewedTitles} from './searchViewedTitles';

@@ -1,11 +1,8 @@
 import {DangerCircleIcon} from '@solar-icons/react-native/bold/danger-circle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  SettingsGroup,
-  SettingsRow,
-  SettingsSwitchRow,
-} from '@/components/base/SettingsRow';
+import {SettingsGroup} from '@/components/base/SettingsGroup';
+import {SettingsRow, SettingsSwitchRow} from '@/components/base/SettingsRow';
 import {NOTIFICATION_ICONS} from '@/components/notifications/notificationIcons';
 import {useNotificationSettings} from '@/hooks/useNotificationSettings';
 import type {NotificationPrefs} from '@/services/api/generated/api';

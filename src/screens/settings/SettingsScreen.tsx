@@ -1,7 +1,8 @@
 import {InfoCircleIcon} from '@solar-icons/react-native/bold/info-circle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SettingsGroup, SettingsRow} from '@/components/base/SettingsRow';
+import {SettingsGroup} from '@/components/base/SettingsGroup';
+import {SettingsRow} from '@/components/base/SettingsRow';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {ScrollContent} from '@/components/layout/ScrollContent';

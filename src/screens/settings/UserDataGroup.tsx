@@ -3,7 +3,8 @@ import {LockKeyholeIcon} from '@solar-icons/react-native/bold/lock-keyhole';
 import {TicketIcon} from '@solar-icons/react-native/bold/ticket';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SettingsGroup, SettingsRow} from '@/components/base/SettingsRow';
+import {SettingsGroup} from '@/components/base/SettingsGroup';
+import {SettingsRow} from '@/components/base/SettingsRow';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 import type {User} from '@/services/api/generated/api';
 

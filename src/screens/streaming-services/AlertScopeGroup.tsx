@@ -2,11 +2,8 @@ import {BellIcon} from '@solar-icons/react-native/bold/bell';
 import {DangerCircleIcon} from '@solar-icons/react-native/bold/danger-circle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  SettingsGroup,
-  SettingsRow,
-  SettingsSwitchRow,
-} from '@/components/base/SettingsRow';
+import {SettingsGroup} from '@/components/base/SettingsGroup';
+import {SettingsRow, SettingsSwitchRow} from '@/components/base/SettingsRow';
 import {useUpdateSettings, useUser} from '@/hooks/useAccount';
 import {useStackNavigation} from '@/hooks/useStackNavigation';
 

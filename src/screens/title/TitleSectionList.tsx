@@ -1,9 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import type {ScrollViewProps} from 'react-native';
 import {OutdatedTag} from '@/components/feedback/OutdatedTag';
-import type {QueryState} from '@/components/feedback/QueryContent';
 import {VerticalList} from '@/components/layout/VerticalList';
 import {useRecordTitleView} from '@/hooks/useRecordTitleView';
+import type {QueryState} from '@/services/cache/QueryState';
 import {TitleActions} from './hero/TitleActions';
 import {TitleHero} from './hero/TitleHero';
 import {UpcomingRelease} from './hero/UpcomingRelease';

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@/components/feedback/Banner';
-import type {QueryState} from '@/components/feedback/QueryContent';
 import {useIsOnline} from '@/hooks/useIsOnline';
+import type {QueryState} from '@/services/cache/QueryState';
 
 export function SyncBanner({query}: {query: QueryState<unknown>}): ReactNode {
   const {t} = useTranslation(['watchlist', 'common']);

@@ -9,7 +9,7 @@ import {addDays, type IsoDate} from '@/utils/calendarDates';
 // These functions predict what the server reports once the unsent practice
 // matches arrive. Applying a match that `progress` already includes changes nothing.
 
-export type PracticeWrite = Extract<Write, {type: 'practiceMatch'}>;
+type PracticeWrite = Extract<Write, {type: 'practiceMatch'}>;
 
 export const INITIAL_PROGRESS: Progress = {
   xp: 0,

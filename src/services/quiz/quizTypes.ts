@@ -9,7 +9,7 @@ import type {
 } from '@/services/api/generated/api';
 import type {IsoDate} from '@/utils/calendarDates';
 
-export type ProgressChange = Pick<
+type ProgressChange = Pick<
   MatchResult,
   'levelBefore' | 'levelAfter' | 'streakDays'
 >;
