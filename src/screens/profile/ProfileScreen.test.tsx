@@ -11,15 +11,22 @@ async function submitName(name) {
   await pressButton('Salvar');
 }
 
-it('shows the level and the quiz statistics', async () => {
+it.each([
+  ['the level', 'Nível 23 · Continuísta'],
+  ['the days played', '3 dias em 2 semanas'],
+  ['the best genre', 'Terror'],
+])('shows %s', async (_description, expectedText) => {
   await renderProfile();
 
-  expect(await screen.findByText('Nível 23 · Continuísta')).toBeOnTheScreen();
-  expect(screen.getByLabelText('74% de acertos')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('shows the quiz statistics', async () => {
+  await renderProfile();
+
+  expect(await screen.findByLabelText('74% de acertos')).toBeOnTheScreen();
   expect(screen.getByLabelText('20 partidas')).toBeOnTheScreen();
   expect(screen.getByLabelText('21 maior sequência')).toBeOnTheScreen();
-  expect(screen.getByText('3 dias em 2 semanas')).toBeOnTheScreen();
-  expect(screen.getByText('Terror')).toBeOnTheScreen();
 });
 
 it('opens the list that a tile counts', async () => {

@@ -33,12 +33,17 @@ it('adds a rated title to the watched list', () => {
   );
 });
 
-it('removes a deleted rating from the ratings only', () => {
-  const write = createRatingWrite('movie:1', null);
-
-  expect(listTitleIds('ratings', write)).toEqual(['movie:2']);
-  expect(listTitleIds('watched', write)).toEqual(['movie:1', 'movie:2']);
-});
+it.each([
+  ['ratings', ['movie:2']],
+  ['watched', ['movie:1', 'movie:2']],
+])(
+  'after a rating is deleted, lists in %s the titles %j',
+  (list, expectedIds) => {
+    expect(listTitleIds(list, createRatingWrite('movie:1', null))).toEqual(
+      expectedIds,
+    );
+  },
+);
 
 it('applies the last of several edits of one title', () => {
   const writes = [true, false].map(favorite =>
