@@ -39,14 +39,12 @@ async function insertCatalog({database}: TestServer): Promise<void> {
   await database
     .insert(seasons)
     .values({titleId, seasonNumber: 1, episodeCount: 7});
-  await database
-    .insert(stories)
-    .values({
-      id: storyId,
-      title: 'Bastidores',
-      body: 'Texto',
-      publishedAt: new Date(0),
-    });
+  await database.insert(stories).values({
+    id: storyId,
+    title: 'Bastidores',
+    body: 'Texto',
+    publishedAt: new Date(0),
+  });
 }
 
 /** Inserts a row for every kind of id that a route accepts. One user owns those that have an owner. */

@@ -4,6 +4,7 @@ import {
   dropDatabase,
   getLocalDatabaseUrl,
 } from '../dev/localDatabases.js';
+import {useConnection} from '../src/db/checkDatabase.js';
 import {connectDatabase, type Database} from '../src/db/database.js';
 import {migrateDatabase} from '../src/db/migrateDatabase.js';
 import {createLogger} from '../src/logger.js';
@@ -22,6 +23,9 @@ export async function createTestDatabase(
   const name = `matine_test_${randomBytes(6).toString('hex')}`;
   const url = getLocalDatabaseUrl(name);
   await createDatabaseIfAbsent(url, templateName);
+  await useConnection(url, client =>
+    client.query(`ALTER DATABASE ${name} SET synchronous_commit = off`),
+  );
   const database = connectDatabase(url, createLogger('silent'));
   await migrateDatabase(database);
   return {
@@ -43,5 +47,8 @@ export async function deleteAllRows({$client: pool}: Database): Promise<void> {
   const deletions = rows.map(
     ({tablename}) => `deleted_${tablename} AS (DELETE FROM ${tablename})`,
   );
-  await pool.query(`WITH ${deletions.join(', ')} SELECT 1`);
+  await pool.query({
+    name: 'delete_all_rows',
+    text: `WITH ${deletions.join(', ')} SELECT 1`,
+  });
 }

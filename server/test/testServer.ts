@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import supertest from 'supertest';
-import {afterAll, beforeEach} from 'vitest';
+import {afterAll, beforeEach, inject} from 'vitest';
 import {createFakeClock, type FakeClock} from '../dev/fakeClock.js';
 import {
   createRecordingMailer,
@@ -46,7 +46,7 @@ export async function setUpTestServer(
   logger = createLogger('error'),
 ): Promise<TestServer> {
   resetIdSequence();
-  const {database, drop} = await createTestDatabase();
+  const {database, drop} = await createTestDatabase(inject('templateName'));
   const context = {
     database,
     clock: createFakeClock(TEST_START_TIME),
