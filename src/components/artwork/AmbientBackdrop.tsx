@@ -27,6 +27,9 @@ export function AmbientBackdrop({
   const opacityStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isHidden ? 0 : 1),
   }));
+  if (path === null) {
+    return null;
+  }
   return (
     <Animated.View aria-hidden style={[styles.frame, {height}, opacityStyle]}>
       <View style={styles.image}>

@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useColors} from '@/styles/theme';
 import {LANDSCAPE_ASPECT_RATIO, radii} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
+import type {IconComponent} from '../base/IconComponent';
 import {RemoteImage} from './RemoteImage';
 import {TintFill} from './TintFill';
 
@@ -12,6 +14,7 @@ interface ThumbnailProps {
   /** Selects the tint that shows while the image is missing. */
   tintSeed: string;
   fallbackText?: string;
+  fallbackIcon?: IconComponent;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the image, centered. */
   children?: ReactNode;
@@ -24,9 +27,11 @@ export function Thumbnail({
   width,
   tintSeed,
   fallbackText,
+  fallbackIcon: FallbackIcon,
   style,
   children,
 }: ThumbnailProps): ReactNode {
+  const {onColor} = useColors();
   const height = width / LANDSCAPE_ASPECT_RATIO;
   return (
     <View style={[styles.tile, {width, height}, style]}>
@@ -41,6 +46,7 @@ export function Thumbnail({
           {fallbackText}
         </AppText>
       )}
+      {FallbackIcon && <FallbackIcon size={height * 0.3} color={onColor} />}
       <RemoteImage path={path} kind={kind} width={width} />
       {children}
     </View>

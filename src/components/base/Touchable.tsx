@@ -26,9 +26,9 @@ export function Touchable({
       aria-label={label}
       disabled={disabled}
       style={({pressed}) => [
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
       {...pressableProps}
     />

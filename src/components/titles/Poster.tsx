@@ -10,6 +10,7 @@ import {AppText} from '../base/AppText';
 
 export const POSTER_HEIGHT_RATIO = 1.5;
 const MIN_WIDTH_FOR_NAME = 84;
+const MIN_WIDTH_FOR_LARGE_NAME = 180;
 
 interface PosterProps {
   title: Pick<TitleSummary, 'name' | 'posterPath'>;
@@ -25,6 +26,7 @@ export function Poster({
 }: PosterProps): ReactNode {
   const styles = useStyles();
   const [failedPath, setFailedPath] = useState<string | null>(null);
+  const isLarge = width >= MIN_WIDTH_FOR_LARGE_NAME;
   return (
     <View
       aria-hidden
@@ -37,12 +39,12 @@ export function Poster({
         <>
           <TintFill seed={name} />
           <AppText
-            variant="captionStrong"
+            variant={isLarge ? 'section' : 'captionStrong'}
             color="onColor"
             align="center"
             numberOfLines={5}
             allowFontScaling={false}
-            style={styles.name}>
+            style={isLarge ? styles.largeName : styles.name}>
             {width < MIN_WIDTH_FOR_NAME ? getInitials(name) : name}
           </AppText>
         </>
@@ -66,4 +68,5 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
   },
   name: {paddingHorizontal: 6},
+  largeName: {paddingHorizontal: 18},
 }));

@@ -35,6 +35,7 @@ export function GalleryScreen({route}: ScreenProps<'Gallery'>): ReactNode {
           skeleton={
             <SkeletonBlock
               height={contentWidth / LANDSCAPE_ASPECT_RATIO}
+              borderRadius={0}
               style={{marginTop: screenHeight / 4}}
             />
           }>

@@ -26,7 +26,7 @@ export function TitleScreen({route}: ScreenProps<'Title'>): ReactNode {
 
   return (
     <Screen
-      glowColor={title?.backdropPath === null ? 'violet' : undefined}
+      glowColor={title?.backdropPath ? undefined : 'violet'}
       background={
         <AmbientBackdrop path={title?.backdropPath} isHidden={isScrolled} />
       }>

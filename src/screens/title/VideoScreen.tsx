@@ -77,7 +77,9 @@ export function VideoScreen({route}: ScreenProps<'Video'>): ReactNode {
   }
 
   return (
-    <Screen background={<AmbientBackdrop path={query.data?.backdropPath} />}>
+    <Screen
+      glowColor={query.data?.backdropPath ? undefined : 'violet'}
+      background={<AmbientBackdrop path={query.data?.backdropPath} />}>
       <DetailHeader heading={query.data?.name ?? t('videos.heading')} />
       <QueryContent query={query} skeleton={<VideoSkeleton />}>
         {renderVideo}

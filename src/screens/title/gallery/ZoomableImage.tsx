@@ -1,3 +1,4 @@
+import {GalleryIcon} from '@solar-icons/react-native/bold/gallery';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePinchGesture} from 'react-native-gesture-handler';
@@ -57,6 +58,7 @@ export function ZoomableImage({
             path={path}
             width={width}
             tintSeed={path}
+            fallbackIcon={GalleryIcon}
             style={styles.image}
           />
         </Animated.View>

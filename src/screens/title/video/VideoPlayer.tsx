@@ -36,7 +36,7 @@ export function VideoPlayer({
   const isPlayable = isOnline && !hasFailed;
   return (
     <Thumbnail
-      path={title.backdropPath}
+      path={isPlayable ? title.backdropPath : null}
       width={contentWidth}
       tintSeed={title.name}
       style={styles.frame}>
