@@ -7,10 +7,7 @@ import {
 } from '../../../test/catalogFactories.js';
 import {setUpImportTest} from '../../../test/importTestContext.js';
 import {DAY_MS} from '../../../test/libraryFactories.js';
-import {
-  createSubscriptionsBody,
-  createTranslationsBody,
-} from '../../../test/tmdbFactories.js';
+import {createTranslationsBody} from '../../../test/tmdbFactories.js';
 import {
   people,
   titleFacts,
