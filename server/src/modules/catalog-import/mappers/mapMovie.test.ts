@@ -82,6 +82,25 @@ describe('the Brazilian release date', () => {
   });
 });
 
+it('keeps every undisplayed pt-BR, English and Spanish name as an alternative name', () => {
+  const {details} = mapBody({
+    original_title: 'Le Locataire',
+    original_language: 'en',
+    translations: createTranslationsBody({
+      'en-US': {title: 'The Tenant'},
+      'pt-BR': {title: 'O Inquilino'},
+      'es-MX': {title: 'El inquilino'},
+      'es-ES': {title: 'El quimérico inquilino'},
+      'de-DE': {title: 'Der Mieter'},
+    }),
+  });
+
+  expect(details.alternativeNames).toEqual([
+    'The Tenant',
+    'El quimérico inquilino',
+  ]);
+});
+
 describe('text fallbacks', () => {
   it('uses the English name when the Portuguese one equals the Korean original', () => {
     const translations = createTranslationsBody({

@@ -1,4 +1,4 @@
-import {uniq} from 'es-toolkit';
+import {difference, union, uniq} from 'es-toolkit';
 import type {LocalizedText} from '../../../i18n/locale.js';
 import type {IsoDate} from '../../../time/brazilDate.js';
 import {formatTitleId, type TitleType} from '../tmdb/titleIds.js';
@@ -20,6 +20,7 @@ const UNKNOWN_LANGUAGE = 'xx';
 /** From the least to the most restrictive. */
 const AGE_RATINGS = ['L', '6', '10', '12', '14', '16', '18'];
 const ALTERNATIVE_NAME_COUNTRY_CODES = ['BR', 'US', 'GB', 'MX', 'ES'];
+const SEARCHABLE_LANGUAGE_TAG = /^(pt-BR|en-|es-)/;
 const MAX_ALTERNATIVE_NAMES = 10;
 const MAX_GALLERY_IMAGES = 12;
 
@@ -40,7 +41,12 @@ export function mapSharedFields(
 ): TitleRecord {
   const {type, originalName, releaseDate} = fields;
   const originalLanguage = source.original_language ?? UNKNOWN_LANGUAGE;
-  const name = mapName(source, fields, originalLanguage);
+  const translatedNames = collectNames(source, fields);
+  const name = resolveTitleName(
+    translatedNames,
+    originalName,
+    originalLanguage,
+  );
   const countryCodes = uniq(
     source.origin_country.length > 0
       ? source.origin_country
@@ -83,7 +89,10 @@ export function mapSharedFields(
         synopses,
         findTextInLanguage(synopses, originalLanguage),
       ),
-      alternativeNames: uniq(alternativeNames).slice(0, MAX_ALTERNATIVE_NAMES),
+      alternativeNames: union(
+        listUndisplayedNames(translatedNames, name),
+        uniq(alternativeNames).slice(0, MAX_ALTERNATIVE_NAMES),
+      ),
       ageRating:
         AGE_RATINGS.findLast(ageRating =>
           fields.ageRatings.includes(ageRating),
@@ -104,24 +113,29 @@ export function mapSharedFields(
   };
 }
 
-function mapName(
+function collectNames(
   {translations}: TmdbTitle,
   {type, name, originalName}: TypeSpecificFields,
-  originalLanguage: string,
-): LocalizedText {
+): TextByLanguage {
   // TMDB answers with the original name when it has no translation.
   const translatedName = name === originalName ? null : name;
-  const names =
-    translations.length > 0
-      ? addResponseText(
-          collectTranslations(
-            translations,
-            type === 'movie' ? 'title' : 'name',
-          ),
-          translatedName,
-        )
-      : {'pt-BR': translatedName, 'en-US': translatedName};
-  return resolveTitleName(names, originalName, originalLanguage);
+  return translations.length > 0
+    ? addResponseText(
+        collectTranslations(translations, type === 'movie' ? 'title' : 'name'),
+        translatedName,
+      )
+    : {'pt-BR': translatedName, 'en-US': translatedName};
+}
+
+/** Returns the translations that `displayedName` omits, such as "The Tenant" for the English-language "Le Locataire". */
+function listUndisplayedNames(
+  translatedNames: TextByLanguage,
+  displayedName: LocalizedText,
+): string[] {
+  const names = Object.entries(translatedNames).flatMap(([tag, name]) =>
+    name && SEARCHABLE_LANGUAGE_TAG.test(tag) ? name : [],
+  );
+  return difference(names, Object.values(displayedName));
 }
 
 /** The response's own text was requested in pt-BR, but TMDB may have fallen back to pt-PT. */
