@@ -1,6 +1,7 @@
 import {Image, type ImageProps} from 'expo-image';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {useImageFailure} from '@/hooks/useImageFailure';
 import {useImageUrl} from '@/hooks/useImageUrl';
 import type {ImageKind} from '@/utils/getImageUrl';
 
@@ -13,7 +14,7 @@ interface RemoteImageProps extends Omit<ImageProps, 'source'> {
   width: number;
 }
 
-/** A decorative catalog image that fills its parent, or nothing when `path` is null. */
+/** A decorative catalog image that fills its parent, or nothing when `path` is null or fails to load. */
 export function RemoteImage({
   path,
   kind,
@@ -21,7 +22,8 @@ export function RemoteImage({
   ...imageProps
 }: RemoteImageProps): ReactNode {
   const url = useImageUrl(path, kind, width);
-  if (url === null) {
+  const {hasFailed, recordFailure} = useImageFailure(path);
+  if (url === null || hasFailed) {
     return null;
   }
   return (
@@ -31,6 +33,7 @@ export function RemoteImage({
       accessibilityLabel=""
       transition={FADE_DURATION_MS}
       style={StyleSheet.absoluteFill}
+      onError={recordFailure}
       {...imageProps}
     />
   );

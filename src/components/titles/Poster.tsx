@@ -1,5 +1,6 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {useImageFailure} from '@/hooks/useImageFailure';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 import {radii} from '@/styles/tokens';
@@ -25,8 +26,8 @@ export function Poster({
   style,
 }: PosterProps): ReactNode {
   const styles = useStyles();
-  const [failedPath, setFailedPath] = useState<string | null>(null);
   const isLarge = width >= MIN_WIDTH_FOR_LARGE_NAME;
+  const {hasFailed, recordFailure} = useImageFailure(posterPath);
   return (
     <View
       aria-hidden
@@ -35,7 +36,7 @@ export function Poster({
         {width, height: width * POSTER_HEIGHT_RATIO},
         style,
       ]}>
-      {posterPath === null || posterPath === failedPath ? (
+      {posterPath === null || hasFailed ? (
         <>
           <TintFill seed={name} />
           <AppText
@@ -53,7 +54,7 @@ export function Poster({
           path={posterPath}
           kind="poster"
           width={width}
-          onError={() => setFailedPath(posterPath)}
+          onError={recordFailure}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {EdgeFade} from '@/components/artwork/EdgeFade';
 import {PageFade} from '@/components/artwork/PageFade';
@@ -6,6 +6,7 @@ import {RemoteImage} from '@/components/artwork/RemoteImage';
 import {TintFill} from '@/components/artwork/TintFill';
 import {AppText} from '@/components/base/AppText';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
+import {useImageFailure} from '@/hooks/useImageFailure';
 import {useScreenLayout} from '@/hooks/useScreenLayout';
 import type {PersonResult} from '@/services/api/generated/api';
 import {getTintGradient} from '@/styles/colorUtils';
@@ -78,10 +79,10 @@ export function PersonPortrait({
   person: PersonResult;
 }): ReactNode {
   const {topPadding} = useScreenLayout();
-  const [hasImageFailed, setHasImageFailed] = useState(false);
+  const {hasFailed, recordFailure} = useImageFailure(profilePath);
   return (
     <View aria-hidden style={styles.portrait}>
-      {profilePath === null || hasImageFailed ? (
+      {profilePath === null || hasFailed ? (
         <Monogram name={name} />
       ) : (
         <View style={PORTRAIT_SIZE}>
@@ -90,7 +91,7 @@ export function PersonPortrait({
             kind="profile"
             width={PORTRAIT_SIZE.width}
             contentPosition="top"
-            onError={() => setHasImageFailed(true)}
+            onError={recordFailure}
           />
           <EdgeFade edge="left" length={PORTRAIT_SIZE.width / 2} />
           <EdgeFade edge="top" length={1.5 * topPadding} />

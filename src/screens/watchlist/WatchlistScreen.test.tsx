@@ -198,3 +198,26 @@ describe('without the server', () => {
     expect(screen.getByText(/^Sem internet/)).toBeOnTheScreen();
   });
 });
+
+it.each(['/poster.jpg', '/netflix.png'])(
+  'loads the failed image %s again after a reconnect',
+  async path => {
+    const listImages = () =>
+      screen.container.queryAll(element =>
+        element.props.recyclingKey?.endsWith(path),
+      );
+    const app = await renderWatchlist([
+      createWatchlistItem({streamingServices: [NETFLIX]}),
+    ]);
+    await waitFor(() => expect(listImages()).toHaveLength(1));
+    await app.setOnline(false);
+    await act(() =>
+      listImages()[0].props.onError({nativeEvent: {error: 'offline'}}),
+    );
+    expect(listImages()).toHaveLength(0);
+
+    await app.setOnline(true);
+
+    await waitFor(() => expect(listImages()).toHaveLength(1));
+  },
+);
