@@ -59,11 +59,7 @@ export function IndexTile({
         {monogram}
       </AppText>
       <AppText variant="bodyStrong">{name}</AppText>
-      {caption !== undefined && (
-        <AppText variant="caption" color="secondaryText">
-          {caption}
-        </AppText>
-      )}
+      {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
       {children}
     </TouchableCard>
   );
