@@ -4,18 +4,17 @@ import {useFormatters} from '@/hooks/useFormatters';
 import {useOpenTitle} from '@/hooks/useStackNavigation';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {getInitials} from '@/utils/getInitials';
-import {joinDetails} from '@/utils/joinDetails';
+import {Thumbnail} from '../artwork/Thumbnail';
 import {AppText} from '../base/AppText';
 import {Touchable} from '../base/Touchable';
 import {HorizontalList} from '../layout/HorizontalList';
-import {Thumbnail} from '../artwork/Thumbnail';
 
 const CARD_WIDTH = 232;
 
 function LandscapeCard({title}: {title: TitleSummary}): ReactNode {
-  const {formatTitleType} = useFormatters();
+  const {formatTypeAndYear} = useFormatters();
   const openTitle = useOpenTitle();
-  const caption = joinDetails([formatTitleType(title), title.year]);
+  const caption = formatTypeAndYear(title);
   return (
     <Touchable
       label={`${title.name}, ${caption}`}
