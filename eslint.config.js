@@ -1,3 +1,5 @@
+const {readdirSync} = require('node:fs');
+const path = require('node:path');
 const expo = require('eslint-config-expo/flat');
 const jest = require('eslint-plugin-jest');
 const {defineConfig} = require('eslint/config');
@@ -35,6 +37,14 @@ const VIEW_IMPORT_RESTRICTIONS = [
     message: 'Screens and components reach data through hooks.',
   },
 ];
+
+const SCREENS_DIRECTORY = path.join(__dirname, 'src/screens');
+const SCREEN_ZONES = readdirSync(SCREENS_DIRECTORY).map(name => ({
+  target: path.join(SCREENS_DIRECTORY, name),
+  from: SCREENS_DIRECTORY,
+  except: [name],
+  message: 'What two screen directories use belongs in components/ or hooks/.',
+}));
 
 function restrictImports(patterns) {
   return {'@typescript-eslint/no-restricted-imports': ['error', {patterns}]};
@@ -88,6 +98,7 @@ module.exports = defineConfig([
     rules: {
       ...restrictImports(SOURCE_IMPORT_RESTRICTIONS),
       'import/no-cycle': ['error', {ignoreExternal: true}],
+      'import/no-restricted-paths': ['error', {zones: SCREEN_ZONES}],
       'no-restricted-properties': ['error', ...UNSUPPORTED_ON_HERMES],
     },
   },
