@@ -41,22 +41,3 @@ it("counts only the user's own watched titles in the watched scope", async () =>
 
   expect(body.watchedQuestionCount).toBe(6);
 });
-
-it("counts a title's questions except those that the title itself answers", async () => {
-  const {api} = await signIn();
-  const titleId = await insertTitle(database);
-  await insertQuestions(database, 12, {titleId});
-  await insertQuestions(database, 2, {titleId, template: 'actorTitle'});
-
-  const {body} = await api.get('/questions/count').query({titleId});
-
-  expect(body).toEqual({questionCount: 12});
-});
-
-it('refuses a malformed titleId', async () => {
-  const {api} = await signIn();
-
-  const {status} = await api.get('/questions/count').query({titleId: '603'});
-
-  expect(status).toBe(400);
-});

@@ -17,10 +17,6 @@ export const reportReasonSchema = z
   .enum(REPORT_REASONS)
   .meta({id: 'QuestionReportReason'});
 
-export const questionCountSchema = z
-  .object({questionCount: z.int()})
-  .meta({id: 'QuestionCount'});
-
 export const quizScopesSchema = z
   .object({
     genres: z.array(
