@@ -8,7 +8,7 @@ import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {SectionHeader} from '@/components/layout/Section';
 import {VerticalList} from '@/components/layout/VerticalList';
 import {useOwnServices} from '@/hooks/useOwnServices';
-import {useGridLayout} from '@/hooks/useScreenLayout';
+import {useGridLayout, useScreenLayout} from '@/hooks/useScreenLayout';
 import type {StreamingService} from '@/services/api/generated/api';
 import {radii, spacing} from '@/styles/tokens';
 import {splitIntoRows} from '@/utils/splitIntoRows';
