@@ -14,7 +14,12 @@ const STREAMING_SERVICES = [
   'Oldflix',
   'YouTube',
   'Vivo Play',
-].map(name => ({id: name.toLowerCase(), name, logoPath: null}));
+].map(name => ({
+  id: name.toLowerCase(),
+  name,
+  nameGender: 'masculine' as const,
+  logoPath: null,
+}));
 
 export const EMPTY_TITLE: Partial<TitleDetails> = {
   name: 'A Incrível e Interminável História da Mulher que Atravessou o Sertão para Ver o Mar de Perto',

@@ -6,11 +6,13 @@ import type {
 export const NETFLIX: StreamingService = {
   id: 'netflix',
   name: 'Netflix',
+  nameGender: 'feminine',
   logoPath: '/netflix.png',
 };
 export const GLOBOPLAY: StreamingService = {
   id: 'globoplay',
   name: 'Globoplay',
+  nameGender: 'masculine',
   logoPath: '/globoplay.png',
 };
 

@@ -15,7 +15,6 @@ import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
 import {useSearch} from '@/hooks/useSearch';
 import type {StreamingService} from '@/services/api/generated/api';
 import {sizes, spacing} from '@/styles/tokens';
-import {getServiceNameGender} from '@/utils/getServiceNameGender';
 
 interface ServiceSearchProps {
   service: StreamingService;
@@ -43,7 +42,7 @@ export function ServiceSearch({
       <View style={styles.field}>
         <SearchField
           autoFocus
-          label={t(`service.field.${getServiceNameGender(service.name)}`, {
+          label={t(`service.field.${service.nameGender}`, {
             name: service.name,
           })}
           value={query}

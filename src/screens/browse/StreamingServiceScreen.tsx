@@ -12,8 +12,8 @@ import {PosterGrid} from '@/components/titles/PosterGrid';
 import {useStreamingServiceDetails} from '@/hooks/useBrowse';
 import {useScrollThreshold} from '@/hooks/useScrollThreshold';
 import type {ScreenProps} from '@/navigation/routeTypes';
+import type {StreamingService} from '@/services/api/generated/api';
 import {NoTitles} from '@/components/browse/NoTitles';
-import {getServiceNameGender} from '@/utils/getServiceNameGender';
 import {SearchPill} from './SearchPill';
 import {ServiceHero, ServiceSkeleton} from './ServiceHero';
 import {ServiceSearch} from './ServiceSearch';
@@ -28,15 +28,15 @@ interface ServiceCatalogProps {
 function ServiceCatalog({query, onSearch}: ServiceCatalogProps): ReactNode {
   const {t} = useTranslation('browse');
   const {isScrolled, scrollProps} = useScrollThreshold(HEADER_SCROLL_OFFSET);
-  const name = query.data?.name ?? '';
-  const searchLabel = t(`service.field.${getServiceNameGender(name)}`, {name});
+  const getSearchLabel = ({name, nameGender}: StreamingService): string =>
+    t(`service.field.${nameGender}`, {name});
   return (
     <>
       <FloatingHeader heading={query.data?.name} isScrolled={isScrolled}>
-        {isScrolled && (
+        {isScrolled && query.data && (
           <IconButton
             icon={MagnifierIcon}
-            label={searchLabel}
+            label={getSearchLabel(query.data)}
             onPress={onSearch}
           />
         )}
@@ -59,7 +59,10 @@ function ServiceCatalog({query, onSearch}: ServiceCatalogProps): ReactNode {
                   <Section
                     heading={t('service.catalog')}
                     caption={t('service.credit')}>
-                    <SearchPill label={searchLabel} onPress={onSearch} />
+                    <SearchPill
+                      label={getSearchLabel(service)}
+                      onPress={onSearch}
+                    />
                   </Section>
                 )}
               </>

@@ -9,7 +9,6 @@ import {useSubscriptionAdvice} from '@/hooks/useStreamingServices';
 import type {ServiceCoverage} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
-import {getServiceNameGender} from '@/utils/getServiceNameGender';
 
 const LOGO_SIZE = 40;
 
@@ -22,11 +21,11 @@ export function AdvisorCard(): ReactNode {
   const suggestion = advice?.suggestions[0];
 
   function describeSuggestion({
-    streamingService: {name},
+    streamingService: {name, nameGender},
     titleCount,
   }: ServiceCoverage): string {
     const kind = advice?.coveredTitleCount ? 'additional' : 'first';
-    return t(`advisor.${kind}.${getServiceNameGender(name)}`, {
+    return t(`advisor.${kind}.${nameGender}`, {
       name,
       titleCount,
     });

@@ -3,7 +3,6 @@ import {useFormatters} from '@/hooks/useFormatters';
 import {useOwnServices} from '@/hooks/useOwnServices';
 import type {WatchlistItem} from '@/services/api/generated/api';
 import {countDaysBetween, type IsoDate} from '@/utils/calendarDates';
-import {getServiceNameGender} from '@/utils/getServiceNameGender';
 
 /** A nearer date is shown without its year. */
 const MAX_COUNTDOWN_DAYS = 60;
@@ -26,9 +25,9 @@ export function useItemStatus(item: WatchlistItem, today: IsoDate): ItemStatus {
     const labelParts = services.flatMap(service =>
       isOwnService(service) ? [service.name, t('subscribed')] : service.name,
     );
-    const name = services[0]?.name;
-    if (name !== undefined && item.availableSince === today) {
-      const text = t(`arrivedToday.${getServiceNameGender(name)}`, {name});
+    if (services[0] && item.availableSince === today) {
+      const {name, nameGender} = services[0];
+      const text = t(`arrivedToday.${nameGender}`, {name});
       return {text, labelParts: [...labelParts, text], isUpcoming: false};
     }
     const text = services.some(isOwnService) ? t('subscribed') : null;

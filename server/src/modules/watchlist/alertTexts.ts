@@ -1,10 +1,7 @@
 import {formatList} from '../../i18n/formatList.js';
 import type {LocalizedText} from '../../i18n/locale.js';
 import type {IsoDate} from '../../time/brazilDate.js';
-
-/** Portuguese gives these brands the feminine article, and the others the masculine one. */
-const FEMININE_SERVICE_NAME =
-  /^(Netflix|HBO|Max|Apple TV|MUBI|Crunchyroll|Claro|Filmicca|Reserva Imovision|Pluto TV|TV)\b/i;
+import type {StreamingService} from '../catalog/streamingServiceSummary.js';
 
 const DAY_AND_MONTH = {day: 'numeric', month: 'long', timeZone: 'UTC'} as const;
 
@@ -14,16 +11,20 @@ const DATE_FORMATS = {
   es: new Intl.DateTimeFormat('es', DAY_AND_MONTH),
 };
 
-function addPortuguesePreposition(serviceName: string): string {
-  return `${FEMININE_SERVICE_NAME.test(serviceName) ? 'à' : 'ao'} ${serviceName}`;
+function addPortuguesePreposition({
+  name,
+  nameGender,
+}: StreamingService): string {
+  return `${nameGender === 'feminine' ? 'à' : 'ao'} ${name}`;
 }
 
 export function describeArrival(
   name: LocalizedText,
-  serviceNames: string[],
+  services: StreamingService[],
 ): LocalizedText {
+  const serviceNames = services.map(service => service.name);
   return {
-    pt: `${name.pt} chegou ${formatList(serviceNames.map(addPortuguesePreposition), 'pt')}.`,
+    pt: `${name.pt} chegou ${formatList(services.map(addPortuguesePreposition), 'pt')}.`,
     en: `${name.en} is now on ${formatList(serviceNames, 'en')}.`,
     es: `${name.es} llegó a ${formatList(serviceNames, 'es')}.`,
   };

@@ -43,15 +43,13 @@ function createArrivalAlert({
   ) {
     return null;
   }
-  const serviceNames = services
-    .filter(({id}) => serviceIds.includes(id))
-    .map(({name}) => name);
+  const newServices = services.filter(({id}) => serviceIds.includes(id));
   return {
     userId: item.userId,
     titleId: item.titleId,
     type: 'availability',
     heading: ALERT_HEADINGS.arrival,
-    body: describeArrival(titleName, serviceNames),
+    body: describeArrival(titleName, newServices),
   };
 }
 

@@ -59,8 +59,12 @@ it('groups offers by type', async () => {
   const {offers} = await getTitle(titleId);
 
   expect(offers).toEqual({
-    subscription: [{id: 'netflix', name: 'Netflix', logoPath: null}],
-    rent: [{id: 'apple', name: 'Apple', logoPath: null}],
+    subscription: [
+      {id: 'netflix', name: 'Netflix', nameGender: 'feminine', logoPath: null},
+    ],
+    rent: [
+      {id: 'apple', name: 'Apple', nameGender: 'masculine', logoPath: null},
+    ],
     buy: [],
   });
 });
@@ -166,9 +170,10 @@ it('lists the specials after the numbered seasons', async () => {
   expect(title.seasons.map(season => season.seasonNumber)).toEqual([1, 2, 0]);
 });
 
-it("counts the title's quiz questions", async () => {
+it("counts the title's questions except those that the title itself answers", async () => {
   const titleId = await insertTitle(database);
   await insertQuestions(database, 12, {titleId});
+  await insertQuestions(database, 2, {titleId, template: 'actorTitle'});
 
   expect(await getTitle(titleId)).toMatchObject({questionCount: 12});
 });
