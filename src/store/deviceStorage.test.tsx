@@ -66,6 +66,12 @@ describe('format version 1', () => {
     expect(app.api.getRequests('POST /ratings')).toMatchObject([
       {body: {stars: 5, review: 'Ótimo 🎬'}},
     ]);
+    expect(app.api.getRequests('POST /matches/:id/answers')).toMatchObject([
+      {body: {questionIndex: 0, optionIndex: 1}},
+    ]);
+    expect(app.api.getRequests('POST /matches/:id/reports')).toMatchObject([
+      {body: {reason: 'wrongAnswer'}},
+    ]);
   });
 });
 
@@ -85,20 +91,46 @@ describe('a damaged store', () => {
       await waitFor(() => expect(listRowNames()).toEqual(['Bacurau']));
     },
   );
+});
 
-  it('recovers from a render error on retry', async () => {
-    const consoleError = jest.spyOn(console, 'error').mockImplementation();
-    const {runtime} = await renderWatchlist(ITEMS);
+describe('a render error', () => {
+  let consoleError;
+
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => consoleError.mockRestore());
+
+  async function renderDamagedWatchlist() {
+    const app = await renderWatchlist(ITEMS);
     const items = [{...ITEMS[0], title: null}];
     await act(() =>
-      runtime.store.dispatch(applyWatchlistDelta({revision: 1, items})),
+      app.runtime.store.dispatch(applyWatchlistDelta({revision: 1, items})),
     );
     await screen.findByText('Algo deu errado nesta tela');
+    return app;
+  }
+
+  it('ends after a retry', async () => {
+    await renderDamagedWatchlist();
 
     await pressButton('Tentar de novo');
 
     expect(await findTitleRow('Aquarius')).toBeOnTheScreen();
-    consoleError.mockRestore();
+  });
+
+  it('keeps the watchlist and the cache when the retry is offline', async () => {
+    const app = await renderDamagedWatchlist();
+    await waitFor(async () => expect(await hasCachedResponses()).toBe(true));
+    await app.setOnline(false);
+
+    await pressButton('Tentar de novo');
+
+    await screen.findByRole('button', {name: 'Tentar de novo', busy: false});
+    expect(
+      app.runtime.store.getState().watchlist.itemsByTitleId,
+    ).toHaveProperty([ITEMS[1].titleId]);
+    expect(await hasCachedResponses()).toBe(true);
   });
 });
 

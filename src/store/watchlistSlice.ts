@@ -48,9 +48,19 @@ export const watchlistSlice = createSlice({
         }
       }
     },
+    /** Makes the next pull download the whole list. */
+    expireWatchlist: ({lastFullPull}) => {
+      if (lastFullPull) {
+        lastFullPull.timeMs = 0;
+      }
+    },
     clearWatchlist: () => initialState,
   },
 });
 
-export const {replaceWatchlist, applyWatchlistDelta, clearWatchlist} =
-  watchlistSlice.actions;
+export const {
+  replaceWatchlist,
+  applyWatchlistDelta,
+  expireWatchlist,
+  clearWatchlist,
+} = watchlistSlice.actions;

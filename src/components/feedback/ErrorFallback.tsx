@@ -1,9 +1,8 @@
 import {DangerCircleIcon} from '@solar-icons/react-native/bold/danger-circle';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '@/hooks/useStore';
-import {clearServerData} from '@/services/session/clearServerData';
-import {synchronizeAccount} from '@/services/sync/synchronizeAccount';
+import {reloadServerData} from '@/services/sync/reloadServerData';
 import {Button} from '../base/Button';
 import {DetailHeader} from '../layout/DetailHeader';
 import {Screen} from '../layout/Screen';
@@ -21,12 +20,14 @@ export function ErrorFallback({
 }: ErrorFallbackProps): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const [isReloading, setIsReloading] = useState(false);
 
-  // A damaged cache entry would throw again, so the retry starts without the cache.
+  // Damaged data would throw again, so the retry first replaces it.
   async function reloadScreen(): Promise<void> {
-    await dispatch(clearServerData());
+    setIsReloading(true);
+    await dispatch(reloadServerData());
+    setIsReloading(false);
     onRetry();
-    await dispatch(synchronizeAccount());
   }
 
   return (
@@ -36,7 +37,11 @@ export function ErrorFallback({
         icon={DangerCircleIcon}
         message={t('renderFailed')}
         caption={t('renderFailedCaption')}>
-        <Button label={t('retry')} onPress={reloadScreen} />
+        <Button
+          label={t('retry')}
+          isBusy={isReloading}
+          onPress={reloadScreen}
+        />
       </EmptyState>
     </Screen>
   );
