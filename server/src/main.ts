@@ -3,7 +3,7 @@ import {createApp} from './app.js';
 import {loadConfig, serverConfigSchema} from './config.js';
 import {checkDatabaseOrExit} from './db/checkDatabase.js';
 import {connectDatabase} from './db/database.js';
-import {startHttpServer} from './http/startHttpServer.js';
+import {startExpressServer} from './http/startExpressServer.js';
 import {startScheduler} from './jobs/startScheduler.js';
 import {createLogger} from './logger.js';
 import {createSmtpMailer} from './mail/mailer.js';
@@ -30,7 +30,7 @@ const scheduler = await startScheduler(config.DATABASE_URL, {
   clock: systemClock,
   catalogSources: config,
 });
-const server = await startHttpServer(app, config.HOST, config.PORT);
+const server = await startExpressServer(app, config.HOST, config.PORT);
 logger.info({url: server.url}, 'server listening');
 
 closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS, logger}, async ({err, signal}) => {

@@ -10,7 +10,7 @@ import {createApp} from '../src/app.js';
 import type {CatalogSourceConfig} from '../src/config.js';
 import type {AppContext} from '../src/context.js';
 import type {users} from '../src/db/schema/accounts.js';
-import {startHttpServer} from '../src/http/startHttpServer.js';
+import {startExpressServer} from '../src/http/startExpressServer.js';
 import {runJob} from '../src/jobs/runJob.js';
 import {createLogger} from '../src/logger.js';
 import {findOrCreateUser} from '../src/modules/account/findOrCreateUser.js';
@@ -55,7 +55,7 @@ export async function setUpTestServer(
     imageBaseUrl: '/artwork',
     trustedProxyCount: 0,
   };
-  const server = await startHttpServer(createApp(context));
+  const server = await startExpressServer(createApp(context));
 
   beforeEach(async () => {
     await deleteAllRows(database);

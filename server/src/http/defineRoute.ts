@@ -68,7 +68,10 @@ function parseInput<Input>(
   schema: z.ZodType<Input> | undefined,
   value: unknown,
 ): Input {
-  const result = (schema ?? z.custom<Input>()).safeParse(value);
+  if (!schema) {
+    return value as Input;
+  }
+  const result = schema.safeParse(value);
   if (!result.success) {
     throw new ApiError(
       INVALID_REQUEST,
@@ -82,15 +85,16 @@ function createRouteHandlers<Context, Params, Query, Body, Result>(
   definition: RouteDefinition<Context, Params, Query, Body, Result>,
   createContext: (request: Request, response: Response) => Context,
 ): RequestHandler[] {
+  const {body, maxBodyBytes = DEFAULT_MAX_BODY_BYTES} = definition;
   return [
-    express.json({limit: definition.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES}),
+    ...(body ? [express.json({limit: maxBodyBytes})] : []),
     async (request, response) => {
       const result = await definition.handleRequest(
         createContext(request, response),
         {
           params: parseInput(definition.params, request.params),
           query: parseInput(definition.query, request.query),
-          body: parseInput(definition.body, request.body),
+          body: parseInput(body, request.body),
         },
       );
       if (definition.response) {

@@ -1,5 +1,9 @@
 import {once} from 'node:events';
-import {createServer, type RequestListener} from 'node:http';
+import {
+  createServer,
+  type RequestListener,
+  type ServerOptions,
+} from 'node:http';
 import type {AddressInfo} from 'node:net';
 
 export interface RunningServer {
@@ -13,8 +17,9 @@ export async function startHttpServer(
   app: RequestListener,
   host = '127.0.0.1',
   port = 0,
+  options: ServerOptions = {},
 ): Promise<RunningServer> {
-  const server = createServer(app).listen(port, host);
+  const server = createServer(options, app).listen(port, host);
   await once(server, 'listening');
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
