@@ -1,5 +1,6 @@
 import {range, uniq} from 'es-toolkit';
-import {TIER_MIN_FAMES, type titleDocuments} from '../../db/schema/search.js';
+import type {titleDocuments} from '../../db/schema/search.js';
+import {getTier} from './getTier.js';
 import {listSpellings} from './listSpellings.js';
 import {removeLeadingArticle} from './stopWords.js';
 import {
@@ -43,7 +44,7 @@ export function createDocument(
   ]);
   return {
     fame,
-    tier: TIER_MIN_FAMES.findIndex(minFame => fame >= minFame),
+    tier: getTier(fame),
     names: `| ${rankedSpellings.join(' | ')} |`,
     tokens: tokens.map(quoteToken).join(' '),
   };

@@ -1,5 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {compact, mapValues, orderBy, sumBy, uniq} from 'es-toolkit';
+import {compact, mapValues, orderBy, snakeCase, sumBy, uniq} from 'es-toolkit';
 import type {Database} from '../../db/database.js';
 import {personDocuments, titleDocuments} from '../../db/schema/search.js';
 import {createWordCorrector} from './createWordCorrector.js';
@@ -16,25 +16,33 @@ import {matchAll, matchAny, matchPrefix, toFilterTerms} from './tsquery.js';
 const CANDIDATE_LIMIT = 40;
 export const MAX_CORRECTION_COUNT = 3;
 const WEIGHT_PER_TYPO = 0.01;
+/** A query whose few matches are all below this fame may be a typo for a title above it. */
+export const KNOWN_TITLE_MIN_FAME = 100;
+
+const SOURCES = {
+  titles: {table: titleDocuments, minFame: 0},
+  knownTitles: {table: titleDocuments, minFame: KNOWN_TITLE_MIN_FAME},
+  people: {table: personDocuments, minFame: 0},
+};
 
 interface CorrectionRequest {
   phrase: string;
   filters?: SearchFilters;
-  minFame?: number;
 }
 
-const STATEMENTS = mapValues(
-  {titles: titleDocuments, people: personDocuments},
-  (table, subject) =>
-    memoizePerDatabase(database =>
-      database
-        .select({fame: sql<number>`fame`, names: sql<string>`names`})
-        .from(
-          sql`${selectDocuments(table, bindParameter('typoQuery', 'tsquery'), bindParameter('limit', 'integer'))} AS candidates`,
-        )
-        .prepare(`find_similar_${subject}`),
-    ),
-);
+const STATEMENTS = mapValues(SOURCES, ({table, minFame}, source) => {
+  const candidates = selectDocuments(table, {
+    query: bindParameter('typoQuery', 'tsquery'),
+    limit: bindParameter('limit', 'integer'),
+    minFame,
+  });
+  return memoizePerDatabase(database =>
+    database
+      .select({fame: sql<number>`fame`, names: sql<string>`names`})
+      .from(sql`${candidates} AS candidates`)
+      .prepare(`find_similar_${snakeCase(source)}`),
+  );
+});
 
 /** A word too short for typo tokens must keep its first letter, as in "pit" for "pitt". */
 function matchSimilarWords(word: string): string {
@@ -47,15 +55,15 @@ function matchSimilarWords(word: string): string {
 /** Returns the phrases that `phrase` is most likely a misspelling of, taken from similar names. */
 export async function findCorrections(
   database: Database,
-  subject: keyof typeof STATEMENTS,
-  {phrase, filters = {}, minFame = 0}: CorrectionRequest,
+  source: keyof typeof SOURCES,
+  {phrase, filters = {}}: CorrectionRequest,
 ): Promise<string[]> {
   const {text, year} = splitTrailingYear(phrase);
   const words = listRequiredWords(text);
   if (words.flatMap(toTypoTokens).length === 0) {
     return [];
   }
-  const candidates = await STATEMENTS[subject](database).execute({
+  const candidates = await STATEMENTS[source](database).execute({
     typoQuery: matchAll([
       ...words.map(matchSimilarWords),
       ...toFilterTerms(filters),
@@ -67,7 +75,7 @@ export async function findCorrections(
     createWordCorrector(word, index === words.length - 1),
   );
   const corrections = candidates
-    .filter(({fame}) => fame >= minFame)
+    .filter(({fame}) => fame >= SOURCES[source].minFame)
     .flatMap(({fame, names}) => {
       const nameWords = names.split(' ');
       const correctedWords = correctors.map(correctWord =>

@@ -4,7 +4,7 @@ import type {Queryable} from '../../db/database.js';
 import {titles, type TitleRow} from '../../db/schema/catalog.js';
 import {titleDocuments} from '../../db/schema/search.js';
 import {normalizeName} from './normalizeName.js';
-import {selectDocuments} from './selectDocuments.js';
+import {selectWholeNameDocuments} from './selectDocuments.js';
 import {quoteToken, toNameToken} from './tokens.js';
 
 const MAX_TITLES_PER_NAME = 200;
@@ -24,11 +24,10 @@ export async function findTitlesByNames(
   names: string[],
 ): Promise<Map<string, NamedTitle[]>> {
   const nameQueries = uniq(names.map(toNameQuery));
-  const matches = selectDocuments(
-    titleDocuments,
-    sql`name_query::tsquery`,
-    MAX_TITLES_PER_NAME,
-  );
+  const matches = selectWholeNameDocuments(titleDocuments, {
+    query: sql`name_query::tsquery`,
+    limit: MAX_TITLES_PER_NAME,
+  });
   const rows = await database
     .select({
       nameQuery: sql<string>`name_query`,

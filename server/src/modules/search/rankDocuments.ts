@@ -1,11 +1,21 @@
 import {sql, type SQL} from 'drizzle-orm';
+import {omit} from 'es-toolkit';
 import type {DocumentTable} from '../../db/schema/search.js';
 import {listInterpretations} from './listInterpretations.js';
 import {listNamePatterns} from './listNamePatterns.js';
 import type {SearchFilters} from './schemas.js';
-import {bindParameter, selectDocuments} from './selectDocuments.js';
+import {
+  bindParameter,
+  selectDocuments,
+  selectWholeNameDocuments,
+} from './selectDocuments.js';
 import {listRequiredWords} from './stopWords.js';
-import {quoteToken, toFilterTokens, toNameToken} from './tokens.js';
+import {
+  MAX_STORED_PREFIX_LENGTH,
+  quoteToken,
+  toFilterTokens,
+  toNameToken,
+} from './tokens.js';
 import {matchAll, matchAny, matchPrefix, toFilterTerms} from './tsquery.js';
 
 /**
@@ -25,15 +35,23 @@ interface RankingRequest {
   pageSize: number;
 }
 
-/** The subquery `ranked (id, fame, position)`. `createRankingParameters` fills its placeholders. */
+export const RANKING_ORDER = sql`ranked.window_index, ranked.score DESC, ranked.id`;
+
+/** The subquery `ranked (id, fame)`, sorted by `RANKING_ORDER`. `createRankingParameters` fills its placeholders. */
 export function rankDocuments(table: DocumentTable): SQL {
   const candidateLimit = bindParameter('candidateLimit', 'integer');
+  const nameMatches = selectWholeNameDocuments(table, {
+    query: bindParameter('nameQuery', 'tsquery'),
+    limit: candidateLimit,
+  });
+  const wordMatches = selectDocuments(table, {
+    query: bindParameter('wordQuery', 'tsquery'),
+    relaxedQuery: bindParameter('relaxedWordQuery', 'tsquery'),
+    limit: candidateLimit,
+  });
   return sql`(
     WITH candidates AS (
-      ${selectDocuments(table, bindParameter('nameQuery', 'tsquery'), candidateLimit)}
-      UNION ALL
-      ${selectDocuments(table, bindParameter('wordQuery', 'tsquery'), candidateLimit)}
-      LIMIT ${candidateLimit}
+      ${nameMatches} UNION ALL ${wordMatches} LIMIT ${candidateLimit}
     ), scores AS (
       SELECT id, fame,
         (row_number() OVER () - 1) / ${bindParameter('windowSize', 'integer')} AS window_index,
@@ -44,8 +62,7 @@ export function rankDocuments(table: DocumentTable): SQL {
         ) AS score
       FROM candidates
     )
-    SELECT id, fame, row_number() OVER (ORDER BY window_index, score DESC, id) AS position
-    FROM scores ORDER BY window_index, score DESC, id
+    SELECT * FROM scores AS ranked ORDER BY ${RANKING_ORDER}
     OFFSET ${bindParameter('offset', 'integer')} LIMIT ${bindParameter('limit', 'integer')}
   ) AS ranked`;
 }
@@ -57,6 +74,15 @@ function matchWords(text: string): string {
       index === words.length - 1 ? matchPrefix(word) : quoteToken(word),
     ),
   );
+}
+
+/** Expanding a long prefix reads all of its matches, which is wasteful when other words narrow the search. */
+function matchRelaxedWords(text: string): string {
+  const words = listRequiredWords(text);
+  const lastWord = words.pop() ?? '';
+  const prefix =
+    words.length > 0 ? lastWord.slice(0, MAX_STORED_PREFIX_LENGTH) : lastWord;
+  return matchAll([...words.map(quoteToken), matchPrefix(prefix)]);
 }
 
 export function createRankingParameters({
@@ -86,6 +112,13 @@ export function createRankingParameters({
       createQuery(matchWords),
       `!${nameQuery}`,
       ...filterTerms,
+    ]),
+    relaxedWordQuery: matchAll([
+      createQuery(matchRelaxedWords),
+      // Most titles are movies, so that token's posting list costs more than it excludes.
+      ...toFilterTerms(
+        filters.type === 'movie' ? omit(filters, ['type']) : filters,
+      ),
     ]),
     patterns: patterns.map(pattern => pattern.text),
     weights: patterns.map(pattern => pattern.weight),

@@ -2,6 +2,7 @@ import type {Database} from '../../db/database.js';
 import type {Locale} from '../../i18n/locale.js';
 import {findCorrections} from './findCorrections.js';
 import {normalizeName} from './normalizeName.js';
+import {promoteFranchisePart} from './promoteFranchisePart.js';
 import type {SearchRequest, SearchResults} from './schemas.js';
 import {searchPeople} from './searchPeople.js';
 import {searchTitles} from './searchTitles.js';
@@ -33,16 +34,19 @@ export async function searchCatalog(
         await findCorrections(database, 'people', {phrase}),
       )
     : [];
-  const leadingWords = phrase.split(' ').slice(0, -1);
+  const leadingWords = phrase.split(' ');
+  const droppedWord = leadingWords.pop() ?? '';
   const lastWord = leadingWords.at(-1);
   if (similarPeople.length > 0 || !lastWord || isStopWord(lastWord)) {
     return {...page, people: similarPeople};
   }
+  const {items, nextCursor} = await searchTitles(database, locale, {
+    ...filters,
+    query: leadingWords.join(' '),
+  });
   return {
-    ...(await searchTitles(database, locale, {
-      ...filters,
-      query: leadingWords.join(' '),
-    })),
+    items: await promoteFranchisePart(database, items, droppedWord),
+    nextCursor,
     people: [],
   };
 }

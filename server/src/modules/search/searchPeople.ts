@@ -4,7 +4,11 @@ import {people} from '../../db/schema/catalog.js';
 import {personDocuments} from '../../db/schema/search.js';
 import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {personSummaryColumns} from '../catalog/personSummary.js';
-import {createRankingParameters, rankDocuments} from './rankDocuments.js';
+import {
+  createRankingParameters,
+  rankDocuments,
+  RANKING_ORDER,
+} from './rankDocuments.js';
 import type {PersonResult} from './schemas.js';
 
 const MAX_PERSON_COUNT = 8;
@@ -14,7 +18,7 @@ const getStatement = memoizePerDatabase(database =>
     .select(personSummaryColumns)
     .from(rankDocuments(personDocuments))
     .innerJoin(people, eq(people.id, sql`ranked.id`))
-    .orderBy(sql`ranked.position`)
+    .orderBy(RANKING_ORDER)
     .prepare('search_people'),
 );
 

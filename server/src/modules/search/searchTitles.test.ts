@@ -61,6 +61,18 @@ describe('matching', () => {
     },
   );
 
+  it.each([0, 5000])(
+    'matches the whole last word of a title with %i votes',
+    async voteCount => {
+      await insertTitles({
+        'Noite Estrelada': voteCount,
+        'Noite Estranha': voteCount,
+      });
+
+      expect(await searchNames('noite estrelad')).toEqual(['Noite Estrelada']);
+    },
+  );
+
   it('treats % as a literal character', async () => {
     await insertTitles({'3%': 1000, '300': 14_000, '3': 2000});
 
@@ -108,6 +120,31 @@ describe('ranking', () => {
       const [firstName] = await searchNames(query);
 
       expect(firstName).toBe(expectedName);
+    },
+  );
+
+  it.each([
+    ['senhor dos aneis 2', 'As Duas Torres'],
+    ['senhor dos aneis 9', 'O Retorno do Rei'],
+  ])(
+    'puts for "%s" the franchise movie "%s" first',
+    async (query, expectedSubtitle) => {
+      for (const [year, subtitle] of [
+        [2003, 'O Retorno do Rei'],
+        [2001, 'A Sociedade do Anel'],
+        [2002, 'As Duas Torres'],
+      ]) {
+        await insertIndexedTitle(database, {
+          name: `O Senhor dos Anéis: ${subtitle}`,
+          year,
+          voteCount: year,
+          franchiseId: 119,
+        });
+      }
+
+      const [firstName] = await searchNames(query);
+
+      expect(firstName).toBe(`O Senhor dos Anéis: ${expectedSubtitle}`);
     },
   );
 

@@ -7,10 +7,18 @@ import type {Locale} from '../../i18n/locale.js';
 import {titleSummaryColumns, toTitleSummary} from '../catalog/titleSummary.js';
 import {browseTitles} from './browseTitles.js';
 import {decodeCursor, encodeCursor} from './cursor.js';
-import {findCorrections, MAX_CORRECTION_COUNT} from './findCorrections.js';
+import {
+  findCorrections,
+  KNOWN_TITLE_MIN_FAME,
+  MAX_CORRECTION_COUNT,
+} from './findCorrections.js';
 import {normalizeName} from './normalizeName.js';
 import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
-import {createRankingParameters, rankDocuments} from './rankDocuments.js';
+import {
+  createRankingParameters,
+  rankDocuments,
+  RANKING_ORDER,
+} from './rankDocuments.js';
 import {
   PAGE_SIZE,
   type SearchFilters,
@@ -18,8 +26,6 @@ import {
   type TitlePage,
 } from './schemas.js';
 
-/** A query whose few matches are all below this fame may be a typo for a title above it. */
-const CONFIDENT_MATCH_MIN_FAME = 100;
 const CONFIDENT_MATCH_COUNT = 4;
 
 const cursorSchema = z.object({
@@ -35,7 +41,7 @@ const getStatement = memoizePerDatabase(database =>
     .select({title: titleSummaryColumns, fame: sql<number>`ranked.fame`})
     .from(rankDocuments(titleDocuments))
     .innerJoin(titles, eq(titles.id, sql`ranked.id`))
-    .orderBy(sql`ranked.position`)
+    .orderBy(RANKING_ORDER)
     .prepare('search_titles'),
 );
 
@@ -60,7 +66,7 @@ async function findPage(
     },
     isConfident:
       rows.length >= CONFIDENT_MATCH_COUNT ||
-      rows.some(row => row.fame >= CONFIDENT_MATCH_MIN_FAME),
+      rows.some(row => row.fame >= KNOWN_TITLE_MIN_FAME),
   };
 }
 
@@ -89,11 +95,11 @@ export async function searchTitles(
   if (cursor || isConfident) {
     return page;
   }
-  const corrections = await findCorrections(database, 'titles', {
-    phrase,
-    filters,
-    minFame: page.items.length > 0 ? CONFIDENT_MATCH_MIN_FAME : 0,
-  });
+  const corrections = await findCorrections(
+    database,
+    page.items.length > 0 ? 'knownTitles' : 'titles',
+    {phrase, filters},
+  );
   if (corrections.length === 0) {
     return page;
   }
