@@ -48,13 +48,13 @@ export function AmbientBackdrop({
 
 const styles = StyleSheet.create({
   frame: {position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden'},
-  // The frame shows the image's left third: the subject at the center blurs to gray.
+  // The frame shows the image's left side: the subject at the center blurs to gray.
   image: {
     position: 'absolute',
     top: '-90%',
     bottom: '-50%',
     left: '-15%',
-    right: '-240%',
+    right: '-400%',
     opacity: 0.42,
   },
 });
