@@ -2,7 +2,7 @@ import {sql} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.js';
 import {rankingEntries} from '../../db/schema/rankings.js';
 import {buildEntryColumns} from './buildEntryColumns.js';
-import {buildPositionSql} from './histogram.js';
+import {buildPositionSql, buildTieCountSql} from './histogram.js';
 import type {RankingStrip} from './schemas.js';
 
 /** Returns the user's entry in `period` and its two neighbors. */
@@ -11,18 +11,25 @@ export async function getRankingStrip(
   period: string,
 ): Promise<RankingStrip> {
   const periodEntries = sql`SELECT id, user_id, points FROM ${rankingEntries} WHERE period = ${period}`;
+  const ownPoints = sql`coalesce((SELECT points FROM own), 0)`;
+  // The histogram is summed once: each neighbor is one group of ties away.
   const entries = await database
-    .select(
-      buildEntryColumns(userId, buildPositionSql(period, sql`entry.points`)),
-    )
+    .select(buildEntryColumns(userId, sql`entry.position`))
     .from(
       sql`(
         WITH own AS (${periodEntries} AND user_id = ${userId})
-        SELECT * FROM own
-        UNION ALL
-        (${periodEntries} AND points > coalesce((SELECT points FROM own), 0) ORDER BY points, id LIMIT 1)
-        UNION ALL
-        (${periodEntries} AND points < (SELECT points FROM own) ORDER BY points DESC, id DESC LIMIT 1)
+        SELECT strip.*, (SELECT ${buildPositionSql(period, ownPoints)}) + CASE
+          WHEN strip.points > ${ownPoints} THEN -${buildTieCountSql(period, sql`strip.points`)}
+          WHEN strip.points < ${ownPoints} THEN ${buildTieCountSql(period, ownPoints)}
+          ELSE 0
+        END AS position
+        FROM (
+          SELECT * FROM own
+          UNION ALL
+          (${periodEntries} AND points > ${ownPoints} ORDER BY points, id LIMIT 1)
+          UNION ALL
+          (${periodEntries} AND points < ${ownPoints} ORDER BY points DESC, id DESC LIMIT 1)
+        ) strip
       ) entry`,
     )
     .prepare('get_ranking_strip')
