@@ -1,5 +1,6 @@
 import {sql} from 'drizzle-orm';
 import type {RequestContext} from '../../http/defineRoute.js';
+import {cacheCatalogReader} from '../catalog/catalogCache.js';
 import {toGenres} from '../catalog/genres.js';
 import {buildCountQuery, countQuestions} from './countQuestions.js';
 import type {QuizScopes} from './schemas.js';
@@ -15,15 +16,8 @@ const poolCountsQuery = sql`
   ORDER BY id DESC`;
 
 /** Lists the genres by name and the decades from the latest, omitting those without questions. */
-export async function getQuizScopes({
-  database,
-  locale,
-  userId,
-}: RequestContext): Promise<QuizScopes> {
-  const [{rows}, watchedQuestionCount] = await Promise.all([
-    database.execute<PoolCount>(poolCountsQuery),
-    countQuestions(database, {watched: true}, userId),
-  ]);
+const getSharedScopes = cacheCatalogReader(async ({database, locale}) => {
+  const {rows} = await database.execute<PoolCount>(poolCountsQuery);
   const pools = rows.filter(({questionCount}) => questionCount > 0);
   return {
     genres: pools
@@ -39,6 +33,15 @@ export async function getQuizScopes({
     decades: pools
       .filter(({type}) => type === 'decade')
       .map(({id, questionCount}) => ({decade: id, questionCount})),
-    watchedQuestionCount,
   };
+});
+
+export async function getQuizScopes(
+  context: RequestContext,
+): Promise<QuizScopes> {
+  const [sharedScopes, watchedQuestionCount] = await Promise.all([
+    getSharedScopes(context),
+    countQuestions(context.database, {watched: true}, context.userId),
+  ]);
+  return {...sharedScopes, watchedQuestionCount};
 }

@@ -18,7 +18,8 @@ const SHUFFLED_TITLE_COUNT = 6;
 
 export interface DistractorSources {
   title: TitleFacts;
-  similarTitles: TitleFacts[];
+  /** Lazy, because ranking is costly and a question whose distractors still hold needs none. */
+  getSimilarTitles: () => TitleFacts[];
   franchiseTitles: TitleFacts[];
   titlesById: ReadonlyMap<string, TitleFacts>;
 }
@@ -66,10 +67,11 @@ function createLabelRegistry(
 
 function* iterateDistractors(
   draft: QuestionDraft,
-  {title, similarTitles, franchiseTitles}: DistractorSources,
+  {title, getSimilarTitles, franchiseTitles}: DistractorSources,
   {shuffleItems}: SeededRandom,
 ): Generator<ResolvedOption> {
   yield* shuffleItems(draft.listDistractors(title));
+  const similarTitles = getSimilarTitles();
   const closestTitles = similarTitles
     .slice(0, SHUFFLED_TITLE_COUNT)
     .filter(

@@ -1,6 +1,13 @@
 import {setImmediate} from 'node:timers/promises';
 import {inArray, or} from 'drizzle-orm';
-import {compact, difference, differenceBy, isEqual, uniq} from 'es-toolkit';
+import {
+  compact,
+  difference,
+  differenceBy,
+  isEqual,
+  once,
+  uniq,
+} from 'es-toolkit';
 import type {Queryable} from '../../../db/database.js';
 import {titles} from '../../../db/schema/catalog.js';
 import {parseIsoDate, type IsoDate} from '../../../time/brazilDate.js';
@@ -56,7 +63,7 @@ export async function generateBatch(
     const sources = {
       title,
       titlesById,
-      similarTitles: findSimilarTitles(title, nearbyTitles),
+      getSimilarTitles: once(() => findSimilarTitles(title, nearbyTitles)),
       franchiseTitles: referencedTitles.filter(
         other => other.id !== title.id && isSameFranchise(title, other),
       ),

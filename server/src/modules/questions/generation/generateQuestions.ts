@@ -3,6 +3,7 @@ import {chunk} from 'es-toolkit';
 import {titles} from '../../../db/schema/catalog.js';
 import type {JobContext} from '../../../jobs/job.js';
 import {toBrazilDate} from '../../../time/brazilDate.js';
+import {invalidateCatalogCache} from '../../catalog/catalogCache.js';
 import {listEligibleTitleIds} from './eligibleTitles.js';
 import {generateBatch} from './generateBatch.js';
 import {loadTitleFacts, type TitleFacts} from './loadTitleFacts.js';
@@ -49,5 +50,6 @@ export async function generateQuestions({
 
   await refreshQuestionPools(database);
   await publishPracticePack(database, now);
+  invalidateCatalogCache(database);
   return {changedQuestionCount};
 }
