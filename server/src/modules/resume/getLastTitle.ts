@@ -1,4 +1,5 @@
-import {and, eq, isNull} from 'drizzle-orm';
+import {and, eq, isNull, sql} from 'drizzle-orm';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {titles} from '../../db/schema/catalog.js';
 import {resumeStates} from '../../db/schema/library.js';
 import type {RequestContext} from '../../http/defineRoute.js';
@@ -8,6 +9,20 @@ import {
   type TitleSummary,
 } from '../catalog/titleSummary.js';
 
+const getLastTitleQuery = memoizePerDatabase(database =>
+  database
+    .select(titleSummaryColumns)
+    .from(resumeStates)
+    .innerJoin(titles, eq(titles.id, resumeStates.lastTitleId))
+    .where(
+      and(
+        eq(resumeStates.userId, sql.placeholder('userId')),
+        isNull(titles.deletedAt),
+      ),
+    )
+    .prepare('get_last_title'),
+);
+
 export async function getLastTitle({
   database,
   userId,
@@ -16,10 +31,6 @@ export async function getLastTitle({
   RequestContext,
   'database' | 'userId' | 'locale'
 >): Promise<TitleSummary | null> {
-  const [row] = await database
-    .select(titleSummaryColumns)
-    .from(resumeStates)
-    .innerJoin(titles, eq(titles.id, resumeStates.lastTitleId))
-    .where(and(eq(resumeStates.userId, userId), isNull(titles.deletedAt)));
+  const [row] = await getLastTitleQuery(database).execute({userId});
   return row ? toTitleSummary(row, locale) : null;
 }

@@ -1,4 +1,5 @@
-import {and, desc, eq, gt, max, not} from 'drizzle-orm';
+import {and, desc, eq, max, sql} from 'drizzle-orm';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {titles} from '../../db/schema/catalog.js';
 import {watchlistItems} from '../../db/schema/watchlist.js';
 import type {RequestContext} from '../../http/defineRoute.js';
@@ -6,11 +7,19 @@ import {titleSummaryColumns, toTitleSummary} from '../catalog/titleSummary.js';
 import {getStreamingServices} from './getStreamingServices.js';
 import type {WatchlistDelta, WatchlistItem} from './schemas.js';
 
-async function listItems(
-  {database, userId, locale}: RequestContext,
-  since: number | undefined,
-): Promise<WatchlistItem[]> {
-  const rows = await database
+const isOwnItem = eq(watchlistItems.userId, sql.placeholder('userId'));
+const sinceParam = sql`${sql.placeholder('since')}::bigint`;
+
+const getRevisionQuery = memoizePerDatabase(database =>
+  database
+    .select({revision: max(watchlistItems.revision)})
+    .from(watchlistItems)
+    .where(isOwnItem)
+    .prepare('get_watchlist_revision'),
+);
+
+const getItemsQuery = memoizePerDatabase(database =>
+  database
     .select({
       titleId: watchlistItems.titleId,
       state: watchlistItems.state,
@@ -27,13 +36,20 @@ async function listItems(
     .innerJoin(titles, eq(titles.id, watchlistItems.titleId))
     .where(
       and(
-        eq(watchlistItems.userId, userId),
-        since === undefined
-          ? not(watchlistItems.deleted)
-          : gt(watchlistItems.revision, since),
+        isOwnItem,
+        sql`CASE WHEN ${sinceParam} IS NULL THEN NOT ${watchlistItems.deleted}
+          ELSE ${watchlistItems.revision} > ${sinceParam} END`,
       ),
     )
-    .orderBy(desc(watchlistItems.addedAt), watchlistItems.titleId);
+    .orderBy(desc(watchlistItems.addedAt), watchlistItems.titleId)
+    .prepare('list_watchlist_items'),
+);
+
+async function listItems(
+  {database, userId, locale}: RequestContext,
+  since: number | undefined,
+): Promise<WatchlistItem[]> {
+  const rows = await getItemsQuery(database).execute({userId, since});
   const services = await getStreamingServices(
     database,
     rows.flatMap(row => row.serviceIds),
@@ -51,12 +67,10 @@ export async function getWatchlist(
   context: RequestContext,
   since: number | undefined,
 ): Promise<WatchlistDelta> {
+  const {database, userId} = context;
   // The revision is read before the items, so a write that commits between the
   // two reads is sent twice instead of never.
-  const [latest] = await context.database
-    .select({revision: max(watchlistItems.revision)})
-    .from(watchlistItems)
-    .where(eq(watchlistItems.userId, context.userId));
+  const [latest] = await getRevisionQuery(database).execute({userId});
   const revision = latest?.revision ?? 0;
   return {
     revision,
