@@ -22,7 +22,8 @@ function startExpo(args: string[], apiUrl: string): void {
   superviseProcess(
     fork(require.resolve('expo/bin/cli'), ['start', ...args], {
       cwd: ROOT_DIRECTORY,
-      execArgv: [],
+      // Expo's dev server calls Promise.withResolvers, which Node 20 lacks.
+      execArgv: ['--require', 'promise.withresolvers/auto'],
       stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
       env: {
         ...process.env,
@@ -79,7 +80,8 @@ async function startDevelopment(): Promise<void> {
   );
   startExpo(['dev/preview', '--localhost', '--port', PREVIEW_PORT], apiUrl);
   await Promise.all([waitForMetro(METRO_PORT), waitForMetro(PREVIEW_PORT)]);
-  await buildPreview(previewUrl);
+  console.log('Building the browser preview…');
+  await buildPreview(previewUrl).catch(console.warn);
 
   console.log(`
 Matinê is running. Ctrl-C stops it.
