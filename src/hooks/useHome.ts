@@ -4,10 +4,8 @@ import {
   type Home,
   type TitleSummary,
 } from '@/services/api/generated/api';
-import {USER_DATA_KEY} from '@/services/cache/queryKeys';
+import {HOME_QUERY_KEY} from '@/services/cache/queryKeys';
 import {usePendingWrites} from './useWriteQueue';
-
-export const HOME_QUERY_KEY = [USER_DATA_KEY, 'home'];
 
 export function useHome(): UseQueryResult<Home> {
   return useQuery({

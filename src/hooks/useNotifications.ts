@@ -11,7 +11,7 @@ import {
   type AppNotification,
 } from '@/services/api/generated/api';
 import {cursorPaging, getPagedItems} from '@/services/api/paging';
-import {HOME_QUERY_KEY} from './useHome';
+import {HOME_QUERY_KEY} from '@/services/cache/queryKeys';
 
 /** Lists what was sent and marks it read on the server. `isRead` keeps its value until the next fetch. */
 export function useNotifications(): UseInfiniteQueryResult<AppNotification[]> {

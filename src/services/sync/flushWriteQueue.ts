@@ -1,5 +1,9 @@
-import type {TitleDetails} from '@/services/api/generated/api';
-import {getTitleQueryKey, USER_DATA_KEY} from '@/services/cache/queryKeys';
+import type {Home, TitleDetails} from '@/services/api/generated/api';
+import {
+  getTitleQueryKey,
+  HOME_QUERY_KEY,
+  USER_DATA_KEY,
+} from '@/services/cache/queryKeys';
 import {removeWrite} from '@/store/pendingWritesSlice';
 import {selectOwnerId, selectPendingWrites} from '@/store/selectors';
 import type {AppThunk} from '@/store/storeTypes';
@@ -18,6 +22,17 @@ const USER_DATA_WRITE_TYPES: PendingWrite['type'][] = [
   'practiceMatch',
 ];
 
+/** The other edits share one refetch, after the last of them. Opening a title needs none. */
+function needsUserDataRefetch(
+  write: PendingWrite,
+  queue: PendingWrite[],
+): boolean {
+  const lastEdit = queue.filter(({type}) => type !== 'resume').at(-1);
+  return (
+    USER_DATA_WRITE_TYPES.includes(write.type) || write.id === lastEdit?.id
+  );
+}
+
 /** Updates the device's copy of the server data, so that removing the write's overlay changes nothing on screen. */
 function refreshWrittenData(write: PendingWrite): AppThunk {
   return async (dispatch, _getState, {serverCache}) => {
@@ -25,6 +40,16 @@ function refreshWrittenData(write: PendingWrite): AppThunk {
       await dispatch(pullWatchlist());
     } else if (write.type === 'account') {
       await dispatch(pullAccount());
+    } else if (write.type === 'resume') {
+      await serverCache.updateResponse<Home>(HOME_QUERY_KEY, home => ({
+        ...home,
+        lastTitle: write.title,
+      }));
+      // The update would otherwise mark the rest of the response as fresh.
+      await serverCache.queryClient.invalidateQueries({
+        queryKey: HOME_QUERY_KEY,
+        refetchType: 'none',
+      });
     } else if (write.type === 'interaction' || write.type === 'rating') {
       const queryKey = getTitleQueryKey(write.title.id);
       await serverCache.updateResponse<TitleDetails>(queryKey, title =>
@@ -69,8 +94,7 @@ export function flushWriteQueue(): AppThunk {
 
     for (let write = getNextWrite(); write; write = getNextWrite()) {
       await dispatch(submitWrite(write));
-      const isLastWrite = selectPendingWrites(getState()).length === 1;
-      if (isLastWrite || USER_DATA_WRITE_TYPES.includes(write.type)) {
+      if (needsUserDataRefetch(write, selectPendingWrites(getState()))) {
         await queryClient.invalidateQueries({queryKey: [USER_DATA_KEY]});
       }
       dispatch(removeWrite(write.id));
