@@ -16,6 +16,7 @@ import {useSessionStatus} from '@/hooks/useAccount';
 import {useIsKeyboardVisible} from '@/hooks/useIsKeyboardVisible';
 import {useGuestMode} from '@/hooks/useSignIn';
 import type {RootParamList} from '@/navigation/routeTypes';
+import {ThemeContext} from '@/styles/theme';
 import {gradients, sizes, spacing} from '@/styles/tokens';
 import {EmailForm} from './EmailForm';
 
@@ -27,59 +28,62 @@ export function SignInScreen({
   const hasSessionExpired = useSessionStatus() === 'expired';
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
-    <Screen isFullWidth>
-      <LightStatusBar />
-      <KeyboardAvoidingContent>
-        <ScrollContent bounces={false}>
-          <View style={styles.collageArea}>
-            <View style={styles.collage}>
-              <Image
-                source={require('@/assets/images/sign-in-collage.jpg')}
-                accessibilityLabel=""
-                style={StyleSheet.absoluteFill}
-              />
-              <Gradient
-                direction="vertical"
-                colors={gradients.statusBarScrim}
-                style={styles.statusBarScrim}
-              />
-              <PageFade start={0.3} />
+    // The collage is dark, so this screen is dark in both themes.
+    <ThemeContext value="dark">
+      <Screen isFullWidth>
+        <LightStatusBar />
+        <KeyboardAvoidingContent>
+          <ScrollContent bounces={false}>
+            <View style={styles.collageArea}>
+              <View style={styles.collage}>
+                <Image
+                  source={require('@/assets/images/sign-in-collage.jpg')}
+                  accessibilityLabel=""
+                  style={StyleSheet.absoluteFill}
+                />
+                <Gradient
+                  direction="vertical"
+                  colors={gradients.statusBarScrim}
+                  style={styles.statusBarScrim}
+                />
+                <PageFade start={0.3} />
+              </View>
             </View>
-          </View>
-          <View style={styles.form}>
-            <Wordmark size={48} />
-            {!isKeyboardVisible && (
+            <View style={styles.form}>
+              <Wordmark size={48} />
+              {!isKeyboardVisible && (
+                <AppText
+                  variant="article"
+                  color="secondaryText"
+                  style={styles.tagline}>
+                  {t('tagline')}
+                </AppText>
+              )}
+              {hasSessionExpired && (
+                <AppText role="alert" variant="captionStrong" color="warning">
+                  {t('sessionExpired')}
+                </AppText>
+              )}
+              <EmailForm
+                onCodeSent={email => navigation.navigate('VerifyCode', {email})}
+              />
+              <Button
+                label={t('continueAsGuest')}
+                variant="link"
+                onPress={enterGuestMode}
+              />
               <AppText
-                variant="article"
+                variant="caption"
                 color="secondaryText"
-                style={styles.tagline}>
-                {t('tagline')}
+                align="center"
+                style={styles.promise}>
+                {t('promise')}
               </AppText>
-            )}
-            {hasSessionExpired && (
-              <AppText role="alert" variant="captionStrong" color="warning">
-                {t('sessionExpired')}
-              </AppText>
-            )}
-            <EmailForm
-              onCodeSent={email => navigation.navigate('VerifyCode', {email})}
-            />
-            <Button
-              label={t('continueAsGuest')}
-              variant="link"
-              onPress={enterGuestMode}
-            />
-            <AppText
-              variant="caption"
-              color="secondaryText"
-              align="center"
-              style={styles.promise}>
-              {t('promise')}
-            </AppText>
-          </View>
-        </ScrollContent>
-      </KeyboardAvoidingContent>
-    </Screen>
+            </View>
+          </ScrollContent>
+        </KeyboardAvoidingContent>
+      </Screen>
+    </ThemeContext>
   );
 }
 

@@ -18,7 +18,9 @@ function formatTimeLeft(t: TFunction<'rankings'>, minuteCount: number): string {
     return t('ended');
   }
   if (days > 0) {
-    return t('endsInDays', {count: days, hours});
+    return hours > 0
+      ? t('endsInDays', {count: days, hours})
+      : t('endsInWholeDays', {count: days});
   }
   return hours > 0
     ? t('endsInHours', {hours, minutes})
