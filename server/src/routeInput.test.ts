@@ -1,7 +1,9 @@
+import {cloneDeep} from 'es-toolkit';
+import {set} from 'es-toolkit/compat';
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {listValidRequests} from '../test/listValidRequests.js';
-import {listInputPaths, mutateRequest} from '../test/malformedRequests.js';
+import {listInputPaths, malformedValue} from '../test/malformedRequests.js';
 import {createRouteFixture} from '../test/routeFixture.js';
 import {sendRouteRequest} from '../test/sendRouteRequest.js';
 import {setUpTestServer} from '../test/testServer.js';
@@ -20,15 +22,25 @@ const bodyRoutes = routes.filter(({contract}) => contract.body);
 it.each(inputRoutes)(
   '$contract.operationId answers no malformed field with a 500',
   async route => {
-    const requests = listValidRequests(route, await createRouteFixture(server));
+    const fixture = await createRouteFixture(server);
 
-    for (const request of requests) {
+    for (const [index, request] of listValidRequests(
+      route,
+      fixture,
+    ).entries()) {
       const paths = listInputPaths(route, request);
       await fc.assert(
-        fc.asyncProperty(mutateRequest(request, paths), async mutation => {
-          const {status} = await sendRouteRequest(server, route, mutation);
-          expect(status).toBeLessThan(500);
-        }),
+        fc.asyncProperty(
+          fc.constantFrom(...paths),
+          malformedValue,
+          async (path, value) => {
+            // A new request has new ids; a repeated upload would be answered without being read.
+            const newRequest = listValidRequests(route, fixture)[index];
+            const mutation = set(cloneDeep(newRequest), path, value);
+            const {status} = await sendRouteRequest(server, route, mutation);
+            expect(status).toBeLessThan(500);
+          },
+        ),
         {seed: SEED, numRuns: paths.length * RUNS_PER_FIELD, unbiased: true},
       );
     }

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {Route} from '../src/http/defineRoute.js';
 import {encodeCursor} from '../src/modules/search/cursor.js';
 import {CORRECT_OPTION_KEY} from './matchFactories.js';
@@ -100,7 +101,7 @@ function listOwnedIdRequests({
       },
       {
         body: {
-          id: '00000000-0000-4000-8000-000000000001',
+          id: randomUUID(),
           offline: true,
           abandoned: true,
           deviceDate,

@@ -1,5 +1,5 @@
-import {cloneDeep, range, union} from 'es-toolkit';
-import {isObject, set} from 'es-toolkit/compat';
+import {range, union} from 'es-toolkit';
+import {isObject} from 'es-toolkit/compat';
 import fc from 'fast-check';
 import {z} from 'zod';
 import type {Route} from '../src/http/defineRoute.js';
@@ -71,7 +71,7 @@ const CURSORS = [
   ].map(encodeCursor),
 ];
 
-const malformedValue = fc.oneof(
+export const malformedValue = fc.oneof(
   ...[WRONG_TYPES, NUMBERS, TEXTS, DATES, PERIODS, CURSORS].map(values => ({
     arbitrary: fc.constantFrom<unknown>(...values),
     weight: values.length,
@@ -102,14 +102,4 @@ export function listInputPaths(
   return (['params', 'query', 'body'] as const).flatMap(part =>
     listFieldPaths([part], request[part], contract[part]),
   );
-}
-
-/** Generates copies of `request` with a malformed value at one of `paths`. */
-export function mutateRequest(
-  request: RouteRequest,
-  paths: string[][],
-): fc.Arbitrary<RouteRequest> {
-  return fc
-    .tuple(fc.constantFrom(...paths), malformedValue)
-    .map(([path, value]) => set(cloneDeep(request), path, value));
 }
