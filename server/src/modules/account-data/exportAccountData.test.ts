@@ -135,6 +135,22 @@ describe('the JSON export', () => {
     }
   });
 
+  it('has null for the lists and the rating that a title lacks', async () => {
+    const user = await signInDevice(server);
+    await user.addTitle(await insertTitle(database)).expect(200);
+
+    const {titles} = JSON.parse(await fetchExport(user, 'json'));
+
+    expect(titles).toMatchObject([
+      {
+        listedAt: expect.any(String),
+        watchedAt: null,
+        favoritedAt: null,
+        stars: null,
+      },
+    ]);
+  });
+
   it('has no rows of another user', async () => {
     await createActiveUser(server);
 

@@ -1,5 +1,6 @@
-import {and, asc, eq, inArray, isNotNull, not, or, sql} from 'drizzle-orm';
-import {union} from 'drizzle-orm/pg-core';
+import {and, asc, eq, isNotNull, not, or, sql} from 'drizzle-orm';
+import {keyBy, uniq} from 'es-toolkit';
+import {equalsAny} from '../../db/bulkQueries.js';
 import {titles} from '../../db/schema/catalog.js';
 import {interactions, ratings} from '../../db/schema/library.js';
 import {watchlistItems} from '../../db/schema/watchlist.js';
@@ -11,59 +12,61 @@ type HistoryTitle = Record<
   string | number | Date | null
 >;
 
-/** Returns one row for each title that the user has listed, watched, favorited or rated. */
-export function listHistoryTitles({
+/**
+ * Returns one row for each title that the user has listed, watched, favorited or rated.
+ * It uses no join: with the stale statistics that follow a large import, PostgreSQL plans a quadratic one.
+ */
+export async function listHistoryTitles({
   database,
   userId,
   locale,
 }: RequestContext): Promise<HistoryTitle[]> {
-  const isListed = and(
-    eq(watchlistItems.userId, userId),
-    not(watchlistItems.deleted),
+  const itemRows = await database
+    .select()
+    .from(watchlistItems)
+    .where(and(eq(watchlistItems.userId, userId), not(watchlistItems.deleted)));
+  const interactionRows = await database
+    .select()
+    .from(interactions)
+    .where(
+      and(
+        eq(interactions.userId, userId),
+        or(interactions.watched, interactions.favorite),
+      ),
+    );
+  const ratingRows = await database
+    .select()
+    .from(ratings)
+    .where(and(eq(ratings.userId, userId), isNotNull(ratings.stars)));
+  const titleIds = [...itemRows, ...interactionRows, ...ratingRows].map(
+    row => row.titleId,
   );
-  const isMarked = and(
-    eq(interactions.userId, userId),
-    or(interactions.watched, interactions.favorite),
-  );
-  const isRated = and(eq(ratings.userId, userId), isNotNull(ratings.stars));
-  const titleIds = union(
-    database
-      .select({id: watchlistItems.titleId})
-      .from(watchlistItems)
-      .where(isListed),
-    database
-      .select({id: interactions.titleId})
-      .from(interactions)
-      .where(isMarked),
-    database.select({id: ratings.titleId}).from(ratings).where(isRated),
-  );
-  const {watched, watchedUpdatedAt, favorite, favoriteUpdatedAt} = interactions;
-  return database
+  const titleRows = await database
     .select({
       titleId: titles.id,
       imdbId: titles.imdbId,
       name: sql<string>`${titles.name} ->> ${locale}`,
       year: titles.year,
-      listedAt: watchlistItems.addedAt,
-      watchedAt: sql`CASE WHEN ${watched} THEN ${watchedUpdatedAt} END`.mapWith(
-        watchedUpdatedAt,
-      ),
-      favoritedAt:
-        sql`CASE WHEN ${favorite} THEN ${favoriteUpdatedAt} END`.mapWith(
-          favoriteUpdatedAt,
-        ),
-      stars: ratings.stars,
-      firstRatedAt: ratings.createdAt,
-      ratedAt: ratings.updatedAt,
-      review: ratings.review,
     })
     .from(titles)
-    .leftJoin(
-      watchlistItems,
-      and(eq(watchlistItems.titleId, titles.id), isListed),
-    )
-    .leftJoin(interactions, and(eq(interactions.titleId, titles.id), isMarked))
-    .leftJoin(ratings, and(eq(ratings.titleId, titles.id), isRated))
-    .where(inArray(titles.id, titleIds))
+    .where(equalsAny(titles.id, uniq(titleIds)))
     .orderBy(row => [row.name, row.titleId].map(asc));
+
+  const itemsByTitleId = keyBy(itemRows, row => row.titleId);
+  const interactionsByTitleId = keyBy(interactionRows, row => row.titleId);
+  const ratingsByTitleId = keyBy(ratingRows, row => row.titleId);
+  return titleRows.map(title => {
+    const interaction = interactionsByTitleId[title.titleId];
+    const rating = ratingsByTitleId[title.titleId];
+    return {
+      ...title,
+      listedAt: itemsByTitleId[title.titleId]?.addedAt ?? null,
+      watchedAt: interaction?.watched ? interaction.watchedUpdatedAt : null,
+      favoritedAt: interaction?.favorite ? interaction.favoriteUpdatedAt : null,
+      stars: rating?.stars ?? null,
+      firstRatedAt: rating?.createdAt ?? null,
+      ratedAt: rating?.updatedAt ?? null,
+      review: rating?.review ?? null,
+    };
+  });
 }
