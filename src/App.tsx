@@ -11,11 +11,11 @@ import {Provider as StoreProvider} from 'react-redux';
 import {AdaptersContext} from '@/adapters/AdaptersContext';
 import {ErrorFallback} from '@/components/feedback/ErrorFallback';
 import {ToastHost} from '@/components/feedback/ToastHost';
-import {useAppSelector} from '@/hooks/useStore';
 import {RootNavigator} from '@/navigation/RootNavigator';
 import {ThemeProvider} from '@/styles/ThemeProvider';
 import {BackgroundEffects} from './BackgroundEffects';
 import type {AppRuntime} from './createAppRuntime';
+import {useAppSelector} from './hooks/store/useStore';
 
 function AppContent(): ReactNode {
   const isReady = useAppSelector(state => state.appStatus.isReady);

@@ -1,10 +1,10 @@
-import {useAutomaticSync} from '@/hooks/useAutomaticSync';
-import {usePlayHub} from '@/hooks/usePlayHub';
-import {usePracticePackDownload} from '@/hooks/usePracticePack';
-import {usePushDelivery} from '@/hooks/usePushDelivery';
-import {useReminders} from '@/hooks/useReminders';
-import {useSystemTheme} from '@/hooks/useSystemTheme';
-import {useWidgetUpdates} from '@/hooks/useWidgetUpdates';
+import {useSystemTheme} from './hooks/device/useSystemTheme';
+import {useWidgetUpdates} from './hooks/device/useWidgetUpdates';
+import {usePushDelivery} from './hooks/notifications/usePushDelivery';
+import {useReminders} from './hooks/notifications/useReminders';
+import {usePlayHub} from './hooks/quiz/usePlayHub';
+import {usePracticePackDownload} from './hooks/quiz/usePracticePack';
+import {useAutomaticSync} from './hooks/store/useAutomaticSync';
 
 /** Work that belongs to no screen. */
 export function BackgroundEffects(): null {

@@ -2,7 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {hide as hideSplashScreen} from 'expo-splash-screen';
 import {useState, type ReactNode} from 'react';
-import {useSessionStatus} from '@/hooks/useAccount';
+import {useSessionStatus} from '@/hooks/account/useAccount';
 import {SignInScreen} from '@/screens/auth/SignInScreen';
 import {VerifyCodeScreen} from '@/screens/auth/VerifyCodeScreen';
 import {useColors} from '@/styles/theme';

@@ -1,6 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
-import {useSessionStatus} from '@/hooks/useAccount';
+import {useSessionStatus} from '@/hooks/account/useAccount';
 import type {TabParamList} from './routeTypes';
 import {TabBar} from './TabBar';
 import {TabStack} from './TabStack';

@@ -4,8 +4,8 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {Keyboard} from 'react-native';
 import {ErrorFallback} from '@/components/feedback/ErrorFallback';
 import {SignInPrompt} from '@/components/feedback/SignInPrompt';
-import {useSessionStatus} from '@/hooks/useAccount';
-import {HasTabBarContext} from '@/hooks/useScreenLayout';
+import {useSessionStatus} from '@/hooks/account/useAccount';
+import {HasTabBarContext} from '@/hooks/layout/useScreenLayout';
 import {ignoreRepeatedPush} from './ignoreRepeatedPush';
 import {
   FIRST_ROUTE_BY_TAB,

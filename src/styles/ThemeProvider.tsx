@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
-import {useThemePreference} from '@/hooks/useAccount';
+import {useThemePreference} from '@/hooks/account/useAccount';
 import {ThemeContext} from './theme';
 
 export function ThemeProvider({children}: {children: ReactNode}): ReactNode {

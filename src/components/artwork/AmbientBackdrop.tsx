@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {LANDSCAPE_ASPECT_RATIO} from '@/styles/tokens';
 import {PageFade} from './PageFade';
 import {RemoteImage} from './RemoteImage';

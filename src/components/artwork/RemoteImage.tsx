@@ -1,8 +1,8 @@
 import {Image, type ImageProps} from 'expo-image';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {useImageFailure} from '@/hooks/useImageFailure';
-import {useImageUrl} from '@/hooks/useImageUrl';
+import {useImageFailure} from '@/hooks/catalog/useImageFailure';
+import {useImageUrl} from '@/hooks/catalog/useImageUrl';
 import type {ImageKind} from '@/utils/getImageUrl';
 
 const FADE_DURATION_MS = 180;

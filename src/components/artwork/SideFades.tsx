@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {sizes, spacing} from '@/styles/tokens';
 import {EdgeFade} from './EdgeFade';
 

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {useAnimatedFraction} from '@/hooks/useAnimatedFraction';
+import {useAnimatedFraction} from '@/hooks/animation/useAnimatedFraction';
 import {createThemedStyles} from '@/styles/theme';
 import {radii} from '@/styles/tokens';
 import {Gradient} from './Gradient';

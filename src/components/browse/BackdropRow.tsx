@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {useFormatters} from '@/hooks/useFormatters';
-import {useOpenTitle} from '@/hooks/useStackNavigation';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {getInitials} from '@/utils/getInitials';
 import {Thumbnail} from '../artwork/Thumbnail';

@@ -1,7 +1,7 @@
 import {ClapperboardIcon} from '@solar-icons/react-native/bold/clapperboard';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useOpenTab} from '@/hooks/useStackNavigation';
+import {useOpenTab} from '@/hooks/navigation/useStackNavigation';
 import {Button} from '../base/Button';
 import {EmptyState} from '../feedback/EmptyState';
 

@@ -1,7 +1,7 @@
 import {DangerCircleIcon} from '@solar-icons/react-native/bold/danger-circle';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAppDispatch} from '@/hooks/useStore';
+import {useAppDispatch} from '@/hooks/store/useStore';
 import {reloadServerData} from '@/services/sync/reloadServerData';
 import {Button} from '../base/Button';
 import {DetailHeader} from '../layout/DetailHeader';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useIsOnline} from '@/hooks/useIsOnline';
+import {useIsOnline} from '@/hooks/device/useIsOnline';
 import type {QueryState} from '@/services/cache/QueryState';
 import {Banner} from './Banner';
 

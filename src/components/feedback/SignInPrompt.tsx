@@ -1,8 +1,8 @@
 import {TicketIcon} from '@solar-icons/react-native/bold/ticket';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useGuestMode} from '@/hooks/useSignIn';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useGuestMode} from '@/hooks/account/useSignIn';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {Button} from '../base/Button';
 import {DetailHeader} from '../layout/DetailHeader';
 import {Screen} from '../layout/Screen';

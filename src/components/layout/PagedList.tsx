@@ -1,6 +1,6 @@
 import type {FlashListProps} from '@shopify/flash-list';
 import type {ReactNode} from 'react';
-import {usePullToRefresh} from '@/hooks/usePullToRefresh';
+import {usePullToRefresh} from '@/hooks/feedback/usePullToRefresh';
 import type {PagingState} from '../feedback/PagingFooter';
 import {VerticalList} from './VerticalList';
 

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 
 /** A page's scroll view, whose end stays clear of the tab bar and the home indicator. */
 export function ScrollContent({

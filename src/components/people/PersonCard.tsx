@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {PersonResult} from '@/services/api/generated/api';
 import {AppText} from '../base/AppText';
 import {Avatar} from '../base/Avatar';

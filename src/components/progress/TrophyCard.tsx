@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useGridLayout} from '@/hooks/useScreenLayout';
+import {useGridLayout} from '@/hooks/layout/useScreenLayout';
 import {spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import {TouchableCard} from '../base/Card';

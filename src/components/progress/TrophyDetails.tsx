@@ -2,7 +2,7 @@ import {CheckCircleIcon} from '@solar-icons/react-native/bold/check-circle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
 import {toDeviceDate} from '@/utils/calendarDates';

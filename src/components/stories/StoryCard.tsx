@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {StorySummary} from '@/services/api/generated/api';
 import {ArtworkCard} from '../artwork/ArtworkCard';
 import {AppText} from '../base/AppText';

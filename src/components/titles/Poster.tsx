@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {useImageFailure} from '@/hooks/useImageFailure';
+import {useImageFailure} from '@/hooks/catalog/useImageFailure';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 import {radii} from '@/styles/tokens';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {useOpenTitle} from '@/hooks/useStackNavigation';
+import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {AppText} from '../base/AppText';
 import {Touchable} from '../base/Touchable';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useGridLayout} from '@/hooks/useScreenLayout';
+import {useGridLayout} from '@/hooks/layout/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 import {splitIntoRows} from '@/utils/splitIntoRows';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSearch} from '@/hooks/useSearch';
+import {useSearch} from '@/hooks/catalog/useSearch';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 import {getErrorMessage} from '@/utils/apiErrors';

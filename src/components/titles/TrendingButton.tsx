@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {Button} from '../base/Button';
 
 /** Opens the unfiltered catalog, most popular first. */

@@ -8,7 +8,7 @@ import {SettingsRow} from '@/components/base/SettingsRow';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {ScrollContent} from '@/components/layout/ScrollContent';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {spacing} from '@/styles/tokens';
 import {ExportRow} from './ExportRow';
 import {StoredDataGroup} from './StoredDataGroup';

@@ -7,7 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {SettingsRow} from '@/components/base/SettingsRow';
-import {useAccountExport} from '@/hooks/useAccountExport';
+import {useAccountExport} from '@/hooks/account/useAccountExport';
 import type {ExportFormat} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 

@@ -6,7 +6,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SettingsGroup} from '@/components/base/SettingsGroup';
 import {SettingsRow} from '@/components/base/SettingsRow';
-import {useUser} from '@/hooks/useAccount';
+import {useUser} from '@/hooks/account/useAccount';
 
 const CATEGORIES = [
   {category: 'contact', icon: UserRoundedIcon, iconColor: 'blue'},

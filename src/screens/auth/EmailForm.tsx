@@ -3,7 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/base/Button';
 import {TextField} from '@/components/base/TextField';
-import {useSendSignInCode} from '@/hooks/useSignIn';
+import {useSendSignInCode} from '@/hooks/account/useSignIn';
 import {getErrorMessage} from '@/utils/apiErrors';
 
 const MAX_EMAIL_LENGTH = 254;

@@ -2,8 +2,8 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
-import {useCurrentTimeMs} from '@/hooks/useCurrentTime';
-import {useSendSignInCode} from '@/hooks/useSignIn';
+import {useSendSignInCode} from '@/hooks/account/useSignIn';
+import {useCurrentTimeMs} from '@/hooks/time/useCurrentTime';
 import {getErrorMessage} from '@/utils/apiErrors';
 
 const RESEND_DELAY_MS = 30_000;

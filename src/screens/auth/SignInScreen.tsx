@@ -12,9 +12,9 @@ import {KeyboardAvoidingContent} from '@/components/layout/KeyboardAvoidingConte
 import {LightStatusBar} from '@/components/layout/LightStatusBar';
 import {Screen} from '@/components/layout/Screen';
 import {ScrollContent} from '@/components/layout/ScrollContent';
-import {useSessionStatus} from '@/hooks/useAccount';
-import {useIsKeyboardVisible} from '@/hooks/useIsKeyboardVisible';
-import {useGuestMode} from '@/hooks/useSignIn';
+import {useSessionStatus} from '@/hooks/account/useAccount';
+import {useGuestMode} from '@/hooks/account/useSignIn';
+import {useIsKeyboardVisible} from '@/hooks/device/useIsKeyboardVisible';
 import type {RootParamList} from '@/navigation/routeTypes';
 import {ThemeContext} from '@/styles/theme';
 import {gradients, sizes, spacing} from '@/styles/tokens';

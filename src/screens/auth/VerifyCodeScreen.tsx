@@ -8,7 +8,7 @@ import {DetailHeader} from '@/components/layout/DetailHeader';
 import {KeyboardAvoidingContent} from '@/components/layout/KeyboardAvoidingContent';
 import {Screen} from '@/components/layout/Screen';
 import {ScrollContent} from '@/components/layout/ScrollContent';
-import {useVerifySignInCode} from '@/hooks/useSignIn';
+import {useVerifySignInCode} from '@/hooks/account/useSignIn';
 import type {RootParamList} from '@/navigation/routeTypes';
 import {sizes, spacing} from '@/styles/tokens';
 import {getErrorMessage, isRefusal} from '@/utils/apiErrors';

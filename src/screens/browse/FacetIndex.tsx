@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {INDEX_TILE_SIZE} from '@/components/browse/IndexTile';
-import {useIndexes} from '@/hooks/useBrowse';
-import {useFormatDecade} from '@/hooks/useFormatDecade';
+import {useIndexes} from '@/hooks/catalog/useBrowse';
+import {useFormatDecade} from '@/hooks/formatting/useFormatDecade';
 import {IndexEntryTile, type IndexEntry} from './IndexEntryTile';
 import {IndexGrid} from './IndexGrid';
 

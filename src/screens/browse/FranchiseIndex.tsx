@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFranchises} from '@/hooks/useBrowse';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useFranchises} from '@/hooks/catalog/useBrowse';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {joinDetails} from '@/utils/joinDetails';
 import {BackdropCard} from './BackdropCard';
 import {IndexGrid} from './IndexGrid';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IndexTile} from '@/components/browse/IndexTile';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {StackParamList} from '@/navigation/routeTypes';
 
 export interface IndexEntry {

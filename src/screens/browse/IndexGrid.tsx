@@ -6,7 +6,7 @@ import type {PagingState} from '@/components/feedback/PagingFooter';
 import {QueryContent} from '@/components/feedback/QueryContent';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {VerticalList} from '@/components/layout/VerticalList';
-import {useGridLayout} from '@/hooks/useScreenLayout';
+import {useGridLayout} from '@/hooks/layout/useScreenLayout';
 import type {QueryState} from '@/services/cache/QueryState';
 import {radii, spacing} from '@/styles/tokens';
 import {splitIntoRows} from '@/utils/splitIntoRows';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {IndexName} from '@/components/browse/indexNames';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import {DramaIndex} from './DramaIndex';
 import {FacetIndex} from './FacetIndex';

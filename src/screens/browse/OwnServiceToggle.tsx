@@ -3,7 +3,7 @@ import {AddCircleIcon} from '@solar-icons/react-native/linear/add-circle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/base/Button';
-import {useOwnServices} from '@/hooks/useOwnServices';
+import {useOwnServices} from '@/hooks/watchlist/useOwnServices';
 import type {StreamingService} from '@/services/api/generated/api';
 
 export function OwnServiceToggle({

@@ -4,7 +4,7 @@ import {EdgeFade} from '@/components/artwork/EdgeFade';
 import {PageFade} from '@/components/artwork/PageFade';
 import {SideFades} from '@/components/artwork/SideFades';
 import {Poster} from '@/components/titles/Poster';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 

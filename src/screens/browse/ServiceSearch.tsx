@@ -12,7 +12,7 @@ import {DetailHeader} from '@/components/layout/DetailHeader';
 import {KeyboardAvoidingContent} from '@/components/layout/KeyboardAvoidingContent';
 import {PosterGridSkeleton} from '@/components/titles/PosterGrid';
 import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
-import {useSearch} from '@/hooks/useSearch';
+import {useSearch} from '@/hooks/catalog/useSearch';
 import type {StreamingService} from '@/services/api/generated/api';
 import {sizes, spacing} from '@/styles/tokens';
 

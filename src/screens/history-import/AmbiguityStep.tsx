@@ -7,7 +7,7 @@ import {Button} from '@/components/base/Button';
 import {SettingsGroup} from '@/components/base/SettingsGroup';
 import {SettingsRow} from '@/components/base/SettingsRow';
 import {ScrollContent} from '@/components/layout/ScrollContent';
-import type {AmbiguityAnswer} from '@/hooks/useHistoryImport';
+import type {AmbiguityAnswer} from '@/hooks/account/useHistoryImport';
 import type {
   DateOrder,
   HistoryAmbiguity,

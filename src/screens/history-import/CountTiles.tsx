@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
 import type {HistoryCounts} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';

@@ -10,7 +10,7 @@ import {TitleRow} from '@/components/titles/TitleRow';
 import {
   useResolveHistoryEntry,
   type Resolution,
-} from '@/hooks/useHistoryImport';
+} from '@/hooks/account/useHistoryImport';
 import type {
   TitleSummary,
   UnmatchedHistoryEntry,

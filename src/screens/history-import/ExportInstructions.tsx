@@ -6,7 +6,7 @@ import {Button} from '@/components/base/Button';
 import {Card} from '@/components/base/Card';
 import {SegmentedControl} from '@/components/base/SegmentedControl';
 import {Section} from '@/components/layout/Section';
-import {useOpenWebPage} from '@/hooks/useOpenWebPage';
+import {useOpenWebPage} from '@/hooks/navigation/useOpenWebPage';
 import {createThemedStyles} from '@/styles/theme';
 import {radii} from '@/styles/tokens';
 import {stepStyles} from './stepStyles';

@@ -6,7 +6,7 @@ import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {Banner} from '@/components/feedback/Banner';
 import {ScrollContent} from '@/components/layout/ScrollContent';
-import type {HistoryAnalysisState} from '@/hooks/useHistoryImport';
+import type {HistoryAnalysisState} from '@/hooks/account/useHistoryImport';
 import {getErrorMessage, isRefusal} from '@/utils/apiErrors';
 import {ExportInstructions} from './ExportInstructions';
 import {ImportIllustration} from './ImportIllustration';

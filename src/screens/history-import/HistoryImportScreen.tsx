@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
-import {useHistoryAnalysis} from '@/hooks/useHistoryImport';
+import {useHistoryAnalysis} from '@/hooks/account/useHistoryImport';
 import {AmbiguityStep} from './AmbiguityStep';
 import {AnalysisStep} from './AnalysisStep';
 import {FileSelectionStep} from './FileSelectionStep';

@@ -3,7 +3,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '@/components/base/Button';
-import {useOpenTab, useStackNavigation} from '@/hooks/useStackNavigation';
+import {
+  useOpenTab,
+  useStackNavigation,
+} from '@/hooks/navigation/useStackNavigation';
 import type {HistoryCounts} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 import {CountTiles} from './CountTiles';

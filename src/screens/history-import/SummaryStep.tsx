@@ -4,7 +4,7 @@ import {Button} from '@/components/base/Button';
 import {Sheet} from '@/components/feedback/Sheet';
 import {SectionHeader} from '@/components/layout/Section';
 import {VerticalList} from '@/components/layout/VerticalList';
-import type {Resolution} from '@/hooks/useHistoryImport';
+import type {Resolution} from '@/hooks/account/useHistoryImport';
 import type {
   HistoryPreview,
   UnmatchedHistoryEntry,

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {LinkCard} from '@/components/base/LinkCard';
 import {Poster, POSTER_HEIGHT_RATIO} from '@/components/titles/Poster';
-import {useOpenTitle} from '@/hooks/useStackNavigation';
+import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import type {
   TitleSummary,
   UnmatchedHistoryEntry,

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useHistoryUpload} from '@/hooks/useHistoryImport';
+import {useHistoryUpload} from '@/hooks/account/useHistoryImport';
 import type {HistoryPreview} from '@/services/api/generated/api';
 import {PreviewStep} from './PreviewStep';
 import {ProgressStep} from './ProgressStep';

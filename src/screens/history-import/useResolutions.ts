@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {Resolution} from '@/hooks/useHistoryImport';
+import type {Resolution} from '@/hooks/account/useHistoryImport';
 import type {
   HistoryCounts,
   TitleSummary,

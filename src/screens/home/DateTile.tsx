@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Gradient} from '@/components/base/Gradient';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
 import {createThemedStyles} from '@/styles/theme';
 import type {IsoDate} from '@/utils/calendarDates';
 

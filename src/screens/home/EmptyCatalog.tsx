@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
-import {useOpenTab} from '@/hooks/useStackNavigation';
+import {useOpenTab} from '@/hooks/navigation/useStackNavigation';
 import {spacing} from '@/styles/tokens';
 
 export function EmptyCatalog(): ReactNode {

@@ -4,7 +4,7 @@ import {StyleSheet, View, type ScrollViewProps} from 'react-native';
 import {SideFades} from '@/components/artwork/SideFades';
 import {SectionHeader} from '@/components/layout/Section';
 import {VerticalList} from '@/components/layout/VerticalList';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {spacing} from '@/styles/tokens';
 import {EmptyCatalog} from './EmptyCatalog';
 import type {HomeProps} from './HomeProps';

@@ -7,7 +7,10 @@ import {IconTile} from '@/components/base/IconTile';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {NOTIFICATION_ICONS} from '@/components/notifications/notificationIcons';
 import {Poster} from '@/components/titles/Poster';
-import {useOpenTab, useStackNavigation} from '@/hooks/useStackNavigation';
+import {
+  useOpenTab,
+  useStackNavigation,
+} from '@/hooks/navigation/useStackNavigation';
 import type {AppNotification} from '@/services/api/generated/api';
 import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles} from '@/styles/theme';

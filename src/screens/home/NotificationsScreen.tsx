@@ -8,8 +8,8 @@ import {EmptyState} from '@/components/feedback/EmptyState';
 import {PagedQueryContent} from '@/components/feedback/PagedQueryContent';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
-import {useNotifications} from '@/hooks/useNotifications';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
+import {useNotifications} from '@/hooks/notifications/useNotifications';
 import {NotificationRow, NotificationRowsSkeleton} from './NotificationRow';
 
 export function NotificationsScreen(): ReactNode {

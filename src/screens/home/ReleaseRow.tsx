@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
-import {useDeviceDate} from '@/hooks/useCurrentTime';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
+import {useDeviceDate} from '@/hooks/time/useCurrentTime';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';

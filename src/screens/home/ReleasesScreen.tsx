@@ -6,8 +6,8 @@ import {EmptyState} from '@/components/feedback/EmptyState';
 import {PagedQueryContent} from '@/components/feedback/PagedQueryContent';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
-import {useReleases} from '@/hooks/useReleases';
-import {useOpenTab} from '@/hooks/useStackNavigation';
+import {useReleases} from '@/hooks/catalog/useReleases';
+import {useOpenTab} from '@/hooks/navigation/useStackNavigation';
 import {ReleaseRow, ReleaseRowsSkeleton} from './ReleaseRow';
 
 export function ReleasesScreen(): ReactNode {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useDeviceDate} from '@/hooks/useCurrentTime';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useDeviceDate} from '@/hooks/time/useCurrentTime';
 import {countDaysBetween, type IsoDate} from '@/utils/calendarDates';
 
 /** Returns a formatter that names yesterday, today and tomorrow, and formats any other date with `options`. */

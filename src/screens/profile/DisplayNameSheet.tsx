@@ -5,7 +5,7 @@ import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {TextField} from '@/components/base/TextField';
 import {Sheet, type SheetProps} from '@/components/feedback/Sheet';
-import {useUpdateSettings} from '@/hooks/useAccount';
+import {useUpdateSettings} from '@/hooks/account/useAccount';
 import {spacing} from '@/styles/tokens';
 
 const NAME_LENGTH = {min: 2, max: 24};

@@ -6,7 +6,10 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {ScrollContent} from '@/components/layout/ScrollContent';
-import {useOpenTab, useStackNavigation} from '@/hooks/useStackNavigation';
+import {
+  useOpenTab,
+  useStackNavigation,
+} from '@/hooks/navigation/useStackNavigation';
 import type {LibraryList} from '@/services/api/generated/api';
 
 const LIST_ICONS = {ratings: StarIcon, watched: EyeIcon, favorites: HeartIcon};

@@ -6,7 +6,7 @@ import {Section} from '@/components/layout/Section';
 import {TrophyBadge} from '@/components/progress/TrophyBadge';
 import {TrophyCarousel} from '@/components/progress/TrophyCard';
 import {useTrophySheet} from '@/components/progress/useTrophySheet';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {Profile} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 

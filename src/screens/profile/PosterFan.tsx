@@ -2,7 +2,7 @@ import {EyeIcon} from '@solar-icons/react-native/bold/eye';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Poster, POSTER_HEIGHT_RATIO} from '@/components/titles/Poster';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';

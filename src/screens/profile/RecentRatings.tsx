@@ -8,7 +8,10 @@ import {HorizontalList} from '@/components/layout/HorizontalList';
 import {Section} from '@/components/layout/Section';
 import {Poster} from '@/components/titles/Poster';
 import {StarRating} from '@/components/titles/StarRating';
-import {useOpenTitle, useStackNavigation} from '@/hooks/useStackNavigation';
+import {
+  useOpenTitle,
+  useStackNavigation,
+} from '@/hooks/navigation/useStackNavigation';
 import type {ProfileListItem} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 
 interface MatchRedirectProps {
   routeName: 'Match' | 'Result';

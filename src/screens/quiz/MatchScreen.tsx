@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
-import {useServerMatch} from '@/hooks/useServerMatch';
-import {usePendingWrites} from '@/hooks/useWriteQueue';
+import {useServerMatch} from '@/hooks/quiz/useServerMatch';
+import {usePendingWrites} from '@/hooks/store/useWriteQueue';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import {MatchPage} from './match/MatchPage';
 

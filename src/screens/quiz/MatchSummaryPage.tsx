@@ -3,8 +3,8 @@ import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import {QueryContent} from '@/components/feedback/QueryContent';
 import {SignInPrompt} from '@/components/feedback/SignInPrompt';
 import {Screen} from '@/components/layout/Screen';
-import {useSessionStatus} from '@/hooks/useAccount';
-import {useMatchSummary} from '@/hooks/useMatchSummary';
+import {useSessionStatus} from '@/hooks/account/useAccount';
+import {useMatchSummary} from '@/hooks/quiz/useMatchSummary';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
 import {MatchRedirect} from './MatchRedirect';
 

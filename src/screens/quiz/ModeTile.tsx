@@ -4,7 +4,7 @@ import {AppText} from '@/components/base/AppText';
 import {TouchableCard} from '@/components/base/Card';
 import {Gradient} from '@/components/base/Gradient';
 import type {TouchableProps} from '@/components/base/Touchable';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {MatchMode} from '@/services/api/generated/api';
 import {applyOpacity} from '@/styles/colorUtils';
 import {useColors} from '@/styles/theme';

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {usePracticeMatch} from '@/hooks/usePracticeMatch';
+import {usePracticeMatch} from '@/hooks/quiz/usePracticeMatch';
 import {MatchPage} from './match/MatchPage';
 
 export function PracticeMatchScreen(): ReactNode {

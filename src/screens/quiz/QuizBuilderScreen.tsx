@@ -4,7 +4,7 @@ import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import {QueryContent} from '@/components/feedback/QueryContent';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
-import {useQuizScopes} from '@/hooks/useQuizScopes';
+import {useQuizScopes} from '@/hooks/quiz/useQuizScopes';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import {BuilderForm} from './builder/BuilderForm';
 import {BuilderSkeleton} from './builder/BuilderSkeleton';

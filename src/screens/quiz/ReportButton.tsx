@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Touchable} from '@/components/base/Touchable';
-import {useSessionStatus} from '@/hooks/useAccount';
+import {useSessionStatus} from '@/hooks/account/useAccount';
 import {useColors} from '@/styles/theme';
 import {sizes} from '@/styles/tokens';
 

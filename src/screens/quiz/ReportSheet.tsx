@@ -5,7 +5,7 @@ import {DangerCircleIcon} from '@solar-icons/react-native/bold/danger-circle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {OptionSheet} from '@/components/feedback/OptionSheet';
-import {useReportQuestion} from '@/hooks/useReportQuestion';
+import {useReportQuestion} from '@/hooks/quiz/useReportQuestion';
 import type {QuestionReportReason} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
 import type {RankingEntry} from '@/services/api/generated/api';
 import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles} from '@/styles/theme';

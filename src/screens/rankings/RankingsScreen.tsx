@@ -11,7 +11,7 @@ import {
   RANKING_PERIODS,
   useRanking,
   type RankingPeriod,
-} from '@/hooks/useRanking';
+} from '@/hooks/progress/useRanking';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {RankingList} from './RankingList';

@@ -3,7 +3,7 @@ import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '@/components/base/AppText';
-import {useCurrentTimeMs} from '@/hooks/useCurrentTime';
+import {useCurrentTimeMs} from '@/hooks/time/useCurrentTime';
 import {spacing} from '@/styles/tokens';
 
 const MINUTE_MS = 60_000;

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ResultsGrid} from '@/components/browse/ResultsGrid';
 import {Banner} from '@/components/feedback/Banner';
-import {useAppSelector} from '@/hooks/useStore';
+import {useAppSelector} from '@/hooks/store/useStore';
 import type {QueryState} from '@/services/cache/QueryState';
 import {NoResults} from './NoResults';
 import type {ResultsProps} from './ResultsProps';

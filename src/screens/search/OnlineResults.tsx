@@ -8,7 +8,7 @@ import {
   PosterGridSkeleton,
   usePosterGridLayout,
 } from '@/components/titles/PosterGrid';
-import {useSearch} from '@/hooks/useSearch';
+import {useSearch} from '@/hooks/catalog/useSearch';
 import {isPersonQuery} from './isPersonQuery';
 import {NoResults} from './NoResults';
 import {OfflineResults} from './OfflineResults';

@@ -5,7 +5,7 @@ import {Keyboard, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {IconButton} from '@/components/base/IconButton';
 import {SearchField} from '@/components/base/SearchField';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles} from '@/styles/theme';
 import {radii, sizes, spacing} from '@/styles/tokens';
 import {FilterChips} from './FilterChips';

@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
 import {KeyboardAvoidingContent} from '@/components/layout/KeyboardAvoidingContent';
 import {Screen} from '@/components/layout/Screen';
-import {useUser} from '@/hooks/useAccount';
-import {useIsOnline} from '@/hooks/useIsOnline';
+import {useUser} from '@/hooks/account/useAccount';
+import {useIsOnline} from '@/hooks/device/useIsOnline';
 import {playSelectionHaptic} from '@/utils/haptics';
 import {OfflineResults} from './OfflineResults';
 import {OnlineResults} from './OnlineResults';

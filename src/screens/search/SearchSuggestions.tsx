@@ -9,9 +9,9 @@ import {QueryContent} from '@/components/feedback/QueryContent';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {SectionHeader} from '@/components/layout/Section';
 import {PosterGrid, PosterGridSkeleton} from '@/components/titles/PosterGrid';
-import {useIndexes} from '@/hooks/useBrowse';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
-import {useAppSelector} from '@/hooks/useStore';
+import {useIndexes} from '@/hooks/catalog/useBrowse';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
+import {useAppSelector} from '@/hooks/store/useStore';
 import {spacing} from '@/styles/tokens';
 
 const MAX_RECENT_TITLE_COUNT = 12;

@@ -2,11 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {Avatar} from '@/components/base/Avatar';
 import type {SheetOption} from '@/components/feedback/OptionSheet';
 import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
-import {useUser} from '@/hooks/useAccount';
-import {useIndexes} from '@/hooks/useBrowse';
-import {useDeviceDate} from '@/hooks/useCurrentTime';
-import {useFormatDecade} from '@/hooks/useFormatDecade';
-import {useOwnServices} from '@/hooks/useOwnServices';
+import {useUser} from '@/hooks/account/useAccount';
+import {useIndexes} from '@/hooks/catalog/useBrowse';
+import {useFormatDecade} from '@/hooks/formatting/useFormatDecade';
+import {useDeviceDate} from '@/hooks/time/useCurrentTime';
+import {useOwnServices} from '@/hooks/watchlist/useOwnServices';
 import type {SearchType, StreamingService} from '@/services/api/generated/api';
 import {
   getDecade,

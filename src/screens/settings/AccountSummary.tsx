@@ -7,7 +7,7 @@ import {Avatar} from '@/components/base/Avatar';
 import {Card} from '@/components/base/Card';
 import {Gradient} from '@/components/base/Gradient';
 import {LinkCard} from '@/components/base/LinkCard';
-import {useGuestMode} from '@/hooks/useSignIn';
+import {useGuestMode} from '@/hooks/account/useSignIn';
 import type {User} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';

@@ -15,7 +15,7 @@ import {Wordmark} from '@/components/base/Wordmark';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {ScrollContent} from '@/components/layout/ScrollContent';
-import {useOpenWebPage} from '@/hooks/useOpenWebPage';
+import {useOpenWebPage} from '@/hooks/navigation/useOpenWebPage';
 import {spacing} from '@/styles/tokens';
 import {AppVersion} from './AppVersion';
 

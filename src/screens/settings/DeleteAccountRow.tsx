@@ -3,7 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SettingsRow} from '@/components/base/SettingsRow';
 import {ConfirmDialog} from '@/components/feedback/ConfirmDialog';
-import {useDeleteAccount} from '@/hooks/useDeleteAccount';
+import {useDeleteAccount} from '@/hooks/account/useDeleteAccount';
 import {getErrorMessage} from '@/utils/apiErrors';
 
 export function DeleteAccountRow(): ReactNode {

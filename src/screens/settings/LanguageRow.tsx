@@ -3,7 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SettingsRow} from '@/components/base/SettingsRow';
 import {OptionSheet} from '@/components/feedback/OptionSheet';
-import {useLocale, useUpdateSettings} from '@/hooks/useAccount';
+import {useLocale, useUpdateSettings} from '@/hooks/account/useAccount';
 import {LOCALES} from '@/i18n/getDeviceLocale';
 import type {Locale} from '@/services/api/generated/api';
 

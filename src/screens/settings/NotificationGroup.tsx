@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {SettingsGroup} from '@/components/base/SettingsGroup';
 import {SettingsRow, SettingsSwitchRow} from '@/components/base/SettingsRow';
 import {NOTIFICATION_ICONS} from '@/components/notifications/notificationIcons';
-import {useNotificationSettings} from '@/hooks/useNotificationSettings';
+import {useNotificationSettings} from '@/hooks/notifications/useNotificationSettings';
 import type {NotificationPrefs} from '@/services/api/generated/api';
 import {NOTIFICATION_TYPES} from '@/services/notifications/notificationTypes';
 

@@ -3,7 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SettingsRow} from '@/components/base/SettingsRow';
 import {ConfirmDialog} from '@/components/feedback/ConfirmDialog';
-import {useSignOut} from '@/hooks/useSignOut';
+import {useSignOut} from '@/hooks/account/useSignOut';
 
 export function SignOutRow(): ReactNode {
   const {t} = useTranslation('settings');

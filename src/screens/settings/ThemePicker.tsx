@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Touchable} from '@/components/base/Touchable';
-import {useThemePreference, useUpdateSettings} from '@/hooks/useAccount';
+import {
+  useThemePreference,
+  useUpdateSettings,
+} from '@/hooks/account/useAccount';
 import type {ThemePreference} from '@/services/api/generated/api';
 import {createThemedStyles, ThemeContext} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';

@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SettingsGroup} from '@/components/base/SettingsGroup';
 import {SettingsRow} from '@/components/base/SettingsRow';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {User} from '@/services/api/generated/api';
 
 export function UserDataGroup({user}: {user: User}): ReactNode {

@@ -9,9 +9,9 @@ import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {STORY_CARD_HEIGHT, StoryCard} from '@/components/stories/StoryCard';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
-import {useOpenTab} from '@/hooks/useStackNavigation';
-import {useStories} from '@/hooks/useStories';
+import {useStories} from '@/hooks/catalog/useStories';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
+import {useOpenTab} from '@/hooks/navigation/useStackNavigation';
 import {radii, spacing} from '@/styles/tokens';
 
 const SKELETON_CARD_COUNT = 3;

@@ -7,7 +7,7 @@ import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {Section} from '@/components/layout/Section';
 import {PosterRow} from '@/components/titles/PosterRow';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
 import type {Story} from '@/services/api/generated/api';
 import type {QueryState} from '@/services/cache/QueryState';
 import {gradients, radii, sizes, spacing} from '@/styles/tokens';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useMarkdown} from 'react-native-marked';
-import {useOpenWebPage} from '@/hooks/useOpenWebPage';
-import {useOpenTitle} from '@/hooks/useStackNavigation';
+import {useOpenWebPage} from '@/hooks/navigation/useOpenWebPage';
+import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import type {Story} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {StoryRenderer} from './StoryRenderer';

@@ -4,7 +4,7 @@ import {PageFade} from '@/components/artwork/PageFade';
 import {RemoteImage} from '@/components/artwork/RemoteImage';
 import {TintFill} from '@/components/artwork/TintFill';
 import {Gradient} from '@/components/base/Gradient';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {Story} from '@/services/api/generated/api';
 import {gradients, LANDSCAPE_ASPECT_RATIO} from '@/styles/tokens';
 

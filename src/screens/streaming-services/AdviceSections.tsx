@@ -7,7 +7,7 @@ import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {Section} from '@/components/layout/Section';
 import {TrendingButton} from '@/components/titles/TrendingButton';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {SubscriptionAdvice} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 import {CoverageCard} from './CoverageCard';

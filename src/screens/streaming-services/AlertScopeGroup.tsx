@@ -4,8 +4,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SettingsGroup} from '@/components/base/SettingsGroup';
 import {SettingsRow, SettingsSwitchRow} from '@/components/base/SettingsRow';
-import {useUpdateSettings, useUser} from '@/hooks/useAccount';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useUpdateSettings, useUser} from '@/hooks/account/useAccount';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 
 export function AlertScopeGroup(): ReactNode {
   const {t} = useTranslation('streamingServices');

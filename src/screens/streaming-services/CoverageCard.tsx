@@ -8,8 +8,11 @@ import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {MarkedServiceLogo} from '@/components/titles/MarkedServiceLogo';
 import {Poster} from '@/components/titles/Poster';
-import {useFormatters} from '@/hooks/useFormatters';
-import {useOpenTitle, useStackNavigation} from '@/hooks/useStackNavigation';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {
+  useOpenTitle,
+  useStackNavigation,
+} from '@/hooks/navigation/useStackNavigation';
 import type {ServiceCoverage} from '@/services/api/generated/api';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';

@@ -6,7 +6,7 @@ import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
 import {LinkCard} from '@/components/base/LinkCard';
 import {ProgressBar} from '@/components/base/ProgressBar';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {SubscriptionAdvice} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';

@@ -7,7 +7,7 @@ import {QueryContent} from '@/components/feedback/QueryContent';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {KeyboardAvoidingContent} from '@/components/layout/KeyboardAvoidingContent';
 import {Screen} from '@/components/layout/Screen';
-import {useStreamingServices} from '@/hooks/useStreamingServices';
+import {useStreamingServices} from '@/hooks/watchlist/useStreamingServices';
 import {spacing} from '@/styles/tokens';
 import {ServiceGrid, ServiceGridSkeleton} from './ServiceGrid';
 

@@ -7,8 +7,8 @@ import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {ScrollContent} from '@/components/layout/ScrollContent';
-import {usePullToRefresh} from '@/hooks/usePullToRefresh';
-import {useSubscriptionAdvice} from '@/hooks/useStreamingServices';
+import {usePullToRefresh} from '@/hooks/feedback/usePullToRefresh';
+import {useSubscriptionAdvice} from '@/hooks/watchlist/useStreamingServices';
 import {radii, spacing} from '@/styles/tokens';
 import {OwnServices, SuggestedServices} from './AdviceSections';
 

@@ -5,7 +5,7 @@ import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import {QueryContent} from '@/components/feedback/QueryContent';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
-import {useTitle} from '@/hooks/useTitle';
+import {useTitle} from '@/hooks/catalog/useTitle';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import {CreditList} from './credits/CreditList';
 import {CreditRowSkeletons} from './credits/CreditRow';

@@ -4,7 +4,7 @@ import {Button} from '@/components/base/Button';
 import type {IconComponent} from '@/components/base/IconComponent';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {ScrollContent} from '@/components/layout/ScrollContent';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 
 interface MissingContentProps {
   titleId: string;

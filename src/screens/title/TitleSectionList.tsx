@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import type {ScrollViewProps} from 'react-native';
 import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import {VerticalList} from '@/components/layout/VerticalList';
-import {useRecordTitleView} from '@/hooks/useRecordTitleView';
+import {useRecordTitleView} from '@/hooks/catalog/useRecordTitleView';
 import type {QueryState} from '@/services/cache/QueryState';
 import {TitleActions} from './hero/TitleActions';
 import {TitleHero} from './hero/TitleHero';

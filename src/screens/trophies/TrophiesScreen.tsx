@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {QueryContent} from '@/components/feedback/QueryContent';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
-import {useTrophies} from '@/hooks/useTrophies';
+import {useTrophies} from '@/hooks/progress/useTrophies';
 import {TrophyList} from './TrophyList';
 import {TrophyRoomSkeleton} from './TrophyRoomSkeleton';
 

@@ -12,8 +12,8 @@ import {
   TrophyCarousel,
 } from '@/components/progress/TrophyCard';
 import {useTrophySheet} from '@/components/progress/useTrophySheet';
-import {useGridLayout} from '@/hooks/useScreenLayout';
-import {useTrophies, type TrophyFilters} from '@/hooks/useTrophies';
+import {useGridLayout} from '@/hooks/layout/useScreenLayout';
+import {useTrophies, type TrophyFilters} from '@/hooks/progress/useTrophies';
 import type {TrophyRoom} from '@/services/api/generated/api';
 import {buildTrophyRows} from './buildTrophyRows';
 import {CategoryChips} from './CategoryChips';

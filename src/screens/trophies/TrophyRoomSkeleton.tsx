@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {MIN_TROPHY_CARD_WIDTH} from '@/components/progress/TrophyCard';
-import {useGridLayout} from '@/hooks/useScreenLayout';
+import {useGridLayout} from '@/hooks/layout/useScreenLayout';
 import {radii, spacing} from '@/styles/tokens';
 
 const ROW_COUNT = 3;

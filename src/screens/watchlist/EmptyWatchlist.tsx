@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {TrendingButton} from '@/components/titles/TrendingButton';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 
 export function EmptyWatchlist(): ReactNode {
   const {t} = useTranslation('watchlist');

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {MarkedServiceLogo} from '@/components/titles/MarkedServiceLogo';
-import {useOwnServices} from '@/hooks/useOwnServices';
+import {useOwnServices} from '@/hooks/watchlist/useOwnServices';
 import type {WatchlistItem} from '@/services/api/generated/api';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';

@@ -3,7 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@/components/base/IconButton';
 import {OptionSheet} from '@/components/feedback/OptionSheet';
-import {useWatchlistSortOrder} from '@/hooks/useWatchlist';
+import {useWatchlistSortOrder} from '@/hooks/watchlist/useWatchlist';
 import type {WatchlistSortOrder} from '@/store/deviceSettingsSlice';
 
 const SORT_ORDERS: WatchlistSortOrder[] = [

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@/components/feedback/Banner';
-import {useIsOnline} from '@/hooks/useIsOnline';
+import {useIsOnline} from '@/hooks/device/useIsOnline';
 import type {QueryState} from '@/services/cache/QueryState';
 
 export function SyncBanner({query}: {query: QueryState<unknown>}): ReactNode {

@@ -1,9 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import {VerticalList} from '@/components/layout/VerticalList';
-import {useLocale} from '@/hooks/useAccount';
-import {useDeviceDate} from '@/hooks/useCurrentTime';
-import {usePullToRefresh} from '@/hooks/usePullToRefresh';
-import {useWatchlistSortOrder} from '@/hooks/useWatchlist';
+import {useLocale} from '@/hooks/account/useAccount';
+import {usePullToRefresh} from '@/hooks/feedback/usePullToRefresh';
+import {useDeviceDate} from '@/hooks/time/useCurrentTime';
+import {useWatchlistSortOrder} from '@/hooks/watchlist/useWatchlist';
 import type {WatchlistItem} from '@/services/api/generated/api';
 import {AdvisorCard} from './AdvisorCard';
 import {buildWatchlistRows} from './buildWatchlistRows';

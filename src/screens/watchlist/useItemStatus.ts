@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useFormatters} from '@/hooks/useFormatters';
-import {useOwnServices} from '@/hooks/useOwnServices';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useOwnServices} from '@/hooks/watchlist/useOwnServices';
 import type {WatchlistItem} from '@/services/api/generated/api';
 import {countDaysBetween, type IsoDate} from '@/utils/calendarDates';
 

@@ -1,6 +1,9 @@
-import {once, EventEmitter} from 'node:events';
 import {focusManager} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {once, EventEmitter} from 'node:events';
+import {SYNC_RETRY_INTERVAL_MS} from '@/hooks/store/useAutomaticSync';
+import {REQUEST_TIMEOUT_MS} from '@/services/api/apiClient';
+import {signOut} from '@/services/session/endSession';
 import {createReward} from '@dev/fake-api/factories/accountFactories';
 import {createTitleSummary} from '@dev/fake-api/factories/catalogFactories';
 import {createNamedItems} from '@dev/fake-api/factories/watchlistFactories';
@@ -14,9 +17,6 @@ import {
   renderWatchlist,
   waitForEmptyQueue,
 } from '@dev/testing/watchlistActions';
-import {SYNC_RETRY_INTERVAL_MS} from '@/hooks/useAutomaticSync';
-import {REQUEST_TIMEOUT_MS} from '@/services/api/apiClient';
-import {signOut} from '@/services/session/endSession';
 import {enqueueWrite} from './enqueueWrite';
 import {pullWatchlist} from './pullServerState';
 import {synchronizeAccount} from './synchronizeAccount';

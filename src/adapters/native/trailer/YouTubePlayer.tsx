@@ -7,7 +7,7 @@ import {
 } from 'react';
 import {StyleSheet} from 'react-native';
 import {WebView, type WebViewMessageEvent} from 'react-native-webview';
-import {useIsForeground} from '@/hooks/useIsForeground';
+import {useIsForeground} from '@/hooks/device/useIsForeground';
 import type {TrailerPlayerProps} from '../../DeviceAdapters';
 import {handleNavigationRequest, openExternalUrl} from './playerNavigation';
 import {

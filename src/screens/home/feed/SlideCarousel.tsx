@@ -8,8 +8,8 @@ import {
 } from 'react-native-reanimated-carousel';
 import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {Touchable} from '@/components/base/Touchable';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
-import {useOpenTitle} from '@/hooks/useStackNavigation';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
+import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import {radii} from '@/styles/tokens';
 import {getInitials} from '@/utils/getInitials';
 import type {Slide} from './slides';

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
 import {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useAdapters} from '@/adapters/AdaptersContext';
-import {useIsForeground} from '@/hooks/useIsForeground';
+import {useIsForeground} from '@/hooks/device/useIsForeground';
 import {PageDots} from './PageDots';
 import {SlideCarousel} from './SlideCarousel';
 import {SlideDetails} from './SlideDetails';

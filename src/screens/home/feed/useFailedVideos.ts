@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useIsOnline} from '@/hooks/useIsOnline';
+import {useIsOnline} from '@/hooks/device/useIsOnline';
 import type {Slide} from './slides';
 
 interface FailedVideos {

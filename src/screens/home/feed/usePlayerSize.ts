@@ -1,4 +1,4 @@
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {LANDSCAPE_ASPECT_RATIO, sizes} from '@/styles/tokens';
 
 const PLAYER_MARGIN = 12;

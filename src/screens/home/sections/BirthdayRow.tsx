@@ -6,7 +6,7 @@ import {Avatar} from '@/components/base/Avatar';
 import {Gradient} from '@/components/base/Gradient';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {PersonCard} from '@/components/people/PersonCard';
-import {useDeviceDate} from '@/hooks/useCurrentTime';
+import {useDeviceDate} from '@/hooks/time/useCurrentTime';
 import type {Birthday} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 import {gradients, radii} from '@/styles/tokens';

@@ -6,7 +6,7 @@ import {TouchableCard} from '@/components/base/Card';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {ROW_POSTER_WIDTH} from '@/components/titles/PosterRow';
 import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {spacing} from '@/styles/tokens';
 import type {HomeProps} from '../HomeProps';
 

@@ -5,7 +5,7 @@ import Svg, {Text as SvgText} from 'react-native-svg';
 import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {Poster} from '@/components/titles/Poster';
-import {useOpenTitle} from '@/hooks/useStackNavigation';
+import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import {useColors} from '@/styles/theme';
 import {fonts} from '@/styles/tokens';
 import type {HomeProps} from '../HomeProps';

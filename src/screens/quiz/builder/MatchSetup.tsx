@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
-import {useStartMatch} from '@/hooks/useStartMatch';
+import {useStartMatch} from '@/hooks/quiz/useStartMatch';
 import type {CustomMatchMode} from '@/services/api/generated/api';
 import {
   MAX_QUESTION_COUNT,

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {MIN_QUESTION_COUNT} from '@/services/quiz/questionCountLimits';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
 import {spacing} from '@/styles/tokens';
 import {playSelectionHaptic} from '@/utils/haptics';
 import {splitIntoRows} from '@/utils/splitIntoRows';

@@ -7,7 +7,7 @@ import {LinkCard} from '@/components/base/LinkCard';
 import {QueryContent} from '@/components/feedback/QueryContent';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {Poster} from '@/components/titles/Poster';
-import {useTitle} from '@/hooks/useTitle';
+import {useTitle} from '@/hooks/catalog/useTitle';
 import {radii, spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
 import {MatchSetup, type MatchSettingsProps} from './MatchSetup';

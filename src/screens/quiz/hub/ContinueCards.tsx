@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LinkCard} from '@/components/base/LinkCard';
 import {ProgressRing} from '@/components/base/ProgressRing';
-import {useAnimatedFraction} from '@/hooks/useAnimatedFraction';
+import {useAnimatedFraction} from '@/hooks/animation/useAnimatedFraction';
 import {
   useResumableMatches,
   type ResumableMatch,
-} from '@/hooks/useResumableMatches';
+} from '@/hooks/quiz/useResumableMatches';
 import type {PlayHub} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {joinDetails} from '@/utils/joinDetails';

@@ -5,8 +5,8 @@ import {AppText} from '@/components/base/AppText';
 import {ProgressBar} from '@/components/base/ProgressBar';
 import {ProgressRing} from '@/components/base/ProgressRing';
 import {Skeleton, SkeletonBlock} from '@/components/feedback/Skeleton';
-import {useAnimatedFraction} from '@/hooks/useAnimatedFraction';
-import {useLevelCompletion} from '@/hooks/useLevelCompletion';
+import {useAnimatedFraction} from '@/hooks/animation/useAnimatedFraction';
+import {useLevelCompletion} from '@/hooks/progress/useLevelCompletion';
 import type {LevelProgress} from '@/services/api/generated/api';
 import {radii, spacing} from '@/styles/tokens';
 

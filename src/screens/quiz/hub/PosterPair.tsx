@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {RemoteImage} from '@/components/artwork/RemoteImage';
 import {Gradient} from '@/components/base/Gradient';
 import {POSTER_HEIGHT_RATIO} from '@/components/titles/Poster';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles, useColors} from '@/styles/theme';

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {AppText} from '@/components/base/AppText';
 import {Card, TouchableCard} from '@/components/base/Card';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, sizes, spacing} from '@/styles/tokens';

@@ -4,7 +4,7 @@ import Svg, {Text as SvgText} from 'react-native-svg';
 import {RemoteImage} from '@/components/artwork/RemoteImage';
 import {TintFill} from '@/components/artwork/TintFill';
 import {AppText} from '@/components/base/AppText';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {fonts, radii, spacing, type TextVariant} from '@/styles/tokens';
 import {useMatchLayout} from './useMatchLayout';

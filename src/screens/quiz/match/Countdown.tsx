@@ -10,7 +10,7 @@ import {
 } from 'react-native-reanimated';
 import {AppText} from '@/components/base/AppText';
 import {ProgressRing} from '@/components/base/ProgressRing';
-import {useIsForeground} from '@/hooks/useIsForeground';
+import {useIsForeground} from '@/hooks/device/useIsForeground';
 import type {QuestionTimer} from '@/services/quiz/quizTypes';
 import {fonts} from '@/styles/tokens';
 import {playSelectionHaptic} from '@/utils/haptics';

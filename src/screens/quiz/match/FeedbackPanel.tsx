@@ -4,7 +4,7 @@ import {AccessibilityInfo, ScrollView, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {MatchSession, RevealedAnswer} from '@/services/quiz/quizTypes';
 import {createThemedStyles} from '@/styles/theme';
 import {fonts, radii, sizes, spacing} from '@/styles/tokens';

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Avatar} from '@/components/base/Avatar';
 import {Card} from '@/components/base/Card';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
 import type {RankingEntry, RankingStrip} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';

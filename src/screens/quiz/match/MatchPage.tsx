@@ -6,7 +6,7 @@ import {QueryContent} from '@/components/feedback/QueryContent';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
-import type {MatchState} from '@/hooks/useServerMatch';
+import type {MatchState} from '@/hooks/quiz/useServerMatch';
 import {radii, spacing} from '@/styles/tokens';
 import {MatchRedirect} from '../MatchRedirect';
 import {OPTION_LETTERS} from './AnswerOption';

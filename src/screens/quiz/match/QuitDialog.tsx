@@ -1,11 +1,11 @@
 import {usePreventRemove} from '@react-navigation/native';
-import {PauseCircleIcon} from '@solar-icons/react-native/bold/pause-circle';
 import {DangerCircleIcon} from '@solar-icons/react-native/bold/danger-circle';
+import {PauseCircleIcon} from '@solar-icons/react-native/bold/pause-circle';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '@/components/feedback/ConfirmDialog';
-import {useShowToast} from '@/hooks/useShowToast';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useShowToast} from '@/hooks/feedback/useShowToast';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {MatchSession} from '@/services/quiz/quizTypes';
 
 interface QuitDialogProps {

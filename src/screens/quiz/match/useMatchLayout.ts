@@ -1,4 +1,4 @@
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {spacing} from '@/styles/tokens';
 
 const MIN_REGULAR_HEIGHT = 700;

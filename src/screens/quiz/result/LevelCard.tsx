@@ -6,7 +6,7 @@ import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
 import {Gradient} from '@/components/base/Gradient';
 import {ProgressBar} from '@/components/base/ProgressBar';
-import {useLevelCompletion} from '@/hooks/useLevelCompletion';
+import {useLevelCompletion} from '@/hooks/progress/useLevelCompletion';
 import type {LevelProgress} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';

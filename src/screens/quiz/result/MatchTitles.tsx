@@ -4,8 +4,8 @@ import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {Section} from '@/components/layout/Section';
 import {Poster} from '@/components/titles/Poster';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
-import {useOpenTitle} from '@/hooks/useStackNavigation';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
+import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
 
 const POSTER_WIDTH = {phone: 76, tablet: 150};

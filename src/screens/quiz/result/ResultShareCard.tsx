@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {AppText, type AppTextProps} from '@/components/base/AppText';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
 import {spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';

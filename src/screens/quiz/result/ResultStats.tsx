@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
-import {useCountUp} from '@/hooks/useCountUp';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useCountUp} from '@/hooks/animation/useCountUp';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
 
 interface StatProps {

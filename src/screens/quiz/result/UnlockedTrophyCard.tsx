@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {TouchableCard} from '@/components/base/Card';
 import {TrophyBadge} from '@/components/progress/TrophyBadge';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {UnlockedTrophy} from '@/services/api/generated/api';
 import {joinDetails} from '@/utils/joinDetails';
 

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {LinkCard} from '@/components/base/LinkCard';
 import {Banner} from '@/components/feedback/Banner';
-import {useSessionStatus} from '@/hooks/useAccount';
-import {useIsOnline} from '@/hooks/useIsOnline';
-import {useIsUploadPending} from '@/hooks/useMatchSummary';
-import {useGuestMode} from '@/hooks/useSignIn';
+import {useSessionStatus} from '@/hooks/account/useAccount';
+import {useGuestMode} from '@/hooks/account/useSignIn';
+import {useIsOnline} from '@/hooks/device/useIsOnline';
+import {useIsUploadPending} from '@/hooks/quiz/useMatchSummary';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 

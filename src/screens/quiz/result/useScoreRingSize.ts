@@ -1,4 +1,4 @@
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 
 const MIN_RING_SIZE = 124;
 const RING_SCREEN_FRACTION = 0.194;

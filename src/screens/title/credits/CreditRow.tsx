@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Avatar} from '@/components/base/Avatar';
 import {LinkCard} from '@/components/base/LinkCard';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {radii, spacing} from '@/styles/tokens';
 import type {Credit} from './useCredits';
 

@@ -5,7 +5,7 @@ import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
 import type {Episode} from '@/services/api/generated/api';
 import {radii, spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';

@@ -4,7 +4,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {clamp} from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppText} from '@/components/base/AppText';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {TitleProps} from '../TitleProps';
 import {ThumbnailStrip} from './ThumbnailStrip';
 import {ZoomableImage} from './ZoomableImage';

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {AppText} from '@/components/base/AppText';
 import {Touchable} from '@/components/base/Touchable';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
 import type {TitleProps} from '../TitleProps';

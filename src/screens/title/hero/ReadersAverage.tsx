@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Star} from '@/components/titles/StarRating';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
 import type {RatingAggregate} from '@/services/api/generated/api';
 
 const ONE_DECIMAL = {minimumFractionDigits: 1, maximumFractionDigits: 1};

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {LANDSCAPE_ASPECT_RATIO, radii, spacing} from '@/styles/tokens';
 
 export const HERO_POSTER_WIDTH = 90;

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useFormatters} from '@/hooks/useFormatters';
+import {useFormatters} from '@/hooks/formatting/useFormatters';
 import type {TitleDetails} from '@/services/api/generated/api';
 import {joinDetails} from '@/utils/joinDetails';
 

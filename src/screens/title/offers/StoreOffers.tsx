@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
-import {useOwnServices} from '@/hooks/useOwnServices';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
+import {useOwnServices} from '@/hooks/watchlist/useOwnServices';
 import type {TitleOffers} from '@/services/api/generated/api';
 import {OfferGroup} from './OfferGroup';
 

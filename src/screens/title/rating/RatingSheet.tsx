@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Sheet} from '@/components/feedback/Sheet';
 import {Poster} from '@/components/titles/Poster';
-import {useIsKeyboardVisible} from '@/hooks/useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '@/hooks/device/useIsKeyboardVisible';
 import {spacing} from '@/styles/tokens';
 import {useTitleCaption} from '../hero/useTitleCaption';
 import type {TitleProps} from '../TitleProps';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useEnqueueWrite} from '@/hooks/useWriteQueue';
+import {useEnqueueWrite} from '@/hooks/store/useWriteQueue';
 import type {Rating, TitleDetails} from '@/services/api/generated/api';
 import {playErrorHaptic, playSuccessHaptic} from '@/utils/haptics';
 import {toTitleSummary} from '@/utils/toTitleSummary';

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {PersonCard} from '@/components/people/PersonCard';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {useCredits} from '../credits/useCredits';
 import type {TitleProps} from '../TitleProps';
 import {TitleSection} from './TitleSection';

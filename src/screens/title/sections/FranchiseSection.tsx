@@ -5,7 +5,7 @@ import {AppText} from '@/components/base/AppText';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {Poster} from '@/components/titles/Poster';
 import {PosterCard} from '@/components/titles/PosterCard';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {createThemedStyles} from '@/styles/theme';
 import type {TitleProps} from '../TitleProps';
 import {TitleSection} from './TitleSection';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {TitleProps} from '../TitleProps';
 import {TitleSection} from './TitleSection';
 

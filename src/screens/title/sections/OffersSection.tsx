@@ -2,7 +2,7 @@ import {TvIcon} from '@solar-icons/react-native/bold/tv';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useWatchlistToggle} from '@/hooks/useWatchlistToggle';
+import {useWatchlistToggle} from '@/hooks/watchlist/useWatchlistToggle';
 import {createThemedStyles} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {StoreOffers} from '../offers/StoreOffers';

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {LinkCard} from '@/components/base/LinkCard';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {MIN_QUESTION_COUNT} from '@/services/quiz/questionCountLimits';
 import {useColors} from '@/styles/theme';
 import type {TitleProps} from '../TitleProps';

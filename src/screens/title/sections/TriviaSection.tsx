@@ -6,7 +6,7 @@ import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
 import {Glow} from '@/components/base/Glow';
 import {HorizontalList} from '@/components/layout/HorizontalList';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import type {TitleProps} from '../TitleProps';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStackNavigation} from '@/hooks/useStackNavigation';
+import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {TitleProps} from '../TitleProps';
 import {VideoRow} from '../video/VideoRow';
 import {TitleSection} from './TitleSection';

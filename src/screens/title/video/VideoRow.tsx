@@ -6,7 +6,7 @@ import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {AppText} from '@/components/base/AppText';
 import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
-import {useScreenLayout} from '@/hooks/useScreenLayout';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {Video} from '@/services/api/generated/api';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';

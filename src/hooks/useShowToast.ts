@@ -1,7 +1,0 @@
-import {showToast, type Toast} from '@/store/toastsSlice';
-import {useAppDispatch} from './useStore';
-
-export function useShowToast(): (toast: Omit<Toast, 'id'>) => void {
-  const dispatch = useAppDispatch();
-  return toast => dispatch(showToast(toast));
-}
