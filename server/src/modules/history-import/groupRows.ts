@@ -1,6 +1,7 @@
 import {compact, groupBy, uniq} from 'es-toolkit';
 import {normalizeName} from '../search/normalizeName.js';
 import type {HistoryRow} from './historyRow.js';
+import {mapInBatches} from './mapInBatches.js';
 
 /** The rows, from any of the files, that describe one title. */
 export interface RowGroup extends Pick<
@@ -36,10 +37,19 @@ function splitNamesakes(rows: HistoryRow[]): RowGroup[] {
   );
 }
 
-export function groupRows(rows: HistoryRow[]): RowGroup[] {
-  const rowsByKey = groupBy(rows, ({titleId, imdbId, name, year}) => {
-    const id = titleId ?? imdbId;
-    return id ? `id:${id}` : createNameKey(name, year);
-  });
-  return Object.values(rowsByKey).flatMap(splitNamesakes);
+function createGroupKey({titleId, imdbId, name, year}: HistoryRow): string {
+  const id = titleId ?? imdbId;
+  return id ? `id:${id}` : createNameKey(name, year);
+}
+
+export async function groupRows(rows: HistoryRow[]): Promise<RowGroup[]> {
+  const keyedRows = await mapInBatches(rows, row => ({
+    row,
+    key: createGroupKey(row),
+  }));
+  const groupLists = await mapInBatches(
+    Object.values(groupBy(keyedRows, ({key}) => key)),
+    entries => splitNamesakes(entries.map(({row}) => row)),
+  );
+  return groupLists.flat();
 }

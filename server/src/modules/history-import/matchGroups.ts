@@ -1,5 +1,5 @@
 import {and, isNull, or} from 'drizzle-orm';
-import {compact, groupBy, partition, sortBy} from 'es-toolkit';
+import {chunk, compact, groupBy, partition, sortBy} from 'es-toolkit';
 import {equalsAny} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
 import {titles} from '../../db/schema/catalog.js';
@@ -8,9 +8,12 @@ import {
   type NamedTitle,
 } from '../search/findTitlesByNames.js';
 import {createNameKey, type RowGroup} from './groupRows.js';
+import {mapInBatches} from './mapInBatches.js';
 
 const MAX_YEAR_DIFFERENCE = 1;
 const MAX_CANDIDATE_COUNT = 6;
+/** Normalizing every name at once would block the event loop. */
+const NAMES_PER_QUERY = 2000;
 
 export interface GroupMatch {
   group: RowGroup;
@@ -85,14 +88,17 @@ async function matchByNames(
   database: Queryable,
   groups: RowGroup[],
 ): Promise<GroupMatch[]> {
-  const titlesByName = await findTitlesByNames(
-    database,
-    groups.map(group => group.name),
-  );
+  const titlesByName = new Map<string, NamedTitle[]>();
+  for (const batch of chunk(groups, NAMES_PER_QUERY)) {
+    const names = batch.map(group => group.name);
+    for (const [name, namesakes] of await findTitlesByNames(database, names)) {
+      titlesByName.set(name, namesakes);
+    }
+  }
   const nameKeys = new Set(
-    groups.map(({name, year}) => createNameKey(name, year)),
+    await mapInBatches(groups, ({name, year}) => createNameKey(name, year)),
   );
-  return groups.map(group => {
+  return mapInBatches(groups, group => {
     const namesakes = titlesByName.get(group.name) ?? [];
     return {
       group,

@@ -4,6 +4,7 @@ import {getTitleSummaries, type TitleSummary} from '../catalog/titleSummary.js';
 import {AmbiguousFileError, describeAmbiguity} from './errors.js';
 import {groupRows} from './groupRows.js';
 import type {HistoryRow} from './historyRow.js';
+import {mapInBatches} from './mapInBatches.js';
 import {matchGroups, type GroupMatch} from './matchGroups.js';
 import {mergeRows, type MergedRows} from './mergeRows.js';
 import {readHistoryRows} from './parsing/readHistoryRows.js';
@@ -23,8 +24,9 @@ const SUMMARY_BATCH_SIZE = 5000;
 /** Several groups can match one title, as when both an IMDb and a Letterboxd file list it. */
 function mergeMatchedGroups(
   matches: GroupMatch[],
-): (MergedRows & {titleId: string})[] {
-  return Object.entries(groupBy(matches, match => match.titleId ?? '')).map(
+): Promise<(MergedRows & {titleId: string})[]> {
+  return mapInBatches(
+    Object.entries(groupBy(matches, match => match.titleId ?? '')),
     ([titleId, titleMatches]) => ({
       titleId,
       ...mergeRows(titleMatches.flatMap(match => match.group.rows)),
@@ -65,11 +67,11 @@ async function createPreview(
   );
   const [namedRows, unnamedRows] = partition(titleRows, row => row.name !== '');
   const [matches, failedMatches] = partition(
-    await matchGroups(database, groupRows(namedRows)),
+    await matchGroups(database, await groupRows(namedRows)),
     match => match.titleId !== undefined,
   );
-  const matched = mergeMatchedGroups(matches);
-  const unmatched = failedMatches.map(match => ({
+  const matched = await mergeMatchedGroups(matches);
+  const unmatched = await mapInBatches(failedMatches, match => ({
     ...match,
     ...mergeRows(match.group.rows),
   }));
@@ -107,7 +109,8 @@ export async function previewHistoryImport(
   files: HistoryFile[],
 ): Promise<HistoryAnalysis> {
   try {
-    return await createPreview(context, readHistoryRows(files, context.now));
+    const rows = await readHistoryRows(files, context.now);
+    return await createPreview(context, rows);
   } catch (error) {
     if (!(error instanceof AmbiguousFileError)) {
       throw error;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, vi} from 'vitest';
 import {createHistoryFile} from '../../../../test/historyFactories.js';
 import {MAX_BYTE_COUNT, MAX_ROW_COUNT} from '../limits.js';
 import type {HistoryFile} from '../schemas.js';
@@ -38,8 +38,10 @@ describe('a file that a spreadsheet saved again', () => {
     ['month-first dates', text.replace(/2024-03-0?(\d+)/g, '3/$1/24')],
     ['month names', text.replace(/2024-03-(\d+)/g, '$1 Mar 2024')],
     ['serial dates', text.replace('2024-03-15', '45366')],
-  ])('gives the same rows with %s', (_description, savedText) => {
-    expect(readRows({...file, text: savedText})).toEqual(readRows(file));
+  ])('gives the same rows with %s', async (_description, savedText) => {
+    expect(await readRows({...file, text: savedText})).toEqual(
+      await readRows(file),
+    );
   });
 });
 
@@ -51,17 +53,17 @@ describe('the list of a Letterboxd file', () => {
     ['Cópia de WATCHLIST.CSV', 'listedAt'],
     ['likes/films.csv', 'favoritedAt'],
     ['films 2.csv', 'favoritedAt'],
-  ])('follows from the path %s', (path, expectedField) => {
-    expect(readRows({...file, path})).toMatchObject([
+  ])('follows from the path %s', async (path, expectedField) => {
+    expect(await readRows({...file, path})).toMatchObject([
       {[expectedField]: MARCH_15},
     ]);
   });
 
-  it('does not follow from the name of a custom list', () => {
+  it('does not follow from the name of a custom list', async () => {
     const text =
       'List export\nDate,Name\n2024-03-04,Never\n\nPosition,Name,Year\n1,Bacurau,2019';
 
-    expect(() => readRows({path: 'never-watched.csv', text})).toThrow(
+    await expect(readRows({path: 'never-watched.csv', text})).rejects.toThrow(
       'list cannot be inferred',
     );
   });
@@ -73,23 +75,25 @@ describe('dates', () => {
     '05/03/2024,Bacurau,2019,uri',
   );
 
-  it('are not guessed when the day and the month could be swapped', () => {
-    expect(() => readRows(ambiguousFile)).toThrow(
+  it('are not guessed when the day and the month could be swapped', async () => {
+    await expect(readRows(ambiguousFile)).rejects.toThrow(
       'dateOrder cannot be inferred',
     );
   });
 
-  it('follow the order that the user chose', () => {
-    expect(readRows({...ambiguousFile, dateOrder: 'dayFirst'})).toMatchObject([
-      {watchedAt: '2024-03-05T12:00:00.000Z'},
-    ]);
+  it('follow the order that the user chose', async () => {
+    expect(
+      await readRows({...ambiguousFile, dateOrder: 'dayFirst'}),
+    ).toMatchObject([{watchedAt: '2024-03-05T12:00:00.000Z'}]);
   });
 
   it.each(['ontem', '2024-02-31', '0001-01-01'])(
     'become the import time, with a warning, for %s',
-    date => {
+    async date => {
       expect(
-        readRows(createHistoryFile('watched.csv', `${date},Bacurau,2019,uri`)),
+        await readRows(
+          createHistoryFile('watched.csv', `${date},Bacurau,2019,uri`),
+        ),
       ).toMatchObject([
         {watchedAt: NOW.toISOString(), warnings: ['invalidDate']},
       ]);
@@ -102,9 +106,11 @@ describe('ratings and reviews', () => {
     [0.5, 1],
     [2, 2],
     [4.5, 5],
-  ])('round %d Letterboxd stars to %d', (rating, stars) => {
+  ])('round %d Letterboxd stars to %d', async (rating, stars) => {
     expect(
-      readRows(createHistoryFile('ratings.csv', `${FILM_LINE},${rating}`)),
+      await readRows(
+        createHistoryFile('ratings.csv', `${FILM_LINE},${rating}`),
+      ),
     ).toMatchObject([{stars}]);
   });
 
@@ -113,9 +119,9 @@ describe('ratings and reviews', () => {
     [6, 3],
     [7, 4],
     [10, 5],
-  ])('convert %d IMDb points to %d stars', (rating, stars) => {
+  ])('convert %d IMDb points to %d stars', async (rating, stars) => {
     expect(
-      readRows(
+      await readRows(
         createHistoryFile(
           'imdb-ratings.csv',
           `tt1,${rating},2024-03-15,Bacurau,movie,2019`,
@@ -124,18 +130,22 @@ describe('ratings and reviews', () => {
     ).toMatchObject([{stars}]);
   });
 
-  it.each(['8', '-1', '#N/A'])('report the invalid rating %s', rating => {
+  it.each(['8', '-1', '#N/A'])('report the invalid rating %s', async rating => {
     expect(
-      readRows(createHistoryFile('ratings.csv', `${FILM_LINE},${rating}`)),
+      await readRows(
+        createHistoryFile('ratings.csv', `${FILM_LINE},${rating}`),
+      ),
     ).toMatchObject([{stars: undefined, warnings: ['invalidRating']}]);
   });
 
-  it('convert HTML to text and keep paragraphs and link addresses', () => {
+  it('convert HTML to text and keep paragraphs and link addresses', async () => {
     const html =
       '<i>Amei</i> <3 &amp; <a href=""https://example.com"">mais</a>\r\n\r\nFim';
 
     expect(
-      readRows(createHistoryFile('reviews.csv', `${FILM_LINE},4,"${html}",`)),
+      await readRows(
+        createHistoryFile('reviews.csv', `${FILM_LINE},4,"${html}",`),
+      ),
     ).toMatchObject([{review: 'Amei <3 & mais (https://example.com)\n\nFim'}]);
   });
 
@@ -151,27 +161,56 @@ describe('ratings and reviews', () => {
   });
 });
 
+describe('a large file', () => {
+  const name = '오징어 게임 🦑';
+  const file = createHistoryFile(
+    'watched.csv',
+    `2024-03-15,"${name}",2021,uri\n`.repeat(2000),
+  );
+
+  it('lets the event loop run while it is read', async () => {
+    const handleImmediate = vi.fn();
+    setImmediate(handleImmediate);
+
+    await readRows(file);
+
+    expect(handleImmediate).toHaveBeenCalled();
+  });
+
+  it('keeps the multi-byte characters that span two chunks', async () => {
+    const rows = await readRows(file);
+
+    expect(rows.filter(row => row.name === name)).toHaveLength(2000);
+  });
+});
+
 describe('the limits', () => {
   const fullFile = createHistoryFile(
     'watched.csv',
     `${FILM_LINE}\n`.repeat(MAX_ROW_COUNT),
   );
 
-  it('accept 20,000 rows', () => {
-    expect(readRows(fullFile)).toHaveLength(MAX_ROW_COUNT);
+  it('accept 20,000 rows', async () => {
+    expect(await readRows(fullFile)).toHaveLength(MAX_ROW_COUNT);
   });
 
-  it('refuse one more row in another file', () => {
-    expect(() =>
+  it('refuse one more row in another file', async () => {
+    await expect(
       readRows(fullFile, createHistoryFile('watchlist.csv', FILM_LINE)),
-    ).toThrow('too_many_rows');
+    ).rejects.toThrow('too_many_rows');
   });
 
-  it('refuse more than 10 MB', () => {
-    expect(() =>
+  it('refuse a file of a million bare delimiters', async () => {
+    await expect(
+      readRows(createHistoryFile('watched.csv', ',,,\n'.repeat(1_000_000))),
+    ).rejects.toThrow('too_many_rows');
+  });
+
+  it('refuse more than 10 MB', async () => {
+    await expect(
       readRows(
         createHistoryFile('watched.csv', 'é'.repeat(MAX_BYTE_COUNT / 2)),
       ),
-    ).toThrow('history_too_large');
+    ).rejects.toThrow('history_too_large');
   });
 });

@@ -3,6 +3,7 @@ import {ApiError} from '../../../http/apiError.js';
 import {EMPTY_HISTORY, HISTORY_TOO_LARGE} from '../errors.js';
 import type {HistoryRow} from '../historyRow.js';
 import {MAX_BYTE_COUNT, MAX_ROW_COUNT} from '../limits.js';
+import {mapInBatches} from '../mapInBatches.js';
 import type {HistoryFile} from '../schemas.js';
 import {createDateParser} from './createDateParser.js';
 import {parseTable, type Table} from './parseTable.js';
@@ -17,25 +18,25 @@ const ROW_READERS = {
   letterboxd: readLetterboxdRow,
 };
 
-function parseTables(files: HistoryFile[]): Table[] {
+async function parseTables(files: HistoryFile[]): Promise<Table[]> {
   if (sumBy(files, file => Buffer.byteLength(file.text)) > MAX_BYTE_COUNT) {
     throw new ApiError(HISTORY_TOO_LARGE);
   }
   const tables: Table[] = [];
   for (const file of files.filter(({text}) => text.trim() !== '')) {
     const rowCount = sumBy(tables, table => table.records.length);
-    tables.push(parseTable(file, MAX_ROW_COUNT - rowCount));
+    tables.push(await parseTable(file, MAX_ROW_COUNT - rowCount));
   }
   return tables;
 }
 
-function readTableRows(table: Table, now: Date): HistoryRow[] {
+function readTableRows(table: Table, now: Date): Promise<HistoryRow[]> {
   const context = {
     columns: table.columns,
     parseDate: createDateParser(table),
     importedAt: now.toISOString(),
   };
-  return table.records.map(record => {
+  return mapInBatches(table.records, record => {
     const reader = new RecordReader(record, context);
     const row = ROW_READERS[table.format](reader, table);
     return {...row, warnings: reader.warnings};
@@ -43,8 +44,14 @@ function readTableRows(table: Table, now: Date): HistoryRow[] {
 }
 
 /** Throws `AmbiguousFileError` for a file that needs an answer from the user. */
-export function readHistoryRows(files: HistoryFile[], now: Date): HistoryRow[] {
-  const rows = parseTables(files).flatMap(table => readTableRows(table, now));
+export async function readHistoryRows(
+  files: HistoryFile[],
+  now: Date,
+): Promise<HistoryRow[]> {
+  const rows: HistoryRow[] = [];
+  for (const table of await parseTables(files)) {
+    rows.push(...(await readTableRows(table, now)));
+  }
   if (!rows.some(row => row.name)) {
     throw new ApiError(EMPTY_HISTORY);
   }
