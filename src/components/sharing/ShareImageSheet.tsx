@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useShareImage} from '@/hooks/device/useShareImage';
 import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
-import {darkColors, radii, spacing} from '@/styles/tokens';
+import {radii, spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import {Button} from '../base/Button';
 import {Sheet} from '../feedback/Sheet';
@@ -55,7 +55,7 @@ export function ShareImageSheet({
           <View aria-hidden style={styles.capturedCopy}>
             <ShareCanvas ref={canvasRef}>{children}</ShareCanvas>
           </View>
-          <View style={[styles.scaledCopy, {transform: [{scale}]}]}>
+          <View style={{transform: [{scale}]}}>
             <ShareCanvas>{children}</ShareCanvas>
           </View>
         </View>
@@ -91,7 +91,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  capturedCopy: {position: 'absolute'},
-  // The padding hides the captured copy where a scaled edge falls between pixels.
-  scaledCopy: {padding: spacing.xs, backgroundColor: darkColors.background},
+  // Clipped to the preview's middle, or it would show through the antialiased edge.
+  capturedCopy: {
+    position: 'absolute',
+    width: '50%',
+    height: '50%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
 });

@@ -1,13 +1,21 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Poster} from '@/components/titles/Poster';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 
-const POSTER_WIDTH = 76;
+const MAX_POSTER_WIDTH = 76;
+/** Keeps the import button above the tab bar on a short phone. */
+const POSTER_SCREEN_FRACTION = 0.082;
 
 export function PosterFan({titles}: {titles: TitleSummary[]}): ReactNode {
   const styles = useStyles();
+  const {screenHeight} = useScreenLayout();
+  const width = Math.min(
+    screenHeight * POSTER_SCREEN_FRACTION,
+    MAX_POSTER_WIDTH,
+  );
   return (
     <View style={styles.fan}>
       {titles.map((title, index) => {
@@ -23,7 +31,7 @@ export function PosterFan({titles}: {titles: TitleSummary[]}): ReactNode {
           <Poster
             key={title.id}
             title={title}
-            width={POSTER_WIDTH}
+            width={width}
             style={[styles.poster, placement]}
           />
         );
