@@ -18,7 +18,7 @@ const EMPTY_SECTIONS = {
 };
 
 async function scrollPage(page: Page, distance: number): Promise<void> {
-  await page.mouse.move(8, 400);
+  await page.mouse.move(160, 400);
   await page.mouse.wheel(0, distance);
   await page.evaluate(
     () => new Promise(resolve => requestIdleCallback(resolve)),
