@@ -16,6 +16,7 @@ describe.each([{}, {sort: 'newest'}, {query: 'title'}, {query: 'tilte'}])(
   'filters with %j',
   request => {
     it.each([
+      [{type: 'movie'}, {type: 'movie'}, {type: 'series'}],
       [{type: 'series'}, {type: 'series'}, {type: 'movie'}],
       [{type: 'drama'}, {type: 'series', isDrama: true}, {type: 'series'}],
       [{genre: 18}, {genreIds: [35, 18]}, {genreIds: [35]}],

@@ -25,8 +25,11 @@ import {
   type SearchRequest,
   type TitlePage,
 } from './schemas.js';
+import {listRequiredWords} from './stopWords.js';
 
 const CONFIDENT_MATCH_COUNT = 4;
+/** A query with this many words is unlikely to match a title through a typo. */
+const CONFIDENT_WORD_COUNT = 3;
 
 const cursorSchema = z.object({
   phrases: z
@@ -92,12 +95,14 @@ export async function searchTitles(
     filters,
     position,
   );
-  if (cursor || isConfident) {
+  const hasMatches = page.items.length > 0;
+  const isLongQuery = listRequiredWords(phrase).length >= CONFIDENT_WORD_COUNT;
+  if (cursor || isConfident || (hasMatches && isLongQuery)) {
     return page;
   }
   const corrections = await findCorrections(
     database,
-    page.items.length > 0 ? 'knownTitles' : 'titles',
+    hasMatches ? 'knownTitles' : 'titles',
     {phrase, filters},
   );
   if (corrections.length === 0) {
