@@ -74,6 +74,8 @@ module.exports = defineConfig([
     },
   },
   {files: ['**/*.js'], languageOptions: {globals: {__dirname: 'readonly'}}},
+  // Playwright requires a fixture's first parameter to be an object pattern.
+  {files: ['e2e/**'], rules: {'no-empty-pattern': 'off'}},
   {
     files: ['**/*.{ts,tsx}'],
     rules: {

@@ -1,7 +1,6 @@
 import type {StreamingService} from '@/services/api/generated/api';
 import {playSelectionHaptic} from '@/utils/haptics';
-import {useUser} from '../account/useAccount';
-import {useUpdateSettings} from '../account/useAccount';
+import {useUpdateSettings, useUser} from '../account/useAccount';
 
 interface OwnServices {
   ownServiceIds: string[];

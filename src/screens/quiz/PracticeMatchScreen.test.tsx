@@ -1,5 +1,4 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import type {Home} from '@/services/api/generated/api';
 import {
   createPlayHub,
   createPracticePack,

@@ -12,13 +12,11 @@ export const streamingServiceSchema = z
   .object({
     id: z.string(),
     name: z.string(),
-    nameGender: z
-      .enum(['feminine', 'masculine'])
-      .meta({
-        id: 'NameGender',
-        description:
-          'Selects the Portuguese article: "a Netflix", "o Globoplay".',
-      }),
+    nameGender: z.enum(['feminine', 'masculine']).meta({
+      id: 'NameGender',
+      description:
+        'Selects the Portuguese article: "a Netflix", "o Globoplay".',
+    }),
     logoPath: z.string().nullable(),
   })
   .meta({id: 'StreamingService'});
