@@ -20,7 +20,7 @@ const PAN_THRESHOLD = 12;
 /** To loop fewer slides, the carousel renders copies of them, which would mount a second player. */
 const MIN_LOOP_SLIDE_COUNT = 3;
 /** A release lands on the slide nearest to where its velocity leads in this time. */
-const SNAP_MOMENTUM_SECONDS = 0.2;
+const SNAP_MOMENTUM_SECONDS = 0.1;
 
 /** Leaves vertical drags to the page. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
