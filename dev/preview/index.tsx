@@ -8,6 +8,7 @@ import {createFakeAdapters} from '../adapters/createFakeAdapters';
 import {applyPreviewStyles} from './applyPreviewStyles';
 import {browserFileSharing} from './browserFileSharing';
 import {SimulatedTrailerPlayer} from './SimulatedTrailerPlayer';
+import {simulateFontScale} from './simulateFontScale';
 import {startMessagePolling} from './startMessagePolling';
 
 /** The end-to-end server has the exported preview at its root and the API under this path. */
@@ -36,4 +37,5 @@ function Preview(): ReactNode {
 Object.assign(window, {fakeAdapters: adapters});
 startMessagePolling(adapters.pushGateway);
 applyPreviewStyles();
+simulateFontScale();
 registerRootComponent(Preview);

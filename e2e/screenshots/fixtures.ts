@@ -14,6 +14,12 @@ const MESSAGES_DIRECTORY = fileURLToPath(
 );
 const SAFE_AREA_INSETS = {top: 47, bottom: 24};
 const IMAGE_FADE_MS = 300;
+const DEFAULT_BROWSER_FONT_SIZE = 16;
+
+export interface CaptureOptions {
+  /** The system text size, which the preview derives from the browser's default font size. */
+  fontScale: number;
+}
 
 export interface CaptureFixtures {
   /** Returns the app's text in the project's language, for a key such as `auth:sendCode`. */
@@ -62,11 +68,18 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-export const test = baseTest.extend<CaptureFixtures & SharingFixtures>({
-  device: async ({device, server, locale}, provide) => {
+export const test = baseTest.extend<
+  CaptureOptions & CaptureFixtures & SharingFixtures
+>({
+  fontScale: [1, {option: true}],
+  device: async ({device, server, locale, fontScale}, provide) => {
     const devTools = await device.page.context().newCDPSession(device.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: SAFE_AREA_INSETS,
+    });
+    await devTools.send('Page.enable');
+    await devTools.send('Page.setFontSizes', {
+      fontSizes: {standard: DEFAULT_BROWSER_FONT_SIZE * fontScale},
     });
     await server.database.$client.query(
       "UPDATE users SET locale = $1, theme = 'system' WHERE email = $2",

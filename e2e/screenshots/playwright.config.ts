@@ -1,10 +1,11 @@
 import {defineConfig} from '@playwright/test';
 import baseConfig from '../playwright.config.js';
+import type {CaptureOptions} from './fixtures.js';
 
 const SMALL_PHONE = {width: 320, height: 640};
 const TABLET = {width: 820, height: 1180};
 
-export default defineConfig(baseConfig, {
+export default defineConfig<CaptureOptions>(baseConfig, {
   testMatch: '*.capture.ts',
   use: {deviceScaleFactor: 1.5},
   projects: [
@@ -20,5 +21,6 @@ export default defineConfig(baseConfig, {
         deviceScaleFactor: 1,
       },
     },
+    {name: 'large-text', use: {fontScale: 2}},
   ],
 });
