@@ -21,6 +21,10 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{languageCode: 'pt'}]),
 }));
 
+// React Native's preset has a `fontScale` of 2.
+const {Dimensions} = require('react-native');
+Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1}});
+
 require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({asyncUtilTimeout: 15_000});
 

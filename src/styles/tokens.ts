@@ -98,6 +98,8 @@ export const sizes = {
 
 export const LANDSCAPE_ASPECT_RATIO = 16 / 9;
 
+export const MAX_FONT_SCALE = 2;
+
 export const fonts = {
   regular: 'Inter-Regular',
   semiBold: 'Inter-SemiBold',

@@ -1,9 +1,12 @@
 import type {ReactNode} from 'react';
 import {Text, type TextProps} from 'react-native';
 import {useColors} from '@/styles/theme';
-import {typography, type ColorName, type TextVariant} from '@/styles/tokens';
-
-const MAX_FONT_SCALE = 2;
+import {
+  MAX_FONT_SCALE,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '@/styles/tokens';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
