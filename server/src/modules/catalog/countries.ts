@@ -24,7 +24,7 @@ const FORMER_COUNTRY_NAMES: Record<string, LocalizedText> = {
 /** `Intl.DisplayNames` throws on a code of any other form. */
 const COUNTRY_CODE_PATTERN = /^[A-Z]{2}$/;
 
-const getRegionNames = memoize(
+export const getRegionNames = memoize(
   (locale: Locale) => new Intl.DisplayNames(locale, {type: 'region'}),
 );
 

@@ -8,6 +8,7 @@ import {memoizePerDatabase} from '../../../db/memoizePerDatabase.js';
 import {personSummaryColumns} from '../personSummary.js';
 import {selectJsonArray} from '../../../db/selectJsonArray.js';
 import {titleSummaryColumns, toTitleSummary} from '../titleSummary.js';
+import {localizeBirthplace} from './localizeBirthplace.js';
 import type {PersonDetails} from './schemas.js';
 
 const getPersonQuery = memoizePerDatabase(database =>
@@ -43,7 +44,7 @@ export async function getPerson(
   if (!row) {
     throw new ApiError(NOT_FOUND, `no person has the id ${personId}`);
   }
-  const {creditRows, biography, ...person} = row;
+  const {creditRows, biography, birthplace, ...person} = row;
   const roleGroups = CREDIT_ROLES.map(role => ({
     role,
     titles: creditRows
@@ -56,6 +57,7 @@ export async function getPerson(
   return {
     ...person,
     biography: biography?.[locale] || null,
+    birthplace: birthplace && localizeBirthplace(birthplace, locale),
     filmography: sortBy(roleGroups, [group => -group.titles.length]),
   };
 }

@@ -28,6 +28,22 @@ describe('GET /people/:id', () => {
     expect(await getPerson(personId)).toMatchObject({biography: 'Atriz.'});
   });
 
+  it.each([
+    ['Recife, Pernambuco, Brazil', 'Recife, Pernambuco, Brasil'],
+    ['Cincinnati, Ohio, USA', 'Cincinnati, Ohio, Estados Unidos'],
+    ['Moscow,Russia ', 'Moscow,Rússia'],
+    ['South Korea', 'Coreia do Sul'],
+    ['Los Angeles, CA', 'Los Angeles, CA'],
+    [null, null],
+  ])(
+    'returns the birthplace %j as %j in Portuguese',
+    async (stored, expected) => {
+      const personId = await insertPerson(database, {birthplace: stored});
+
+      expect(await getPerson(personId)).toMatchObject({birthplace: expected});
+    },
+  );
+
   it('groups the filmography by role and sorts it by year', async () => {
     const personId = await insertPerson(database);
     await insertCreditedTitle(personId, 'cast', {year: 2005});
