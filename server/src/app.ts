@@ -6,6 +6,7 @@ import type {AppContext} from './context.js';
 import {ApiError} from './http/apiError.js';
 import {NOT_FOUND} from './http/commonErrors.js';
 import {createErrorHandler} from './http/errorHandler.js';
+import {createLoadShedding} from './http/loadShedding.js';
 import {routes} from './routes.js';
 
 export function createApp(context: AppContext): Express {
@@ -31,6 +32,7 @@ export function createApp(context: AppContext): Express {
       },
     }),
   );
+  app.use(createLoadShedding(context.database));
   for (const {contract, createHandlers} of routes) {
     app[contract.method](contract.path, ...createHandlers(context));
   }

@@ -59,3 +59,13 @@ export const INTERNAL_ERROR: ErrorDefinition = {
     es: 'Algo salió mal de nuestro lado. Inténtalo de nuevo en un momento.',
   },
 };
+
+export const SERVER_OVERLOADED: ErrorDefinition = {
+  status: 503,
+  code: 'server_overloaded',
+  message: {
+    pt: 'Estamos com muitos acessos agora. Tente de novo em instantes.',
+    en: 'We are very busy right now. Try again in a moment.',
+    es: 'Tenemos muchas visitas ahora. Inténtalo de nuevo en un momento.',
+  },
+};
