@@ -1,1 +1,3 @@
-<resources/>
+<resources>
+  <string name="widget_watchlist_description">Tu lista y los estrenos de la semana</string>
+</resources>
