@@ -99,6 +99,8 @@ export const sizes = {
 export const LANDSCAPE_ASPECT_RATIO = 16 / 9;
 
 export const MAX_FONT_SCALE = 2;
+/** For text in a bar that stays on screen or cannot wrap. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 
 export const fonts = {
   regular: 'Inter-Regular',

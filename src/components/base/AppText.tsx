@@ -8,6 +8,12 @@ import {
   type TextVariant,
 } from '@/styles/tokens';
 
+/** Headings grow less, as the system's own do, so that a long word fits a phone's width. */
+const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  headline: 1.65,
+};
+
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -24,7 +30,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '@/styles/theme';
-import {radii, sizes, spacing} from '@/styles/tokens';
+import {MAX_BAR_FONT_SCALE, radii, sizes, spacing} from '@/styles/tokens';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
@@ -41,6 +41,7 @@ export function SegmentedControl<Value extends string>({
                 color={isSelected ? 'background' : 'text'}
                 align="center"
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 adjustsFontSizeToFit>
                 {label}
               </AppText>
@@ -69,6 +70,7 @@ const useStyles = createThemedStyles(colors => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },

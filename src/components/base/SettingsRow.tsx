@@ -1,8 +1,9 @@
 import {AltArrowRightIcon} from '@solar-icons/react-native/linear/alt-arrow-right';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useColors} from '@/styles/theme';
-import type {ColorName} from '@/styles/tokens';
+import {spacing, type ColorName} from '@/styles/tokens';
 import {playSelectionHaptic} from '@/utils/haptics';
 import {AppText} from './AppText';
 import type {IconComponent} from './IconComponent';
@@ -20,6 +21,7 @@ interface RowContentProps {
   isDestructive?: boolean;
 }
 
+/** With large text, the value goes under the label and the description takes the row's full width. */
 function RowContent({
   icon,
   iconColor = 'accent',
@@ -27,29 +29,39 @@ function RowContent({
   description,
   value,
   isDestructive,
-}: RowContentProps): ReactNode {
+  trailing,
+}: RowContentProps & {trailing?: ReactNode}): ReactNode {
+  const {isLargeText} = useScreenLayout();
+  const descriptionText = description !== undefined && (
+    <AppText variant="caption" color="secondaryText">
+      {description}
+    </AppText>
+  );
+  const valueText = value !== undefined && (
+    <AppText color="secondaryText" style={!isLargeText && styles.inlineValue}>
+      {value}
+    </AppText>
+  );
   return (
     <>
-      <IconTile
-        icon={icon}
-        iconColor={isDestructive ? 'error' : iconColor}
-        size={36}
-      />
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
-          {label}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="secondaryText">
-            {description}
+      <View style={styles.line}>
+        <IconTile
+          icon={icon}
+          iconColor={isDestructive ? 'error' : iconColor}
+          size={36}
+        />
+        <View style={styles.texts}>
+          <AppText
+            variant="bodyStrong"
+            color={isDestructive ? 'error' : 'text'}>
+            {label}
           </AppText>
-        )}
+          {isLargeText ? valueText : descriptionText}
+        </View>
+        {!isLargeText && valueText}
+        {trailing}
       </View>
-      {value !== undefined && (
-        <AppText color="secondaryText" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {isLargeText && descriptionText}
     </>
   );
 }
@@ -80,8 +92,10 @@ export function SettingsRow({
       accessibilityHint={content.description}
       onPress={() => onPress()}
       style={styles.row}>
-      <RowContent {...content} />
-      <AltArrowRightIcon size={18} color={colors.secondaryText} />
+      <RowContent
+        {...content}
+        trailing={<AltArrowRightIcon size={18} color={colors.secondaryText} />}
+      />
     </Touchable>
   );
 }
@@ -109,20 +123,14 @@ export function SettingsSwitchRow({
       accessibilityHint={content.description}
       onPress={toggleSwitch}
       style={styles.row}>
-      <RowContent {...content} />
-      <SwitchIndicator isOn={isOn} />
+      <RowContent {...content} trailing={<SwitchIndicator isOn={isOn} />} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 12,
-  },
+  row: {gap: spacing.xs, paddingHorizontal: 14, paddingVertical: 12},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 12},
   texts: {flex: 1},
-  value: {maxWidth: '45%'},
+  inlineValue: {maxWidth: '45%', textAlign: 'right'},
 });

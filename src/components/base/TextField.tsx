@@ -1,7 +1,14 @@
 import {useState, type ComponentRef, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {createThemedStyles, useColors, useThemeName} from '@/styles/theme';
-import {fonts, radii, sizes, spacing, typography} from '@/styles/tokens';
+import {
+  fonts,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '@/styles/tokens';
 import {AppText} from './AppText';
 import type {IconComponent} from './IconComponent';
 
@@ -40,6 +47,7 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.violet}
           keyboardAppearance={themeName}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}

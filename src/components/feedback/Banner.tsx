@@ -1,10 +1,13 @@
 import {DangerCircleIcon} from '@solar-icons/react-native/linear/danger-circle';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {sizes, spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import {Touchable} from '../base/Touchable';
+
+const MESSAGE_PADDING = 11;
 
 interface BannerProps {
   message: string;
@@ -15,20 +18,23 @@ interface BannerProps {
 export function Banner({message, action}: BannerProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const {isLargeText} = useScreenLayout();
   return (
     <View aria-live="polite" style={styles.banner}>
       <DangerCircleIcon size={18} color={colors.warning} />
-      <AppText variant="captionStrong" color="warning" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable
-          label={action.label}
-          onPress={() => action.onPress()}
-          style={styles.action}>
-          <AppText variant="captionStrong">{action.label}</AppText>
-        </Touchable>
-      )}
+      <View style={[styles.content, !isLargeText && styles.inlineContent]}>
+        <AppText variant="captionStrong" color="warning" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => action.onPress()}
+            style={[styles.action, isLargeText && styles.stackedAction]}>
+            <AppText variant="captionStrong">{action.label}</AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -46,6 +52,9 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.track,
     backgroundColor: colors.raisedSurface,
   },
-  message: {flex: 1, paddingVertical: 11},
+  content: {flex: 1},
+  inlineContent: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  message: {flexGrow: 1, flexShrink: 1, paddingVertical: MESSAGE_PADDING},
   action: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+  stackedAction: {marginTop: -MESSAGE_PADDING, marginBottom: spacing.xs},
 }));

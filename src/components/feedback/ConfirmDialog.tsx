@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, ScrollView, View} from 'react-native';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, sizes, spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
@@ -38,6 +39,7 @@ export function ConfirmDialog({
   const {t} = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const {topPadding} = useScreenLayout();
   return (
     <Modal
       visible={isOpen}
@@ -49,7 +51,7 @@ export function ConfirmDialog({
       onRequestClose={() => onCancel()}>
       <ScrollView
         style={styles.scrim}
-        contentContainerStyle={styles.centered}
+        contentContainerStyle={[styles.centered, {paddingVertical: topPadding}]}
         alwaysBounceVertical={false}>
         <Card style={styles.dialog}>
           <View style={styles.iconCircle}>
@@ -97,7 +99,7 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
   },
   dialog: {
     width: '100%',

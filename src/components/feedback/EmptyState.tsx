@@ -7,8 +7,7 @@ import {AppText} from '../base/AppText';
 import {Glow} from '../base/Glow';
 import type {IconComponent} from '../base/IconComponent';
 
-/** On a shorter screen, the full illustration pushes the action under the tab bar. */
-const MIN_FULL_SIZE_SCREEN_HEIGHT = 700;
+const MAX_TEXT_WIDTH = {phone: 300, tablet: 400};
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -27,13 +26,20 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const isCompact =
-    useScreenLayout().screenHeight < MIN_FULL_SIZE_SCREEN_HEIGHT;
+  const {isTablet, isShortScreen, isLargeText, fontScale} = useScreenLayout();
+  const isCompact = isShortScreen || isLargeText;
+  const textStyle = {
+    maxWidth: MAX_TEXT_WIDTH[isTablet ? 'tablet' : 'phone'] * fontScale,
+  };
   return (
     <View style={styles.container}>
       <View
         aria-hidden
-        style={[styles.illustration, isCompact && styles.compactIllustration]}>
+        style={[
+          styles.illustration,
+          isTablet && !isCompact && styles.tabletIllustration,
+          isCompact && styles.compactIllustration,
+        ]}>
         <View style={[styles.poster, styles.leftPoster]} />
         <View style={[styles.poster, styles.rightPoster]} />
         <Glow color={colors.violet} opacity={0.45} style={styles.glow} />
@@ -41,11 +47,14 @@ export function EmptyState({
           <Icon size={42} color={colors.accent} />
         </View>
       </View>
-      <AppText variant="section" align="center" style={styles.text}>
+      <AppText
+        variant={isTablet ? 'headline' : 'section'}
+        align="center"
+        style={textStyle}>
         {message}
       </AppText>
       {caption !== undefined && (
-        <AppText color="secondaryText" align="center" style={styles.text}>
+        <AppText color="secondaryText" align="center" style={textStyle}>
           {caption}
         </AppText>
       )}
@@ -69,6 +78,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  tabletIllustration: {marginVertical: spacing.xl, transform: [{scale: 1.35}]},
   compactIllustration: {
     marginTop: -52,
     marginBottom: -30,
@@ -97,6 +107,5 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     backgroundColor: colors.raisedSurface,
   },
-  text: {maxWidth: 300},
   actions: {alignItems: 'center', gap: spacing.xs, marginTop: spacing.sm},
 }));

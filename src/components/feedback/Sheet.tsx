@@ -11,8 +11,9 @@ import {View} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles} from '@/styles/theme';
-import {radii, sizes, spacing} from '@/styles/tokens';
+import {MAX_BAR_FONT_SCALE, radii, sizes, spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import {IconButton} from '../base/IconButton';
 
@@ -22,7 +23,7 @@ const HANDLE_AND_HEADER_HEIGHT = 78;
 export interface SheetProps {
   isOpen: boolean;
   heading: string;
-  /** The sheet shrinks to fit a small screen or the keyboard, so the content must scroll. */
+  /** At the default text size. The sheet shrinks to fit a small screen or the keyboard, so the content must scroll. */
   contentHeight: number;
   /** When false, only the close button and Android's back button call `onClose`. */
   isDismissible?: boolean;
@@ -41,6 +42,9 @@ export function Sheet({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {fontScale} = useScreenLayout();
+  // About half of a sheet's height is text.
+  const scaledHeight = (contentHeight * (1 + fontScale)) / 2;
   const slideDurationMs = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
   const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
 
@@ -56,7 +60,7 @@ export function Sheet({
     if (isOpen) {
       sheetRef.current?.open();
     }
-  }, [isOpen, contentHeight]);
+  }, [isOpen, scaledHeight]);
 
   // After a drag, RBSheet calls the `onClose` of its first render.
   const onDismissRef = useRef<() => void>(undefined);
@@ -68,7 +72,7 @@ export function Sheet({
   return (
     <RBSheet
       ref={sheetRef}
-      height={HANDLE_AND_HEADER_HEIGHT + contentHeight + insets.bottom}
+      height={HANDLE_AND_HEADER_HEIGHT + scaledHeight + insets.bottom}
       openDuration={slideDurationMs}
       closeDuration={slideDurationMs}
       draggable={isDismissible}
@@ -90,7 +94,8 @@ export function Sheet({
         <AppText
           role="heading"
           variant="section"
-          numberOfLines={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.heading}>
           {heading}
         </AppText>

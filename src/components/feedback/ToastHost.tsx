@@ -26,6 +26,7 @@ function ToastRow({toast}: {toast: Toast}): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const {isLargeText} = useScreenLayout();
   const dispatch = useAppDispatch();
   const enqueueWrite = useEnqueueWrite();
   const {id, message, tone, undoWrite} = toast;
@@ -45,7 +46,10 @@ function ToastRow({toast}: {toast: Toast}): ReactNode {
       entering={FadeInDown}
       style={[styles.toast, !undoWrite && styles.passThrough]}>
       <Icon size={22} color={colors[color]} />
-      <AppText variant="captionStrong" numberOfLines={3} style={styles.message}>
+      <AppText
+        variant="captionStrong"
+        numberOfLines={3}
+        style={[styles.message, isLargeText && styles.fullWidthMessage]}>
         {message}
       </AppText>
       {undoWrite && (
@@ -88,7 +92,10 @@ const useStyles = createThemedStyles(colors => ({
   },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     width: '100%',
     maxWidth: sizes.maxDialogWidth,
     minHeight: 52,
@@ -101,4 +108,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   passThrough: {pointerEvents: 'none'},
   message: {flex: 1, paddingHorizontal: 12, paddingVertical: spacing.sm},
+  fullWidthMessage: {minWidth: '85%'},
 }));

@@ -7,7 +7,7 @@ import Animated, {FadeIn} from 'react-native-reanimated';
 import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {applyOpacity} from '@/styles/colorUtils';
 import {useColors} from '@/styles/theme';
-import {sizes, spacing} from '@/styles/tokens';
+import {MAX_BAR_FONT_SCALE, sizes, spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import {GlassFill} from '../base/GlassFill';
 import {IconButton} from '../base/IconButton';
@@ -25,7 +25,7 @@ export function DetailHeader({
 }: DetailHeaderProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {topPadding} = useScreenLayout();
+  const {isLargeText, topPadding} = useScreenLayout();
   return (
     <View style={[styles.header, {paddingTop: topPadding}]}>
       <IconButton
@@ -38,7 +38,8 @@ export function DetailHeader({
           role="heading"
           variant="section"
           align="center"
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.heading}>
           {heading}
         </AppText>

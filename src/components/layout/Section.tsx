@@ -26,14 +26,16 @@ export function SectionHeader({
   const colors = useColors();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="section" style={styles.heading}>
-        {heading}
-      </AppText>
-      {caption !== undefined && (
-        <AppText variant="caption" color="secondaryText">
-          {caption}
+      <View style={styles.texts}>
+        <AppText role="heading" variant="section" style={styles.heading}>
+          {heading}
         </AppText>
-      )}
+        {caption !== undefined && (
+          <AppText variant="caption" color="secondaryText">
+            {caption}
+          </AppText>
+        )}
+      </View>
       {onSeeAll && (
         <Touchable
           label={t('seeAll', {heading})}
@@ -70,7 +72,14 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.gutter,
   },
-  heading: {flex: 1},
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  heading: {flexGrow: 1, flexShrink: 1},
   chevron: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -7,6 +7,7 @@ import {
 import {MAX_FONT_SCALE, sizes, spacing} from '@/styles/tokens';
 
 const MIN_TABLET_WIDTH = 600;
+const MIN_REGULAR_HEIGHT = 700;
 const MIN_LARGE_FONT_SCALE = 1.3;
 
 export const HasTabBarContext = createContext(false);
@@ -16,6 +17,8 @@ interface ScreenLayout {
   contentWidth: number;
   screenHeight: number;
   isTablet: boolean;
+  /** True when a full-size illustration would push a screen's action under the tab bar. */
+  isShortScreen: boolean;
   /** The system text size, from 1 to `MAX_FONT_SCALE`. */
   fontScale: number;
   /** True when text is too large to share a phone's row with an image or another text. */
@@ -36,6 +39,7 @@ export function useScreenLayout(): ScreenLayout {
     contentWidth: Math.min(frame.width, sizes.maxContentWidth),
     screenHeight: frame.height,
     isTablet: frame.width >= MIN_TABLET_WIDTH,
+    isShortScreen: frame.height < MIN_REGULAR_HEIGHT,
     fontScale,
     isLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
     topPadding: Math.max(insets.top + spacing.sm, spacing.md),
