@@ -12,6 +12,8 @@ import {routes} from './routes.js';
 export function createApp(context: AppContext): Express {
   const app = express();
   app.set('trust proxy', context.trustedProxyCount);
+  // No response is cached, so hashing each one for an ETag would be wasted.
+  app.set('etag', false);
   app.use(helmet());
   app.use(compression());
   // A phone's HTTP cache would keep an account's responses after sign-out, and iOS can reuse them unchecked.
