@@ -1,5 +1,6 @@
 import type {Database} from '../../server/src/db/database.js';
 import {indexTitles} from '../../server/src/modules/search/indexTitles.js';
+import {refreshSearchIndex} from '../../server/src/modules/search/memory-index/searchIndex.js';
 import {
   insertCredit,
   insertPerson,
@@ -57,6 +58,7 @@ async function insertProlificPerson(database: Database) {
   );
   await setOffers(database, titleIds[0], ['cinemateca']);
   await indexTitles(database, titleIds.slice(0, 9));
+  await refreshSearchIndex(database);
   return personId;
 }
 

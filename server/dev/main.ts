@@ -4,6 +4,7 @@ import {connectDatabase} from '../src/db/database.js';
 import {migrateDatabase} from '../src/db/migrateDatabase.js';
 import {startHttpServer} from '../src/http/startHttpServer.js';
 import {createLogger} from '../src/logger.js';
+import {startSearchIndexRefresh} from '../src/modules/search/memory-index/startSearchIndexRefresh.js';
 import {systemClock} from '../src/time/clock.js';
 import {createDevApp, createDevContext} from './createDevApp.js';
 import {DEMO_CODE, DEMO_EMAIL} from './demo/demoLogin.js';
@@ -34,12 +35,13 @@ console.log('Loading the sample data…');
 await migrateDatabase(database);
 await seedSampleCatalog(context);
 await seedDemoData(context);
+const searchIndexRefresh = await startSearchIndexRefresh(context);
 
 const server = await startHttpServer(createDevApp(context), HOST, PORT).catch(
   exitWithMessage,
 );
 closeWithGrace({delay: 2000}, async () => {
-  await server.close();
+  await Promise.all([server.close(), searchIndexRefresh.stop()]);
   await database.$client.end();
 });
 

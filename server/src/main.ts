@@ -7,6 +7,7 @@ import {startExpressServer} from './http/startExpressServer.js';
 import {startScheduler} from './jobs/startScheduler.js';
 import {createLogger} from './logger.js';
 import {createSmtpMailer} from './mail/mailer.js';
+import {startSearchIndexRefresh} from './modules/search/memory-index/startSearchIndexRefresh.js';
 import {systemClock} from './time/clock.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -24,6 +25,7 @@ const app = createApp({
   imageBaseUrl: config.TMDB_IMAGE_URL,
   trustedProxyCount: config.TRUSTED_PROXY_COUNT,
 });
+const searchIndexRefresh = await startSearchIndexRefresh({database, logger});
 const scheduler = await startScheduler(config.DATABASE_URL, {
   database,
   logger,
@@ -35,6 +37,10 @@ logger.info({url: server.url}, 'server listening');
 
 closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS, logger}, async ({err, signal}) => {
   logger.info({err, signal}, 'server shutting down');
-  await Promise.all([server.close(), scheduler.stop()]);
+  await Promise.all([
+    server.close(),
+    scheduler.stop(),
+    searchIndexRefresh.stop(),
+  ]);
   await database.$client.end();
 });

@@ -9,6 +9,7 @@ import type {AppContext} from '../src/context.js';
 import {startHttpServer} from '../src/http/startHttpServer.js';
 import {runJob} from '../src/jobs/runJob.js';
 import {createLogger} from '../src/logger.js';
+import {refreshSearchIndex} from '../src/modules/search/memory-index/searchIndex.js';
 import {createAbsentSources} from './absentSources.js';
 import {createTestDatabase} from './testDatabase.js';
 
@@ -35,6 +36,7 @@ export async function startE2eServer(
     mailer: createRecordingMailer(),
     logger: createLogger('error'),
   });
+  await refreshSearchIndex(database);
   const server = await startHttpServer(
     express()
       .use('/api', createDevApp(context))

@@ -1,5 +1,6 @@
 import type {Database} from '../src/db/database.js';
 import {indexTitles} from '../src/modules/search/indexTitles.js';
+import {refreshSearchIndex} from '../src/modules/search/memory-index/searchIndex.js';
 import type {
   SearchRequest,
   SearchResults,
@@ -14,15 +15,17 @@ export async function insertIndexedTitle(
 ): Promise<string> {
   const titleId = await insertTitle(database, overrides);
   await indexTitles(database, [titleId]);
+  await refreshSearchIndex(database);
   return titleId;
 }
 
-/** Returns every page of `GET /search`. */
+/** Returns every page of `GET /search`, from a current index. */
 export async function requestSearchPages(
   server: TestServer,
   request: SearchRequest,
   locale = 'pt',
 ): Promise<SearchResults[]> {
+  await refreshSearchIndex(server.database);
   const {api} = await server.signIn();
   const pages: SearchResults[] = [];
   do {

@@ -16,6 +16,7 @@ import {createLogger} from '../src/logger.js';
 import {findOrCreateUser} from '../src/modules/account/findOrCreateUser.js';
 import {createSession} from '../src/modules/auth/createSession.js';
 import {invalidateCatalogCache} from '../src/modules/catalog/catalogCache.js';
+import {refreshSearchIndex} from '../src/modules/search/memory-index/searchIndex.js';
 import {createAbsentSources} from './absentSources.js';
 import {resetIdSequence} from './idSequence.js';
 import {createTestDatabase, deleteAllRows} from './testDatabase.js';
@@ -60,6 +61,7 @@ export async function setUpTestServer(
   beforeEach(async () => {
     await deleteAllRows(database);
     invalidateCatalogCache(database);
+    await refreshSearchIndex(database);
     context.clock.setTime(TEST_START_TIME);
     context.mailer.sentMails.length = 0;
   });

@@ -1,7 +1,8 @@
 import {compact, keyBy} from 'es-toolkit';
 import {z} from 'zod';
-import {equalsAny} from '../../db/bulkQueries.js';
-import type {Queryable} from '../../db/database.js';
+import type {Database} from '../../db/database.js';
+import {equalsAnyPlaceholder} from '../../db/equalsAnyPlaceholder.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {TITLE_TYPES, titles, type TitleRow} from '../../db/schema/catalog.js';
 import type {Locale} from '../../i18n/locale.js';
 
@@ -45,19 +46,24 @@ export function toTitleSummary(
   return {...row, name: row.name[locale]};
 }
 
+const getSummaryQuery = memoizePerDatabase(database =>
+  database
+    .select(titleSummaryColumns)
+    .from(titles)
+    .where(equalsAnyPlaceholder(titles.id, 'titleIds'))
+    .prepare('read_title_summaries'),
+);
+
 /** Returns summaries in the order of `titleIds`, omitting unknown ids. */
 export async function getTitleSummaries(
-  database: Queryable,
+  database: Database,
   titleIds: string[],
   locale: Locale,
 ): Promise<TitleSummary[]> {
   if (titleIds.length === 0) {
     return [];
   }
-  const rows = await database
-    .select(titleSummaryColumns)
-    .from(titles)
-    .where(equalsAny(titles.id, titleIds));
+  const rows = await getSummaryQuery(database).execute({titleIds});
   const rowsById = keyBy(rows, row => row.id);
   return compact(titleIds.map(id => rowsById[id])).map(row =>
     toTitleSummary(row, locale),

@@ -1,7 +1,7 @@
 import {and, isNull, or} from 'drizzle-orm';
 import {chunk, compact, groupBy, partition, sortBy} from 'es-toolkit';
 import {equalsAny} from '../../db/bulkQueries.js';
-import type {Queryable} from '../../db/database.js';
+import type {Database} from '../../db/database.js';
 import {titles} from '../../db/schema/catalog.js';
 import {
   findTitlesByNames,
@@ -27,7 +27,7 @@ function getOnlyId(candidates: {id: string}[] = []): string | undefined {
 }
 
 async function matchByIds(
-  database: Queryable,
+  database: Database,
   groups: RowGroup[],
 ): Promise<GroupMatch[]> {
   const knownTitles = await database
@@ -85,7 +85,7 @@ function selectOnlyNamesake(
 }
 
 async function matchByNames(
-  database: Queryable,
+  database: Database,
   groups: RowGroup[],
 ): Promise<GroupMatch[]> {
   const titlesByName = new Map<string, NamedTitle[]>();
@@ -114,7 +114,7 @@ async function matchByNames(
 
 /** A row's IMDb id matched no title, so a title that has an IMDb id is a different one. */
 async function rejectImdbConflicts(
-  database: Queryable,
+  database: Database,
   nameMatches: GroupMatch[],
 ): Promise<GroupMatch[]> {
   const titleIds = compact(
@@ -134,7 +134,7 @@ async function rejectImdbConflicts(
 
 /** Matches by id, else by name and year. It never chooses between namesakes. */
 export async function matchGroups(
-  database: Queryable,
+  database: Database,
   groups: RowGroup[],
 ): Promise<GroupMatch[]> {
   const [idMatches, remainingMatches] = partition(

@@ -24,7 +24,7 @@ import {
   type SearchRequest,
   type TitlePage,
 } from './schemas.js';
-import {toFilterTokenGroups} from './tokens.js';
+import {toFilterTokenGroups} from './filterTokens.js';
 
 const cursorSchema = z.object({lastKey: userTextSchema});
 

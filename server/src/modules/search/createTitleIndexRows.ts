@@ -1,9 +1,9 @@
 import {uniq} from 'es-toolkit';
 import type {TitleRow} from '../../db/schema/catalog.js';
 import type {browseEntries, titleDocuments} from '../../db/schema/search.js';
-import {createDocument} from './createDocument.js';
+import {toFilterTokens} from './filterTokens.js';
 import {normalizeName} from './normalizeName.js';
-import {toFilterTokens} from './tokens.js';
+import {joinSpellings} from './spellings.js';
 
 /**
  * Fame is measured in movie votes. Popularity lifts a new title that has no
@@ -80,7 +80,7 @@ export function createTitleIndexRows(source: TitleSource): TitleIndexRows {
   const toNameKey = (text: string): string =>
     `${normalizeName(text).slice(0, NAME_KEY_LENGTH).toWellFormed()}  ${id}`;
   return {
-    document: {id, ...createDocument(uniq(names), fame, filterTokens)},
+    document: {id, fame, names: joinSpellings(uniq(names))},
     browseEntry: {
       id,
       filterTokens,

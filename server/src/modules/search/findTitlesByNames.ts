@@ -1,18 +1,30 @@
-import {eq, sql} from 'drizzle-orm';
-import {groupBy, uniq} from 'es-toolkit';
-import type {Queryable} from '../../db/database.js';
+import {compact, keyBy} from 'es-toolkit';
+import type {Database} from '../../db/database.js';
+import {equalsAnyPlaceholder} from '../../db/equalsAnyPlaceholder.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {titles, type TitleRow} from '../../db/schema/catalog.js';
-import {titleDocuments} from '../../db/schema/search.js';
+import {findWholeNamePostings} from './memory-index/documentIndex.js';
+import {getSearchIndex} from './memory-index/searchIndex.js';
 import {normalizeName} from './normalizeName.js';
-import {selectWholeNameDocuments} from './selectDocuments.js';
-import {quoteToken, toNameToken} from './tokens.js';
 
 const MAX_TITLES_PER_NAME = 200;
 
 export type NamedTitle = Pick<TitleRow, 'id' | 'type' | 'year'>;
 
-function toNameQuery(name: string): string {
-  return quoteToken(toNameToken(normalizeName(name)));
+const getTitleQuery = memoizePerDatabase(database =>
+  database
+    .select({id: titles.id, type: titles.type, year: titles.year})
+    .from(titles)
+    .where(equalsAnyPlaceholder(titles.id, 'titleIds'))
+    .prepare('read_named_titles'),
+);
+
+function findTitleIds(database: Database, name: string): string[] {
+  const index = getSearchIndex(database).titles;
+  const positions = findWholeNamePostings(index, normalizeName(name));
+  return [...positions.subarray(0, MAX_TITLES_PER_NAME)].map(
+    position => index.getDocument(position).id,
+  );
 }
 
 /**
@@ -20,29 +32,21 @@ function toNameQuery(name: string): string {
  * most famous first. Accents, case, punctuation and spacing are ignored.
  */
 export async function findTitlesByNames(
-  database: Queryable,
+  database: Database,
   names: string[],
 ): Promise<Map<string, NamedTitle[]>> {
-  const nameQueries = uniq(names.map(toNameQuery));
-  const matches = selectWholeNameDocuments(titleDocuments, {
-    query: sql`name_query::tsquery`,
-    limit: MAX_TITLES_PER_NAME,
+  const matches = names.map(name => ({
+    name,
+    titleIds: findTitleIds(database, name),
+  }));
+  const rows = await getTitleQuery(database).execute({
+    titleIds: matches.flatMap(match => match.titleIds),
   });
-  const rows = await database
-    .select({
-      nameQuery: sql<string>`name_query`,
-      title: {id: titles.id, type: titles.type, year: titles.year},
-    })
-    .from(
-      sql`unnest(${sql.param(nameQueries)}::text[]) AS name_query CROSS JOIN LATERAL ${matches} AS document`,
-    )
-    .innerJoin(titles, eq(titles.id, sql`document.id`))
-    .orderBy(sql`document.fame DESC`, titles.id);
-  const rowsByQuery = groupBy(rows, row => row.nameQuery);
+  const titlesById = keyBy(rows, row => row.id);
   return new Map(
-    names.map(name => [
+    matches.map(({name, titleIds}) => [
       name,
-      rowsByQuery[toNameQuery(name)]?.map(row => row.title) ?? [],
+      compact(titleIds.map(id => titlesById[id])),
     ]),
   );
 }

@@ -3,8 +3,8 @@ import {equalsAny, upsertRows} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
 import {credits, people, titles} from '../../db/schema/catalog.js';
 import {personDocuments} from '../../db/schema/search.js';
-import {createDocument} from './createDocument.js';
-import {normalizeName} from './normalizeName.js';
+import {updateSearchRevision} from './searchRevision.js';
+import {joinSpellings} from './spellings.js';
 
 const FAME_PER_POPULARITY = 100;
 const MIN_PERSON_POPULARITY = 1;
@@ -38,10 +38,8 @@ export async function indexPeople(
       id: people.id,
       name: people.name,
       fame: sql<number>`round(${people.popularity} * ${FAME_PER_POPULARITY})`,
-      indexed: {fame: personDocuments.fame, names: personDocuments.names},
     })
     .from(people)
-    .leftJoin(personDocuments, eq(personDocuments.id, people.id))
     .where(
       and(
         equalsAny(people.id, personIds),
@@ -50,13 +48,11 @@ export async function indexPeople(
     )
     // Concurrent calls lock rows in the same order, so they cannot deadlock.
     .orderBy(people.id);
-  // A person is passed once for each of their titles, so most are already current.
-  const documents = rows
-    .filter(
-      ({name, fame, indexed}) =>
-        indexed?.fame !== fame ||
-        !indexed.names.startsWith(`| ${normalizeName(name)} |`),
-    )
-    .map(({id, name, fame}) => ({id, ...createDocument([name], fame)}));
+  const documents = rows.map(({id, name, fame}) => ({
+    id,
+    fame,
+    names: joinSpellings([name]),
+  }));
   await upsertRows(database, personDocuments, [personDocuments.id], documents);
+  await updateSearchRevision(database);
 }

@@ -5,6 +5,7 @@ import type {Queryable} from '../../db/database.js';
 import {offers, titleDetails, titles} from '../../db/schema/catalog.js';
 import {browseEntries, titleDocuments} from '../../db/schema/search.js';
 import {createTitleIndexRows} from './createTitleIndexRows.js';
+import {updateSearchRevision} from './searchRevision.js';
 
 /** Call after a title, its offers or its `deletedAt` change. */
 export async function indexTitles(
@@ -51,4 +52,5 @@ export async function indexTitles(
       await database.delete(table).where(equalsAny(table.id, deletedIds));
     }
   }
+  await updateSearchRevision(database);
 }

@@ -1,13 +1,12 @@
 import type {Database} from '../../db/database.js';
 import type {Locale} from '../../i18n/locale.js';
-import {findCorrections} from './findCorrections.js';
 import {normalizeName} from './normalizeName.js';
 import {promoteFranchisePart} from './promoteFranchisePart.js';
 import type {SearchRequest, SearchResults} from './schemas.js';
-import {searchPeople} from './searchPeople.js';
+import {searchMisspelledPeople, searchPeople} from './searchPeople.js';
 import {searchTitles} from './searchTitles.js';
 import {isStopWord} from './stopWords.js';
-import {toFilterTokens} from './tokens.js';
+import {toFilterTokens} from './filterTokens.js';
 
 /** With no match, tries a misspelled person's name, and then the query without its last word. */
 export async function searchCatalog(
@@ -22,17 +21,14 @@ export async function searchCatalog(
 
   const [page, people] = await Promise.all([
     searchTitles(database, locale, request),
-    includesPeople ? searchPeople(database, [phrase]) : [],
+    includesPeople ? searchPeople(database, phrase) : [],
   ]);
   if (cursor || page.items.length > 0 || people.length > 0) {
     return {...page, people};
   }
 
   const similarPeople = includesPeople
-    ? await searchPeople(
-        database,
-        await findCorrections(database, 'people', {phrase}),
-      )
+    ? await searchMisspelledPeople(database, phrase)
     : [];
   const leadingWords = phrase.split(' ');
   const droppedWord = leadingWords.pop() ?? '';

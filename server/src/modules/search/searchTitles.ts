@@ -1,35 +1,26 @@
-import {eq, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Database} from '../../db/database.js';
-import {titles} from '../../db/schema/catalog.js';
-import {titleDocuments} from '../../db/schema/search.js';
 import type {Locale} from '../../i18n/locale.js';
-import {titleSummaryColumns, toTitleSummary} from '../catalog/titleSummary.js';
+import {getTitleSummaries} from '../catalog/titleSummary.js';
 import {browseTitles} from './browseTitles.js';
 import {decodeCursor, encodeCursor} from './cursor.js';
+import {filterIndex, type FilteredIndex} from './matching/filterIndex.js';
 import {
   findCorrections,
-  KNOWN_TITLE_MIN_FAME,
   MAX_CORRECTION_COUNT,
-} from './findCorrections.js';
+} from './matching/findCorrections.js';
+import {rankDocuments, type RankedPage} from './matching/rankDocuments.js';
+import type {SearchDocument} from './memory-index/createDocumentStore.js';
+import {getSearchIndex} from './memory-index/searchIndex.js';
 import {normalizeName} from './normalizeName.js';
-import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
-import {
-  createRankingParameters,
-  rankDocuments,
-  RANKING_ORDER,
-} from './rankDocuments.js';
-import {
-  PAGE_SIZE,
-  type SearchFilters,
-  type SearchRequest,
-  type TitlePage,
-} from './schemas.js';
+import {PAGE_SIZE, type SearchRequest, type TitlePage} from './schemas.js';
 import {listRequiredWords} from './stopWords.js';
 
 const CONFIDENT_MATCH_COUNT = 4;
 /** A query with this many words is unlikely to match a title through a typo. */
 const CONFIDENT_WORD_COUNT = 3;
+/** A query whose few matches are all below this fame may be a typo for a title above it. */
+const KNOWN_TITLE_MIN_FAME = 100;
 
 const cursorSchema = z.object({
   phrases: z
@@ -39,38 +30,44 @@ const cursorSchema = z.object({
   offset: z.int().min(0).max(10_000_000).multipleOf(PAGE_SIZE),
 });
 
-const getStatement = memoizePerDatabase(database =>
-  database
-    .select({title: titleSummaryColumns, fame: sql<number>`ranked.fame`})
-    .from(rankDocuments(titleDocuments))
-    .innerJoin(titles, eq(titles.id, sql`ranked.id`))
-    .orderBy(RANKING_ORDER)
-    .prepare('search_titles'),
-);
+type PagePosition = z.infer<typeof cursorSchema>;
+type RankedTitles = RankedPage<string> & PagePosition;
 
-async function findPage(
-  database: Database,
-  locale: Locale,
-  filters: SearchFilters,
-  {phrases, offset}: z.infer<typeof cursorSchema>,
-): Promise<{page: TitlePage; isConfident: boolean}> {
-  const rows = await getStatement(database).execute(
-    createRankingParameters({phrases, filters, offset, pageSize: PAGE_SIZE}),
-  );
-  const hasNextPage = rows.length > PAGE_SIZE;
+function rankPage(
+  index: FilteredIndex<string>,
+  position: PagePosition,
+): RankedTitles {
   return {
-    page: {
-      items: rows
-        .slice(0, PAGE_SIZE)
-        .map(row => toTitleSummary(row.title, locale)),
-      nextCursor: hasNextPage
-        ? encodeCursor({phrases, offset: offset + PAGE_SIZE})
-        : null,
-    },
-    isConfident:
-      rows.length >= CONFIDENT_MATCH_COUNT ||
-      rows.some(row => row.fame >= KNOWN_TITLE_MIN_FAME),
+    ...position,
+    ...rankDocuments(index, {...position, pageSize: PAGE_SIZE}),
   };
+}
+
+function isSpelledCorrectly(
+  phrase: string,
+  matches: SearchDocument[],
+): boolean {
+  return (
+    matches.length >= CONFIDENT_MATCH_COUNT ||
+    matches.some(match => match.fame >= KNOWN_TITLE_MIN_FAME) ||
+    (matches.length > 0 &&
+      listRequiredWords(phrase).length >= CONFIDENT_WORD_COUNT)
+  );
+}
+
+function rankFirstPage(
+  index: FilteredIndex<string>,
+  phrase: string,
+): RankedTitles {
+  const page = rankPage(index, {phrases: [phrase], offset: 0});
+  if (isSpelledCorrectly(phrase, page.documents)) {
+    return page;
+  }
+  const minFame = page.documents.length > 0 ? KNOWN_TITLE_MIN_FAME : 0;
+  const corrections = findCorrections(index, phrase, minFame);
+  return corrections.length === 0
+    ? page
+    : rankPage(index, {phrases: [phrase, ...corrections], offset: 0});
 }
 
 /** Returns one page of the titles that match `query`, or of all titles when it is empty. */
@@ -86,31 +83,15 @@ export async function searchTitles(
   if (!phrase) {
     return {items: [], nextCursor: null};
   }
-  const position = cursor
-    ? decodeCursor(cursor, cursorSchema)
-    : {phrases: [phrase], offset: 0};
-  const {page, isConfident} = await findPage(
-    database,
-    locale,
-    filters,
-    position,
-  );
-  const hasMatches = page.items.length > 0;
-  const isLongQuery = listRequiredWords(phrase).length >= CONFIDENT_WORD_COUNT;
-  if (cursor || isConfident || (hasMatches && isLongQuery)) {
-    return page;
-  }
-  const corrections = await findCorrections(
-    database,
-    hasMatches ? 'knownTitles' : 'titles',
-    {phrase, filters},
-  );
-  if (corrections.length === 0) {
-    return page;
-  }
-  const corrected = await findPage(database, locale, filters, {
-    phrases: [phrase, ...corrections],
-    offset: 0,
-  });
-  return corrected.page;
+  const index = filterIndex(getSearchIndex(database).titles, filters);
+  const {documents, hasNextPage, phrases, offset} = cursor
+    ? rankPage(index, decodeCursor(cursor, cursorSchema))
+    : rankFirstPage(index, phrase);
+  const titleIds = documents.map(document => document.id);
+  return {
+    items: await getTitleSummaries(database, titleIds, locale),
+    nextCursor: hasNextPage
+      ? encodeCursor({phrases, offset: offset + PAGE_SIZE})
+      : null,
+  };
 }

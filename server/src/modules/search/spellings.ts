@@ -1,6 +1,7 @@
 import {compact, uniq} from 'es-toolkit';
 import {APOSTROPHES, normalizeName} from './normalizeName.js';
 
+const SPELLING_SEPARATOR = '|';
 const AMPERSAND_WORDS = [' e ', ' and ', ' y '];
 const JOINING_PUNCTUATION = /[-.·*]/g;
 
@@ -32,7 +33,7 @@ function swapNumerals(spelling: string): string[] {
 }
 
 /** Returns the normalized forms in which people type these names, such as "rocky 2" and "spiderman". */
-export function listSpellings(names: string[]): string[] {
+function listSpellings(names: string[]): string[] {
   const variants = names.flatMap(name => [
     name,
     name.replace(APOSTROPHES, ' '),
@@ -41,4 +42,22 @@ export function listSpellings(names: string[]): string[] {
   ]);
   const spellings = compact(uniq(variants).map(normalizeName));
   return uniq([...spellings, ...spellings.flatMap(swapNumerals)]);
+}
+
+/** Returns the `names` of the document for a title or person with these names. */
+export function joinSpellings(names: string[]): string {
+  return listSpellings(names).join(SPELLING_SEPARATOR);
+}
+
+export function splitSpellings(documentNames: string): string[] {
+  return compact(documentNames.split(SPELLING_SEPARATOR));
+}
+
+export function listWords(documentNames: string): string[] {
+  return documentNames.match(/[^ |]+/g) ?? [];
+}
+
+/** Whole names are compared without spaces, so "super man" equals "superman". */
+export function listNameKeys(documentNames: string): string[] {
+  return splitSpellings(documentNames.replace(/ /g, ''));
 }
