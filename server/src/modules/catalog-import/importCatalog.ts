@@ -7,6 +7,7 @@ import {catalogJobs} from '../catalog/jobs.js';
 import {questionJobs} from '../questions/jobs.js';
 import {createProgressReporter} from './createProgressReporter.js';
 import {findPendingTitleIds} from './findPendingTitleIds.js';
+import {describeRequestError} from './http/requestErrors.js';
 import type {ImportContext} from './importContext.js';
 import type {ImportResult} from './importInBatches.js';
 import {importTitles} from './importTitles.js';
@@ -14,10 +15,7 @@ import {refreshFacts} from './refreshFacts.js';
 import {refreshFranchises} from './refreshFranchises.js';
 import {refreshPeople} from './refreshPeople.js';
 import {refreshTrending} from './refreshTrending.js';
-import {
-  describeRequestError,
-  TmdbAccessError,
-} from './tmdb/createTmdbClient.js';
+import {TmdbAccessError} from './tmdb/createTmdbClient.js';
 
 /** The catalog size at which derived data is first built, so that the app works while the rest is imported. */
 const FIRST_STAGE_TITLE_COUNT = 2000;

@@ -2,9 +2,9 @@ import {chunk} from 'es-toolkit';
 import {upsertRows} from '../../db/bulkQueries.js';
 import {titleFacts} from '../../db/schema/catalog.js';
 import type {JobContext} from '../../jobs/job.js';
+import {describeRequestError} from './http/requestErrors.js';
 import type {ImportResult} from './importInBatches.js';
 import {mapFacts, type FactsRecord} from './mappers/mapFacts.js';
-import {describeRequestError} from './tmdb/createTmdbClient.js';
 import {fetchLabels, fetchStatements} from './wikidata/fetchStatements.js';
 
 const BATCH_SIZE = 100;

@@ -1,11 +1,12 @@
 import {chunk, groupBy} from 'es-toolkit';
+import {pMapIterable} from 'p-map';
 import type {Logger} from 'pino';
-import {
-  describeRequestError,
-  TmdbAccessError,
-} from './tmdb/createTmdbClient.js';
+import {describeRequestError} from './http/requestErrors.js';
+import {TmdbAccessError} from './tmdb/createTmdbClient.js';
 
 const BATCH_SIZE = 100;
+/** With two, a batch's slowest request does not leave the other connections idle. */
+const PREFETCHED_BATCH_COUNT = 2;
 
 export interface ImportResult {
   processedCount: number;
@@ -20,24 +21,25 @@ interface BatchImport<Id, Value> {
   reportProgress?(recordCount: number): void;
 }
 
-/** Saves batches in order, each while the next is fetched. A record that fails to fetch is logged and skipped. */
+/** Saves batches in order, while the next ones are fetched. A record that fails to fetch is logged and skipped. */
 export async function importInBatches<Id, Value>(
   logger: Logger,
   batchImport: BatchImport<Id, Value>,
 ): Promise<ImportResult> {
   let processedCount = 0;
-  let pendingSave = Promise.resolve();
-  for (const ids of chunk(batchImport.ids, BATCH_SIZE)) {
-    const [recordsById] = await Promise.all([
-      // A failed fetch waits too, so that no write outlives the run.
-      fetchBatch(logger, {...batchImport, ids}).finally(() => pendingSave),
-      pendingSave,
-    ]);
-    pendingSave = batchImport.saveRecords(recordsById);
+  const batches = pMapIterable(
+    chunk(batchImport.ids, BATCH_SIZE),
+    async ids => ({
+      ids,
+      recordsById: await fetchBatch(logger, {...batchImport, ids}),
+    }),
+    {concurrency: PREFETCHED_BATCH_COUNT},
+  );
+  for await (const {ids, recordsById} of batches) {
+    await batchImport.saveRecords(recordsById);
     processedCount += recordsById.size;
     batchImport.reportProgress?.(ids.length);
   }
-  await pendingSave;
   return {
     processedCount,
     skippedCount: batchImport.ids.length - processedCount,

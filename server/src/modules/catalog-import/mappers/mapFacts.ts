@@ -38,7 +38,7 @@ export function mapFacts(
     statement => {
       const name = namesByItem[statement.item];
       const authorName = statement.author && namesByItem[statement.author]?.pt;
-      return name ? {...statement, name, authorName} : [];
+      return name ? {name, authorName, ...statement} : [];
     },
   );
   const statementsByTitle = groupBy(

@@ -69,11 +69,11 @@ function flattenAggregateCredits({
   return (
     credits && {
       cast: credits.cast.map(member => ({
-        ...member,
         character: member.roles[0]?.character ?? null,
+        ...member,
       })),
       crew: orderBy(credits.crew, ['total_episode_count'], ['desc']).flatMap(
-        member => member.jobs.map(({job}) => ({...member, job})),
+        member => member.jobs.map(({job}) => ({job, ...member})),
       ),
     }
   );

@@ -1,8 +1,12 @@
-import {delay, noop} from 'es-toolkit';
-import ky, {HTTPError, type KyInstance} from 'ky';
+import {attempt} from 'es-toolkit';
 import PQueue from 'p-queue';
 import {z} from 'zod';
 import type {CatalogSourceConfig} from '../../../config.js';
+import {createThrottle} from '../http/createThrottle.js';
+import {joinUrl} from '../http/joinUrl.js';
+import {describeRequestError, HttpStatusError} from '../http/requestErrors.js';
+import {retryRequest} from '../http/retryRequest.js';
+import {sendRequest} from '../http/sendRequest.js';
 
 /** TMDB allows about 20 connections per IP address. */
 const CONCURRENCY = 16;
@@ -31,13 +35,13 @@ export function createTmdbClient(config: CatalogSourceConfig): TmdbClient {
   if (!config.TMDB_ACCESS_TOKEN) {
     throw new TmdbAccessError(`TMDB_ACCESS_TOKEN is not set. ${TOKEN_FIX}`);
   }
-  const http = createThrottledHttpClient(config);
+  const throttleRequest = createThrottle(config.TMDB_REQUESTS_PER_SECOND);
   const requestQueue = new PQueue({concurrency: CONCURRENCY});
   let consecutiveFailureCount = 0;
   let accessError: TmdbAccessError | undefined;
 
   function recordFailure(error: unknown): void {
-    const status = error instanceof HTTPError ? error.response.status : null;
+    const status = error instanceof HttpStatusError ? error.statusCode : null;
     consecutiveFailureCount = status === 404 ? 0 : consecutiveFailureCount + 1;
     if (status === 401) {
       accessError = new TmdbAccessError(
@@ -52,72 +56,42 @@ export function createTmdbClient(config: CatalogSourceConfig): TmdbClient {
 
   return {
     fetchResource: async (path, schema, searchParams) => {
+      const sendGetRequest = (): Promise<Buffer> =>
+        sendRequest(joinUrl(config.TMDB_API_URL, path), {
+          headers: {authorization: `Bearer ${config.TMDB_ACCESS_TOKEN}`},
+          query: searchParams,
+          timeoutMs: TIMEOUT_MS,
+        });
       const body = await requestQueue.add(async () => {
         if (accessError) {
           throw accessError;
         }
         try {
-          const response = await http.get(path, {searchParams});
+          const responseBody = await retryRequest(
+            () => throttleRequest(sendGetRequest),
+            RETRY_LIMIT,
+          );
           consecutiveFailureCount = 0;
-          return await response.text();
+          return responseBody;
         } catch (error) {
           recordFailure(error);
-          if (await isNotFoundError(error)) {
+          if (isNotFoundError(error)) {
             return null;
           }
           throw accessError ?? error;
         }
       });
-      return body === null ? null : schema.parse(JSON.parse(body));
+      return body === null ? null : schema.parse(JSON.parse(body.toString()));
     },
   };
 }
 
-export function describeRequestError(error: unknown): string {
-  if (error instanceof HTTPError) {
-    return `HTTP ${error.response.status}`;
-  }
-  return error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-}
-
-async function isNotFoundError(error: unknown): Promise<boolean> {
-  if (!(error instanceof HTTPError) || error.response.status !== 404) {
+function isNotFoundError(error: unknown): boolean {
+  if (!(error instanceof HttpStatusError) || error.statusCode !== 404) {
     return false;
   }
-  const body: unknown = await error.response.json().catch(noop);
+  const [, body] = attempt<unknown, Error>(() =>
+    JSON.parse(error.body.toString()),
+  );
   return notFoundBodySchema.safeParse(body).success;
-}
-
-function createThrottledHttpClient(config: CatalogSourceConfig): KyInstance {
-  const intervalCap = Math.ceil(config.TMDB_REQUESTS_PER_SECOND);
-  const rateLimiter = new PQueue({
-    intervalCap,
-    interval: (1000 * intervalCap) / config.TMDB_REQUESTS_PER_SECOND,
-    strict: true,
-  });
-  // ky delays only the refused request; `Retry-After` applies to all of them.
-  let retryAfterDelay = Promise.resolve();
-
-  return ky.create({
-    prefixUrl: config.TMDB_API_URL,
-    headers: {authorization: `Bearer ${config.TMDB_ACCESS_TOKEN}`},
-    timeout: TIMEOUT_MS,
-    retry: {limit: RETRY_LIMIT, retryOnTimeout: true},
-    hooks: {
-      beforeRequest: [
-        async () => {
-          await rateLimiter.add(noop);
-          await retryAfterDelay;
-        },
-      ],
-    },
-    fetch: async (request, options) => {
-      const response = await fetch(request, options);
-      const retryAfterSeconds = Number(response.headers.get('retry-after'));
-      if (retryAfterSeconds > 0) {
-        retryAfterDelay = delay(retryAfterSeconds * 1000);
-      }
-      return response;
-    },
-  });
 }

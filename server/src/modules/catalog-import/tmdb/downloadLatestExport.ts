@@ -1,7 +1,10 @@
-import ky from 'ky';
 import {DateTime} from 'luxon';
 import type {JobContext} from '../../../jobs/job.js';
-import {describeRequestError, TmdbAccessError} from './createTmdbClient.js';
+import {joinUrl} from '../http/joinUrl.js';
+import {describeRequestError, HttpStatusError} from '../http/requestErrors.js';
+import {retryRequest} from '../http/retryRequest.js';
+import {sendRequest} from '../http/sendRequest.js';
+import {TmdbAccessError} from './createTmdbClient.js';
 import type {TitleType} from './titleIds.js';
 
 const EXPORT_NAMES = {movie: 'movie', series: 'tv_series'} as const;
@@ -10,6 +13,7 @@ const MAX_EXPORT_AGE_DAYS = 3;
 /** Object storage can answer 403 for a missing file. */
 const MISSING_FILE_STATUSES = [403, 404];
 const TIMEOUT_MS = 60_000;
+const RETRY_LIMIT = 2;
 
 /**
  * Returns the latest gzip file (about 30 MB for movies), or null if there is none.
@@ -38,14 +42,17 @@ async function downloadFile(
   fileName: string,
 ): Promise<Buffer | null> {
   try {
-    const response = await ky.get(fileName, {
-      prefixUrl: exportUrl,
-      timeout: TIMEOUT_MS,
-      throwHttpErrors: status => !MISSING_FILE_STATUSES.includes(status),
-    });
-    const body = Buffer.from(await response.arrayBuffer());
-    return response.ok ? body : null;
+    return await retryRequest(
+      () => sendRequest(joinUrl(exportUrl, fileName), {timeoutMs: TIMEOUT_MS}),
+      RETRY_LIMIT,
+    );
   } catch (error) {
+    if (
+      error instanceof HttpStatusError &&
+      MISSING_FILE_STATUSES.includes(error.statusCode)
+    ) {
+      return null;
+    }
     throw new TmdbAccessError(
       `Cannot download ${fileName} from ${exportUrl} (${describeRequestError(error)}). Check TMDB_EXPORT_URL and the network.`,
     );

@@ -18,6 +18,8 @@ const LANGUAGE_PARAMS = {
   include_video_language: 'pt,en,es',
 };
 
+const appendedSeasonsSchema = z.record(z.string(), z.unknown());
+
 /** One episode in one language. */
 export interface EpisodeTranslation extends TmdbEpisode {
   seasonNumber: number;
@@ -73,19 +75,15 @@ async function fetchSeasons(
   seasonNumbers: number[],
   languageTag: string,
 ): Promise<EpisodeTranslation[]> {
-  const body = await tmdb.fetchResource(
-    `tv/${tmdbId}`,
-    z.record(z.string(), z.unknown()),
-    {
-      language: languageTag,
-      append_to_response: seasonNumbers
-        .map(seasonNumber => `season/${seasonNumber}`)
-        .join(','),
-    },
-  );
+  const body = await tmdb.fetchResource(`tv/${tmdbId}`, appendedSeasonsSchema, {
+    language: languageTag,
+    append_to_response: seasonNumbers
+      .map(seasonNumber => `season/${seasonNumber}`)
+      .join(','),
+  });
   return seasonNumbers.flatMap(seasonNumber =>
     seasonSchema
       .parse(body?.[`season/${seasonNumber}`] ?? {})
-      .episodes.map(episode => ({...episode, seasonNumber, languageTag})),
+      .episodes.map(episode => ({seasonNumber, languageTag, ...episode})),
   );
 }

@@ -48,18 +48,20 @@ export const watchProvidersSchema = z.object({
   }),
 });
 
-export const seasonSchema = z.object({
-  episodes: createListSchema(
-    z.object({
-      episode_number: z.int32(),
-      name: optionalText,
-      overview: optionalText,
-      air_date: optionalDate,
-      runtime: optionalCount,
-      still_path: optionalText,
-    }),
-  ),
-});
+export const seasonSchema = z.compile(
+  z.object({
+    episodes: createListSchema(
+      z.object({
+        episode_number: z.int32(),
+        name: optionalText,
+        overview: optionalText,
+        air_date: optionalDate,
+        runtime: optionalCount,
+        still_path: optionalText,
+      }),
+    ),
+  }),
+);
 
 export const collectionSchema = z.object({
   id: z.int32(),

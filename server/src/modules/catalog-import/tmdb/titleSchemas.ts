@@ -73,60 +73,68 @@ const titleSchema = z.object({
   'watch/providers': watchProvidersSchema.optional().catch(undefined),
 });
 
-export const movieSchema = titleSchema.extend({
-  title: optionalText,
-  original_title: requiredText,
-  release_date: optionalDate,
-  runtime: optionalCount,
-  budget: optionalAmount,
-  revenue: optionalAmount,
-  imdb_id: optionalText,
-  belongs_to_collection: collectionSchema.nullish().catch(null),
-  alternative_titles: z.object({titles: alternativeTitlesSchema}).optional(),
-  release_dates: z
-    .object({
-      results: createListSchema(
-        countrySchema.extend({release_dates: createListSchema(releaseSchema)}),
-      ),
-    })
-    .optional(),
-});
+export const movieSchema = z.compile(
+  titleSchema.extend({
+    title: optionalText,
+    original_title: requiredText,
+    release_date: optionalDate,
+    runtime: optionalCount,
+    budget: optionalAmount,
+    revenue: optionalAmount,
+    imdb_id: optionalText,
+    belongs_to_collection: collectionSchema.nullish().catch(null),
+    alternative_titles: z.object({titles: alternativeTitlesSchema}).optional(),
+    release_dates: z
+      .object({
+        results: createListSchema(
+          countrySchema.extend({
+            release_dates: createListSchema(releaseSchema),
+          }),
+        ),
+      })
+      .optional(),
+  }),
+);
 
-export const seriesSchema = titleSchema.extend({
-  name: optionalText,
-  original_name: requiredText,
-  type: optionalText,
-  first_air_date: optionalDate,
-  episode_run_time: createListSchema(z.int32().positive()),
-  last_episode_to_air: z.object({runtime: optionalCount}).nullish(),
-  created_by: createListSchema(creditedPersonSchema),
-  seasons: createListSchema(
-    z.object({
-      season_number: z.int32(),
-      air_date: optionalDate,
-      episode_count: optionalCount,
-    }),
-  ),
-  aggregate_credits: z
-    .object({
-      cast: createListSchema(
-        creditedPersonSchema.extend({roles: createListSchema(characterSchema)}),
-      ),
-      crew: createListSchema(
-        creditedPersonSchema.extend({
-          jobs: createListSchema(jobSchema),
-          total_episode_count: z.int().default(0),
-        }),
-      ),
-    })
-    .optional(),
-  alternative_titles: z.object({results: alternativeTitlesSchema}).optional(),
-  content_ratings: z
-    .object({
-      results: createListSchema(countrySchema.extend({rating: optionalText})),
-    })
-    .optional(),
-});
+export const seriesSchema = z.compile(
+  titleSchema.extend({
+    name: optionalText,
+    original_name: requiredText,
+    type: optionalText,
+    first_air_date: optionalDate,
+    episode_run_time: createListSchema(z.int32().positive()),
+    last_episode_to_air: z.object({runtime: optionalCount}).nullish(),
+    created_by: createListSchema(creditedPersonSchema),
+    seasons: createListSchema(
+      z.object({
+        season_number: z.int32(),
+        air_date: optionalDate,
+        episode_count: optionalCount,
+      }),
+    ),
+    aggregate_credits: z
+      .object({
+        cast: createListSchema(
+          creditedPersonSchema.extend({
+            roles: createListSchema(characterSchema),
+          }),
+        ),
+        crew: createListSchema(
+          creditedPersonSchema.extend({
+            jobs: createListSchema(jobSchema),
+            total_episode_count: z.int().default(0),
+          }),
+        ),
+      })
+      .optional(),
+    alternative_titles: z.object({results: alternativeTitlesSchema}).optional(),
+    content_ratings: z
+      .object({
+        results: createListSchema(countrySchema.extend({rating: optionalText})),
+      })
+      .optional(),
+  }),
+);
 
 export type TmdbCreditedPerson = z.infer<typeof creditedPersonSchema>;
 export type TmdbRelease = z.infer<typeof releaseSchema>;

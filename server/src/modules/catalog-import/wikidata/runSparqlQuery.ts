@@ -1,12 +1,14 @@
 import {mapValues} from 'es-toolkit';
-import ky from 'ky';
 import {z} from 'zod';
 import type {CatalogSourceConfig} from '../../../config.js';
+import {retryRequest} from '../http/retryRequest.js';
+import {sendRequest, USER_AGENT} from '../http/sendRequest.js';
 
 /** Wikidata ends a query after 60 seconds. */
 const REQUEST_TIMEOUT_MS = 65_000;
 /** Includes the wait that a `Retry-After` header asks for. */
 const TOTAL_TIMEOUT_MS = 150_000;
+const RETRY_LIMIT = 1;
 
 const EMAIL_PATTERN = /[\w.+-]+@[\w.-]+/;
 
@@ -22,21 +24,23 @@ export async function runSparqlQuery<Row>(
   query: string,
   rowSchema: z.ZodType<Row>,
 ): Promise<Row[]> {
-  const body = await ky
-    .post(WIKIDATA_SPARQL_URL, {
-      body: new URLSearchParams({query}),
+  const signal = AbortSignal.timeout(TOTAL_TIMEOUT_MS);
+  const sendQuery = (): Promise<Buffer> =>
+    sendRequest(WIKIDATA_SPARQL_URL, {
+      method: 'POST',
+      body: new URLSearchParams({query}).toString(),
       headers: {
         accept: 'application/sparql-results+json',
+        'content-type': 'application/x-www-form-urlencoded',
         // Wikidata's policy asks for the operator's contact here.
-        'user-agent': `MatineCatalogBot/1.0 (${MAIL_FROM?.match(EMAIL_PATTERN)?.[0] ?? 'no contact'}) ky/1`,
+        'user-agent': `${USER_AGENT} (${MAIL_FROM?.match(EMAIL_PATTERN)?.[0] ?? 'no contact'}) undici/7`,
       },
-      timeout: REQUEST_TIMEOUT_MS,
-      signal: AbortSignal.timeout(TOTAL_TIMEOUT_MS),
-      retry: {limit: 1, methods: ['post']},
-    })
-    .json();
+      timeoutMs: REQUEST_TIMEOUT_MS,
+      signal,
+    });
+  const body = await retryRequest(sendQuery, RETRY_LIMIT, signal);
   return sparqlResultSchema
-    .parse(body)
+    .parse(JSON.parse(body.toString()))
     .results.bindings.map(binding =>
       rowSchema.parse(mapValues(binding, cell => cell.value)),
     );

@@ -1,0 +1,5 @@
+import {trimEnd} from 'es-toolkit';
+
+export function joinUrl(baseUrl: string, path: string): string {
+  return `${trimEnd(baseUrl, '/')}/${path}`;
+}
