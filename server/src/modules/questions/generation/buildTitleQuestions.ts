@@ -61,8 +61,9 @@ export function buildTitleQuestions(
       return [];
     }
     return {
-      ...layout,
       id,
+      options: layout.options,
+      correctIndex: layout.correctIndex,
       template: draft.template,
       kind: draft.template === 'quoteTitle' ? 'quote' : 'fact',
       titleId: title.id,

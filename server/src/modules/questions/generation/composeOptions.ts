@@ -1,6 +1,5 @@
 import {compact, range, uniq} from 'es-toolkit';
 import {LOCALES, type Locale} from '../../../i18n/locale.js';
-import {normalizeName} from '../../search/normalizeName.js';
 import {
   getOptionKey,
   OPTION_COUNT,
@@ -11,7 +10,7 @@ import {formatPrompt, type ResolvedOption} from '../wording/formatQuestion.js';
 import type {TitleFacts} from './loadTitleFacts.js';
 import type {OptionLayout, QuestionDraft} from './questionDraft.js';
 import {createSeededRandom, type SeededRandom} from './seededRandom.js';
-import {isLatinScript} from './words.js';
+import {isLatinScript, normalizeText} from './words.js';
 
 /** The closest titles are shuffled, so that one title's questions differ in their distractors. */
 const SHUFFLED_TITLE_COUNT = 6;
@@ -40,9 +39,9 @@ function getLabel(
 function revealsAnswer(draft: QuestionDraft): boolean {
   const {template, clue = null, answer} = draft;
   return LOCALES.some(locale =>
-    normalizeName(
+    normalizeText(
       `${formatPrompt({template, clue}, answer, locale)} ${clue?.[locale] ?? ''}`,
-    ).includes(normalizeName(getLabel(draft, answer, locale))),
+    ).includes(normalizeText(getLabel(draft, answer, locale))),
   );
 }
 
@@ -54,7 +53,7 @@ function createLabelRegistry(
   return option => {
     const labels = uniq(
       LOCALES.map(locale => getLabel(draft, option, locale)),
-    ).map(normalizeName);
+    ).map(normalizeText);
     const isAccepted = labels.every(
       label => isLatinScript(label) && !usedLabels.includes(label),
     );

@@ -99,20 +99,23 @@ export async function loadTitleFacts(
     .where(and(condition, isEligibleTitle(today)))
     .orderBy(titles.id);
 
-  return rows.map(row => {
-    const names = Object.values(row.name).join(' ');
-    const credits = row.credits.map(credit => ({
-      ...credit,
-      character: parseCharacter(credit.character),
-    }));
-    return {
-      ...row,
-      hasLatinName: isLatinScript(names),
-      nameKeywords: uniq(listKeywords(names)),
-      awards: row.awards ?? [],
-      sourceMaterials: row.sourceMaterials ?? [],
-      credits,
-      cast: credits.filter(({role}) => role === 'cast'),
-    };
-  });
+  return rows.map(
+    ({credits: creditRows, awards, sourceMaterials, ...columns}) => {
+      const names = Object.values(columns.name).join(' ');
+      const credits = creditRows.map(credit => ({
+        ...credit,
+        character: parseCharacter(credit.character),
+      }));
+      return {
+        hasLatinName: isLatinScript(names),
+        nameKeywords: uniq(listKeywords(names)),
+        awards: awards ?? [],
+        sourceMaterials: sourceMaterials ?? [],
+        credits,
+        cast: credits.filter(({role}) => role === 'cast'),
+        // Keys added after a spread give each object its own V8 hidden class, which slows every read.
+        ...columns,
+      };
+    },
+  );
 }

@@ -1,4 +1,4 @@
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 
 export interface SeededRandom {
   pickIndex(length: number): number;
@@ -7,7 +7,7 @@ export interface SeededRandom {
 
 /** Derives a question's few choices from `seed`, so that one catalog always gives one bank. */
 export function createSeededRandom(seed: string): SeededRandom {
-  const digest = createHash('sha512').update(seed).digest();
+  const digest = hash('sha512', seed, 'buffer');
   let offset = 0;
   const readByte = (): number => digest.readUInt8(offset++ % digest.length);
   return {
