@@ -1,13 +1,18 @@
-import type {Database} from './database.js';
+import type {Queryable} from './database.js';
 
-/** Creates a value, such as a prepared statement, once for each database. */
-export function memoizePerDatabase<Value>(
-  createValue: (database: Database) => Value,
-): (database: Database) => Value {
-  const values = new WeakMap<Database, Value>();
+/**
+ * Creates a value, such as a prepared statement, once for each database. A
+ * Drizzle statement is bound to its session, so the transactions of each
+ * pooled connection share a separate value.
+ */
+export function memoizePerDatabase<Value, Source extends Queryable = Queryable>(
+  createValue: (database: Source) => Value,
+): (database: Source) => Value {
+  const values = new WeakMap<object, Value>();
   return database => {
-    const value = values.get(database) ?? createValue(database);
-    values.set(database, value);
+    const {session} = database._;
+    const value = values.get(session) ?? createValue(database);
+    values.set(session, value);
     return value;
   };
 }

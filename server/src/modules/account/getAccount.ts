@@ -1,22 +1,28 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import type {AppContext} from '../../context.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {notificationPrefs, users} from '../../db/schema/accounts.js';
 import {ApiError} from '../../http/apiError.js';
 import {UNAUTHORIZED} from '../../http/commonErrors.js';
 import type {Account} from './schemas.js';
 
-export async function getAccount(
-  {database, imageBaseUrl}: AppContext,
-  userId: string,
-): Promise<Account> {
-  const rows = await database
+const getAccountQuery = memoizePerDatabase(database =>
+  database
     .select({user: users, enabledType: notificationPrefs.type})
     .from(users)
     .leftJoin(
       notificationPrefs,
       and(eq(notificationPrefs.userId, users.id), notificationPrefs.enabled),
     )
-    .where(eq(users.id, userId));
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('get_account'),
+);
+
+export async function getAccount(
+  {database, imageBaseUrl}: AppContext,
+  userId: string,
+): Promise<Account> {
+  const rows = await getAccountQuery(database).execute({userId});
   const user = rows[0]?.user;
   if (!user?.email) {
     throw new ApiError(UNAUTHORIZED);

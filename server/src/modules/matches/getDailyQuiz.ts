@@ -1,5 +1,6 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import {z} from 'zod';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {matches} from '../../db/schema/matches.js';
 import {toBrazilTime} from '../../time/brazilDate.js';
 import type {PlayerContext} from '../progress/getProgress.js';
@@ -23,17 +24,8 @@ export const dailyQuizSchema = z
 
 type DailyQuiz = z.infer<typeof dailyQuizSchema>;
 
-export async function getDailyQuiz({
-  database,
-  userId,
-  now,
-}: PlayerContext): Promise<DailyQuiz> {
-  const time = toBrazilTime(now);
-  const quiz = {
-    date: time.toISODate(),
-    endsAt: time.plus({days: 1}).startOf('day').toJSDate().toISOString(),
-  };
-  const [match] = await database
+const getMatchQuery = memoizePerDatabase(database =>
+  database
     .select({
       matchId: matches.id,
       status: matches.status,
@@ -44,13 +36,28 @@ export async function getDailyQuiz({
     .from(matches)
     .where(
       and(
-        eq(matches.userId, userId),
-        eq(matches.date, quiz.date),
+        eq(matches.userId, sql.placeholder('userId')),
+        eq(matches.date, sql.placeholder('date')),
         eq(matches.mode, 'daily'),
       ),
     )
-    .prepare('get_daily_match_summary')
-    .execute();
+    .prepare('get_daily_match_summary'),
+);
+
+export async function getDailyQuiz({
+  database,
+  userId,
+  now,
+}: PlayerContext): Promise<DailyQuiz> {
+  const time = toBrazilTime(now);
+  const quiz = {
+    date: time.toISODate(),
+    endsAt: time.plus({days: 1}).startOf('day').toJSDate().toISOString(),
+  };
+  const [match] = await getMatchQuery(database).execute({
+    userId,
+    date: quiz.date,
+  });
   if (!match) {
     return {
       ...quiz,

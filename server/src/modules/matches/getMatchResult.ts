@@ -1,5 +1,5 @@
-import {and, eq} from 'drizzle-orm';
-import {equalsAny} from '../../db/bulkQueries.js';
+import {and, eq, sql} from 'drizzle-orm';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {offers, streamingServices} from '../../db/schema/catalog.js';
 import type {MatchRow} from '../../db/schema/matches.js';
 import {streamingServiceColumns} from '../catalog/streamingServiceSummary.js';
@@ -12,6 +12,24 @@ import {toQuestionPrompt} from './questionPrompt.js';
 import {revealAnswer} from './revealAnswer.js';
 import type {MatchResult} from './schemas.js';
 
+const getSubscriptionsQuery = memoizePerDatabase(database =>
+  database
+    .select({titleId: offers.titleId, service: streamingServiceColumns})
+    .from(offers)
+    .innerJoin(
+      streamingServices,
+      eq(streamingServices.id, offers.streamingServiceId),
+    )
+    .where(
+      and(
+        sql`${offers.titleId} = any(${sql.placeholder('titleIds')})`,
+        eq(offers.type, 'subscription'),
+      ),
+    )
+    .orderBy(streamingServices.displayPriority, streamingServices.id)
+    .prepare('list_review_subscriptions'),
+);
+
 /** Covers answered questions only, so that quitting reveals no other answer. */
 async function getAnswerReview(
   {database, locale}: PlayerContext,
@@ -22,25 +40,9 @@ async function getAnswerReview(
     match.questionIds.slice(0, match.answers.length),
     locale,
   );
-  const subscriptions = await database
-    .select({titleId: offers.titleId, service: streamingServiceColumns})
-    .from(offers)
-    .innerJoin(
-      streamingServices,
-      eq(streamingServices.id, offers.streamingServiceId),
-    )
-    .where(
-      and(
-        equalsAny(
-          offers.titleId,
-          questions.map(({title}) => title.id),
-        ),
-        eq(offers.type, 'subscription'),
-      ),
-    )
-    .orderBy(streamingServices.displayPriority, streamingServices.id)
-    .prepare('list_review_subscriptions')
-    .execute();
+  const subscriptions = await getSubscriptionsQuery(database).execute({
+    titleIds: questions.map(({title}) => title.id),
+  });
   return match.answers.flatMap((answer, questionIndex) => {
     const question = questions.find(
       ({id}) => id === match.questionIds[questionIndex],

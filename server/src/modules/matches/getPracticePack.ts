@@ -63,6 +63,13 @@ export async function buildPracticePack(
   };
 }
 
+const getVersionQuery = memoizePerDatabase(database =>
+  database
+    .select({version: max(practicePacks.version)})
+    .from(practicePacks)
+    .prepare('get_practice_pack_version'),
+);
+
 const getPackCache = memoizePerDatabase(() => new Map<Locale, PracticePack>());
 
 /** @param deviceVersion The version that the device already has in this locale. */
@@ -70,11 +77,7 @@ export async function getPracticePack(
   {database, locale}: RequestContext,
   deviceVersion?: number,
 ): Promise<PracticePack> {
-  const [latest] = await database
-    .select({version: max(practicePacks.version)})
-    .from(practicePacks)
-    .prepare('get_practice_pack_version')
-    .execute();
+  const [latest] = await getVersionQuery(database).execute();
   const cache = getPackCache(database);
   let pack = cache.get(locale);
   if (!pack || pack.version !== latest?.version) {

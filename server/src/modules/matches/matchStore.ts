@@ -1,4 +1,5 @@
 import {and, eq, getTableColumns, sql} from 'drizzle-orm';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {matches, type MatchRow} from '../../db/schema/matches.js';
 import {answeredQuestions} from '../../db/schema/questions.js';
 import {ApiError} from '../../http/apiError.js';
@@ -10,11 +11,8 @@ export interface MatchState extends MatchRow {
   isAnswerKnown: boolean;
 }
 
-export async function findMatch(
-  {database, userId}: PlayerContext,
-  matchId: string,
-): Promise<MatchState | undefined> {
-  const [match] = await database
+const getMatchQuery = memoizePerDatabase(database =>
+  database
     .select({
       ...getTableColumns(matches),
       isAnswerKnown: sql<boolean>`EXISTS (
@@ -23,9 +21,20 @@ export async function findMatch(
           AND answered.question_id = matches.question_ids[jsonb_array_length(matches.answers) + 1])`,
     })
     .from(matches)
-    .where(and(eq(matches.id, matchId), eq(matches.userId, userId)))
-    .prepare('find_match')
-    .execute();
+    .where(
+      and(
+        eq(matches.id, sql.placeholder('matchId')),
+        eq(matches.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare('find_match'),
+);
+
+export async function findMatch(
+  {database, userId}: PlayerContext,
+  matchId: string,
+): Promise<MatchState | undefined> {
+  const [match] = await getMatchQuery(database).execute({matchId, userId});
   return match;
 }
 

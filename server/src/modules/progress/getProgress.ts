@@ -1,5 +1,6 @@
 import {eq, sql} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {progress, streakDates} from '../../db/schema/progress.js';
 import type {Locale} from '../../i18n/locale.js';
 import {addDays, toBrazilDate, type IsoDate} from '../../time/brazilDate.js';
@@ -23,14 +24,8 @@ export interface PlayerContext {
   now: Date;
 }
 
-export async function getProgress({
-  database,
-  userId,
-  locale,
-  now,
-}: PlayerContext): Promise<Progress> {
-  const today = toBrazilDate(now);
-  const [row] = await database
+const getProgressQuery = memoizePerDatabase(database =>
+  database
     .select({
       xp: progress.xp,
       streakDays: progress.streakDays,
@@ -38,13 +33,23 @@ export async function getProgress({
       lastStreakDate: progress.lastStreakDate,
       recentStreakDates: sql<IsoDate[]>`array(
         SELECT date::text FROM ${streakDates}
-        WHERE user_id = ${userId} AND date > ${today}::date - ${RECENT_DAY_COUNT}::int
+        WHERE user_id = ${sql.placeholder('userId')}
+          AND date > ${sql.placeholder('today')}::date - ${RECENT_DAY_COUNT}::int
         ORDER BY date)`,
     })
     .from(progress)
-    .where(eq(progress.userId, userId))
-    .prepare('get_progress')
-    .execute();
+    .where(eq(progress.userId, sql.placeholder('userId')))
+    .prepare('get_progress'),
+);
+
+export async function getProgress({
+  database,
+  userId,
+  locale,
+  now,
+}: PlayerContext): Promise<Progress> {
+  const today = toBrazilDate(now);
+  const [row] = await getProgressQuery(database).execute({userId, today});
   const {xp, streakDays, ...streak} = row ?? INITIAL_PROGRESS;
   const yesterday = addDays(today, -1);
   const isExpired = !streak.lastStreakDate || streak.lastStreakDate < yesterday;

@@ -1,6 +1,7 @@
 import {eq, sql} from 'drizzle-orm';
 import {compact} from 'es-toolkit';
 import type {Queryable} from '../../db/database.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {titles} from '../../db/schema/catalog.js';
 import {questions, type QuestionRow} from '../../db/schema/questions.js';
 import type {Locale} from '../../i18n/locale.js';
@@ -57,13 +58,8 @@ const resolvedOptions = sql<ResolvedOption[]>`(
   FROM jsonb_array_elements(${questions.options}) WITH ORDINALITY AS element(option, option_index)
 )`;
 
-/** Returns questions in the order of `questionIds`, omitting unknown ids. */
-export async function renderQuestions(
-  queryable: Queryable,
-  questionIds: string[],
-  locale: Locale,
-): Promise<RenderedQuestion[]> {
-  const rows = await queryable
+const getQuestionsQuery = memoizePerDatabase(database =>
+  database
     .select({
       id: questions.id,
       template: questions.template,
@@ -84,8 +80,16 @@ export async function renderQuestions(
     .where(
       sql`${questions.id} = ANY(ARRAY(SELECT unnest(${sql.placeholder('questionIds')}::text[])))`,
     )
-    .prepare('render_questions')
-    .execute({questionIds});
+    .prepare('render_questions'),
+);
+
+/** Returns questions in the order of `questionIds`, omitting unknown ids. */
+export async function renderQuestions(
+  queryable: Queryable,
+  questionIds: string[],
+  locale: Locale,
+): Promise<RenderedQuestion[]> {
+  const rows = await getQuestionsQuery(queryable).execute({questionIds});
   const rowsById = new Map(rows.map(row => [row.id, row]));
 
   return compact(questionIds.map(id => rowsById.get(id))).map(

@@ -1,33 +1,21 @@
 import {sql} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {rankingEntries, rankingHistogram} from '../../db/schema/rankings.js';
 import {COARSE_BUCKET_SIZE} from './histogram.js';
-import {getPeriodKeys, type PeriodType} from './periods.js';
+import {getPeriodKeys, PERIOD_TYPES, type PeriodType} from './periods.js';
 
 type PointTotals = Partial<Record<`${PeriodType}Points`, number>>;
 
-/**
- * Adds `points` to the three periods that contain `now`, moves the entries
- * between histogram buckets and returns the totals that changed. All users
- * share the buckets, and locking them in key order prevents deadlocks only if
- * a transaction adds points once.
- */
-export async function addRankingPoints(
-  transaction: Queryable,
-  {userId, now}: {userId: string; now: Date},
-  points: number,
-): Promise<PointTotals> {
-  if (points === 0) {
-    return {};
-  }
-  const periodKeys = getPeriodKeys(now);
-  const entry = transaction.$with('entry').as(
-    transaction
+const getUpsertQuery = memoizePerDatabase(database => {
+  const points = sql.placeholder('points');
+  const entry = database.$with('entry').as(
+    database
       .insert(rankingEntries)
       .values(
-        Object.values(periodKeys).map(period => ({
-          period,
-          userId,
+        PERIOD_TYPES.map(type => ({
+          period: sql.placeholder(type),
+          userId: sql.placeholder('userId'),
           points,
         })),
       )
@@ -40,8 +28,8 @@ export async function addRankingPoints(
         points: rankingEntries.points,
       }),
   );
-  const histogram = transaction.$with('histogram').as(
-    transaction
+  const histogram = database.$with('histogram').as(
+    database
       .insert(rankingHistogram)
       .select(
         sql`
@@ -65,12 +53,33 @@ export async function addRankingPoints(
         },
       }),
   );
-  const entries = await transaction
+  return database
     .with(entry, histogram)
     .select()
     .from(entry)
-    .prepare('add_ranking_points')
-    .execute();
+    .prepare('add_ranking_points');
+});
+
+/**
+ * Adds `points` to the three periods that contain `now`, moves the entries
+ * between histogram buckets and returns the totals that changed. All users
+ * share the buckets, and locking them in key order prevents deadlocks only if
+ * a transaction adds points once.
+ */
+export async function addRankingPoints(
+  transaction: Queryable,
+  {userId, now}: {userId: string; now: Date},
+  points: number,
+): Promise<PointTotals> {
+  if (points === 0) {
+    return {};
+  }
+  const periodKeys = getPeriodKeys(now);
+  const entries = await getUpsertQuery(transaction).execute({
+    ...periodKeys,
+    userId,
+    points,
+  });
   const getTotal = (type: PeriodType): number | undefined =>
     entries.find(({period}) => period === periodKeys[type])?.points;
   return {

@@ -5,7 +5,7 @@ const GLOBAL_PERIOD = 'global';
 const MONTH_PATTERN = /^2\d{3}-(0[1-9]|1[0-2])$/;
 const WEEK_PATTERN = /^(2\d{3})-W(0[1-9]|[1-5]\d)$/;
 
-const PERIOD_TYPES = ['global', 'weekly', 'monthly'] as const;
+export const PERIOD_TYPES = ['global', 'weekly', 'monthly'] as const;
 
 export type PeriodType = (typeof PERIOD_TYPES)[number];
 

@@ -2,6 +2,7 @@ import {sql} from 'drizzle-orm';
 import {sortBy} from 'es-toolkit';
 import {selectRows} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {titleRatingAggregates} from '../../db/schema/library.js';
 
 /** Null stars mean no rating. */
@@ -10,6 +11,20 @@ interface StarsChange {
   previousStars: number | null;
   stars: number | null;
 }
+
+const getUpsertQuery = memoizePerDatabase(database =>
+  database
+    .insert(titleRatingAggregates)
+    .select(selectRows(titleRatingAggregates, sql.placeholder('deltas')))
+    .onConflictDoUpdate({
+      target: titleRatingAggregates.titleId,
+      set: {
+        count: sql`${titleRatingAggregates.count} + excluded.count`,
+        sum: sql`${titleRatingAggregates.sum} + excluded.sum`,
+      },
+    })
+    .prepare('adjust_rating_aggregates'),
+);
 
 /** Takes at most one change per title. */
 export async function adjustRatingAggregates(
@@ -26,15 +41,8 @@ export async function adjustRatingAggregates(
   if (deltas.length === 0) {
     return;
   }
-  await transaction
-    .insert(titleRatingAggregates)
-    // A fixed lock order prevents a deadlock between two users' bulk writes.
-    .select(selectRows(titleRatingAggregates, sortBy(deltas, ['titleId'])))
-    .onConflictDoUpdate({
-      target: titleRatingAggregates.titleId,
-      set: {
-        count: sql`${titleRatingAggregates.count} + excluded.count`,
-        sum: sql`${titleRatingAggregates.sum} + excluded.sum`,
-      },
-    });
+  // A fixed lock order prevents a deadlock between two users' bulk writes.
+  await getUpsertQuery(transaction).execute({
+    deltas: JSON.stringify(sortBy(deltas, ['titleId'])),
+  });
 }

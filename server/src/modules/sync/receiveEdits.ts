@@ -1,7 +1,8 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import {compact, groupBy, mapValues} from 'es-toolkit';
 import {equalsAny, selectRows} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {titles} from '../../db/schema/catalog.js';
 import {receivedEdits, type ReceivedEditRow} from '../../db/schema/library.js';
 import {ApiError} from '../../http/apiError.js';
@@ -20,6 +21,14 @@ export interface EditRequest extends DeviceEdit {
 }
 
 type CorrectedEdit<Edit> = Omit<Edit, 'updatedAt'> & {updatedAt: Date};
+
+const getInsertQuery = memoizePerDatabase(database =>
+  database
+    .insert(receivedEdits)
+    .select(selectRows(receivedEdits, sql.placeholder('rows')))
+    .onConflictDoNothing()
+    .prepare('insert_received_edits'),
+);
 
 /** Keyed by title id. A title that is not in the catalog has no entry. */
 async function getPreviousEdits(
@@ -98,10 +107,7 @@ export async function receiveEdits<Edit extends DeviceEdit>(
     rows.push(row);
     correctedEdits.push({...edit, updatedAt: row.updatedAt});
   }
-  await transaction
-    .insert(receivedEdits)
-    .select(selectRows(receivedEdits, rows))
-    .onConflictDoNothing();
+  await getInsertQuery(transaction).execute({rows: JSON.stringify(rows)});
   return correctedEdits;
 }
 

@@ -1,10 +1,20 @@
-import {eq} from 'drizzle-orm';
+import {count, eq, sql} from 'drizzle-orm';
 import type {Queryable} from '../../db/database.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {userTrophies} from '../../db/schema/trophies.js';
+
+const getCountQuery = memoizePerDatabase(database =>
+  database
+    .select({trophyCount: count()})
+    .from(userTrophies)
+    .where(eq(userTrophies.userId, sql.placeholder('userId')))
+    .prepare('count_unlocked_trophies'),
+);
 
 export async function countUnlockedTrophies(
   database: Queryable,
   userId: string,
 ): Promise<number> {
-  return database.$count(userTrophies, eq(userTrophies.userId, userId));
+  const [row] = await getCountQuery(database).execute({userId});
+  return row?.trophyCount ?? 0;
 }

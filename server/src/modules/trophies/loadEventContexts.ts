@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 import {keyBy} from 'es-toolkit';
 import type {Queryable} from '../../db/database.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {titles} from '../../db/schema/catalog.js';
 import {trophyEventKeys} from '../../db/schema/trophies.js';
 import {toBrazilTime} from '../../time/brazilDate.js';
@@ -15,34 +16,21 @@ function getEventKey(event: TrophyEvent): string | undefined {
   return 'titleId' in event ? `${event.type}:${event.titleId}` : undefined;
 }
 
-/** One statement stores the events' keys and reads their titles, each with its new keys. */
-async function insertEventKeys(
-  transaction: Queryable,
-  userId: string,
-  events: TrophyEvent[],
-): Promise<(EventTitle & {newKeys: string[]})[]> {
-  const titleEvents = events.filter(event => 'titleId' in event);
-  if (titleEvents.length === 0) {
-    return [];
-  }
-  const records = titleEvents.map(event => ({
-    title_id: event.titleId,
-    key: getEventKey(event),
-  }));
+const getInsertQuery = memoizePerDatabase(database => {
   // With array parameters, PostgreSQL would replan every execution.
-  const input = sql`json_to_recordset(${JSON.stringify(records)}) event(title_id text, key text)`;
-  const insertedKeys = transaction.$with('inserted_keys').as(
-    transaction
+  const input = sql`json_to_recordset(${sql.placeholder('records')}) event(title_id text, key text)`;
+  const insertedKeys = database.$with('inserted_keys').as(
+    database
       .insert(trophyEventKeys)
       .select(
-        sql`select ${userId}::uuid, key from ${input} where key is not null`,
+        sql`select ${sql.placeholder('userId')}::uuid, key from ${input} where key is not null`,
       )
       .onConflictDoNothing()
       .returning({eventKey: trophyEventKeys.eventKey}),
   );
   const {id, type, isDrama, year, genreIds, countryCodes, runtimeMinutes} =
     titles;
-  return transaction
+  return database
     .with(insertedKeys)
     .select({
       id,
@@ -58,8 +46,27 @@ async function insertEventKeys(
     .innerJoin(titles, sql`${id} = event.title_id`)
     .leftJoin(insertedKeys, sql`event_key = event.key`)
     .groupBy(id)
-    .prepare('insert_trophy_event_keys')
-    .execute();
+    .prepare('insert_trophy_event_keys');
+});
+
+/** One statement stores the events' keys and reads their titles, each with its new keys. */
+async function insertEventKeys(
+  transaction: Queryable,
+  userId: string,
+  events: TrophyEvent[],
+): Promise<(EventTitle & {newKeys: string[]})[]> {
+  const titleEvents = events.filter(event => 'titleId' in event);
+  if (titleEvents.length === 0) {
+    return [];
+  }
+  const records = titleEvents.map(event => ({
+    title_id: event.titleId,
+    key: getEventKey(event),
+  }));
+  return getInsertQuery(transaction).execute({
+    userId,
+    records: JSON.stringify(records),
+  });
 }
 
 export async function loadEventContexts(

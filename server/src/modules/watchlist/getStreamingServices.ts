@@ -1,20 +1,26 @@
+import {sql} from 'drizzle-orm';
 import {uniq} from 'es-toolkit';
-import {equalsAny} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {streamingServices} from '../../db/schema/catalog.js';
 import {
   streamingServiceColumns,
   type StreamingService,
 } from '../catalog/streamingServiceSummary.js';
 
+const getServicesQuery = memoizePerDatabase(database =>
+  database
+    .select(streamingServiceColumns)
+    .from(streamingServices)
+    .where(sql`${streamingServices.id} = any(${sql.placeholder('serviceIds')})`)
+    .orderBy(streamingServices.displayPriority, streamingServices.id)
+    .prepare('list_streaming_services_by_id'),
+);
+
 /** Returns the services in display order. */
 export async function getStreamingServices(
   queryable: Queryable,
   serviceIds: string[],
 ): Promise<StreamingService[]> {
-  return queryable
-    .select(streamingServiceColumns)
-    .from(streamingServices)
-    .where(equalsAny(streamingServices.id, uniq(serviceIds)))
-    .orderBy(streamingServices.displayPriority, streamingServices.id);
+  return getServicesQuery(queryable).execute({serviceIds: uniq(serviceIds)});
 }
