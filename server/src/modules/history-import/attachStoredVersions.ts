@@ -1,10 +1,9 @@
-import {keyBy} from 'es-toolkit';
 import type {Queryable} from '../../db/database.js';
 import {interactions, ratings} from '../../db/schema/library.js';
 import {watchlistItems} from '../../db/schema/watchlist.js';
 import type {EditVersion} from '../sync/editOrder.js';
-import {matchEditedRows} from '../sync/matchEditedRows.js';
-import type {HistoryList} from './schemas.js';
+import {getEditedRows} from '../sync/getEditedRows.js';
+import type {HistoryEntry, HistoryList} from './schemas.js';
 
 /** The user's latest edit of one title in each list; undefined when there was none. */
 export type StoredVersions = Record<
@@ -19,29 +18,30 @@ function toVersion(
   return updatedAt ? {updatedAt, deleted: !isPresent} : undefined;
 }
 
-/** Returns each entry with the stored versions of its title. */
-export async function attachStoredVersions<Entry extends {titleId: string}>(
+/** Returns each entry with the stored versions of its title, in the lists that its activity names. */
+export async function attachStoredVersions(
   queryable: Queryable,
   userId: string,
-  entries: Entry[],
-): Promise<(Entry & {versions: StoredVersions})[]> {
-  const {titleId, updatedAt, deleted} = watchlistItems;
-  const itemRows = await queryable
-    .select({titleId, updatedAt, deleted})
-    .from(watchlistItems)
-    .where(matchEditedRows(watchlistItems, userId, entries));
-  const interactionRows = await queryable
-    .select()
-    .from(interactions)
-    .where(matchEditedRows(interactions, userId, entries));
-  const ratingRows = await queryable
-    .select()
-    .from(ratings)
-    .where(matchEditedRows(ratings, userId, entries));
-
-  const itemsByTitleId = keyBy(itemRows, row => row.titleId);
-  const interactionsByTitleId = keyBy(interactionRows, row => row.titleId);
-  const ratingsByTitleId = keyBy(ratingRows, row => row.titleId);
+  entries: HistoryEntry[],
+): Promise<(HistoryEntry & {versions: StoredVersions})[]> {
+  const itemsByTitleId = await getEditedRows(
+    queryable,
+    watchlistItems,
+    userId,
+    entries.filter(({activity}) => activity.listedAt),
+  );
+  const interactionsByTitleId = await getEditedRows(
+    queryable,
+    interactions,
+    userId,
+    entries.filter(({activity}) => activity.watchedAt ?? activity.favoritedAt),
+  );
+  const ratingsByTitleId = await getEditedRows(
+    queryable,
+    ratings,
+    userId,
+    entries.filter(({activity}) => activity.rating),
+  );
   return entries.map(entry => {
     const interaction = interactionsByTitleId[entry.titleId];
     const rating = ratingsByTitleId[entry.titleId];

@@ -1,6 +1,7 @@
+import {count, sql} from 'drizzle-orm';
 import {uniqBy} from 'es-toolkit';
-import {equalsAny} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {titles} from '../../db/schema/catalog.js';
 import {ApiError} from '../../http/apiError.js';
 import {NOT_FOUND} from '../../http/commonErrors.js';
@@ -13,15 +14,21 @@ import {backdateRemovals} from './backdateRemovals.js';
 import {planImport} from './planImport.js';
 import type {HistoryCounts, HistoryEntry} from './schemas.js';
 
+const getTitleCountQuery = memoizePerDatabase(database =>
+  database
+    .select({titleCount: count()})
+    .from(titles)
+    .where(sql`${titles.id} = any(${sql.placeholder('titleIds')})`)
+    .prepare('count_titles_by_id'),
+);
+
 async function checkTitlesExist(
   database: Queryable,
   entries: HistoryEntry[],
 ): Promise<void> {
   const titleIds = entries.map(entry => entry.titleId);
-  const titleCount = await database.$count(
-    titles,
-    equalsAny(titles.id, titleIds),
-  );
+  const [row] = await getTitleCountQuery(database).execute({titleIds});
+  const titleCount = row?.titleCount ?? 0;
   if (titleCount < titleIds.length) {
     throw new ApiError(
       NOT_FOUND,
@@ -55,23 +62,28 @@ async function storeEntries(
     ...listEdits('watchedAt').map(edit => ({...edit, watched: true})),
     ...listEdits('favoritedAt').map(edit => ({...edit, favorite: true})),
   ]);
-  // The first edit of a rating sets its `createdAt`; the second applies only if it is later.
-  for (const field of ['createdAt', 'updatedAt'] as const) {
-    await storeRatingEdits(
-      transaction,
-      userId,
-      entries.flatMap(({titleId, activity: {rating}}) =>
-        rating
-          ? {
-              titleId,
-              stars: rating.stars,
-              review: rating.review || null,
-              updatedAt: toEditTime(rating[field]),
-            }
-          : [],
-      ),
-    );
-  }
+  const ratings = entries.flatMap(({titleId, activity: {rating}}) =>
+    rating
+      ? {
+          titleId,
+          stars: rating.stars,
+          review: rating.review || null,
+          createdAt: toEditTime(rating.createdAt),
+          updatedAt: toEditTime(rating.updatedAt),
+        }
+      : [],
+  );
+  // The first edit of a rating sets its `createdAt`.
+  await storeRatingEdits(
+    transaction,
+    userId,
+    ratings.map(rating => ({...rating, updatedAt: rating.createdAt})),
+  );
+  await storeRatingEdits(
+    transaction,
+    userId,
+    ratings.filter(rating => rating.updatedAt > rating.createdAt),
+  );
 }
 
 /** Adds one batch with no XP, trophy or alert. Repeating it changes nothing. */

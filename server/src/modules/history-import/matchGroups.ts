@@ -120,6 +120,9 @@ async function rejectImdbConflicts(
   const titleIds = compact(
     nameMatches.map(({group, titleId}) => group.imdbId && titleId),
   );
+  if (titleIds.length === 0) {
+    return nameMatches;
+  }
   const titlesWithoutImdbId = await database
     .select({id: titles.id})
     .from(titles)

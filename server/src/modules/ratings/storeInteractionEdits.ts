@@ -1,9 +1,8 @@
-import {keyBy} from 'es-toolkit';
 import {upsertRows} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
 import {interactions, type InteractionRow} from '../../db/schema/library.js';
 import {isNewerEdit} from '../sync/editOrder.js';
-import {matchEditedRows} from '../sync/matchEditedRows.js';
+import {getEditedRows} from '../sync/getEditedRows.js';
 
 const INTERACTION_FIELDS = ['favorite', 'watched'] as const;
 
@@ -57,11 +56,12 @@ export async function storeInteractionEdits(
   userId: string,
   edits: InteractionEdit[],
 ): Promise<FieldEdit[]> {
-  const storedRows = await transaction
-    .select()
-    .from(interactions)
-    .where(matchEditedRows(interactions, userId, edits));
-  const storedByTitleId = keyBy(storedRows, row => row.titleId);
+  const storedByTitleId = await getEditedRows(
+    transaction,
+    interactions,
+    userId,
+    edits,
+  );
 
   const changedRows = new Map<string, InteractionRow>();
   const appliedEdits: FieldEdit[] = [];

@@ -1,4 +1,3 @@
-import {keyBy} from 'es-toolkit';
 import {upsertRows} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
 import {ratings, type RatingRow} from '../../db/schema/library.js';
@@ -7,7 +6,7 @@ import {
   selectLatestEdits,
   type EditVersion,
 } from '../sync/editOrder.js';
-import {matchEditedRows} from '../sync/matchEditedRows.js';
+import {getEditedRows} from '../sync/getEditedRows.js';
 import {adjustRatingAggregates} from './adjustRatingAggregates.js';
 
 /** Null `stars` deletes the rating. */
@@ -27,11 +26,12 @@ export async function storeRatingEdits(
   userId: string,
   edits: RatingEdit[],
 ): Promise<RatingRow[]> {
-  const storedRatings = await transaction
-    .select()
-    .from(ratings)
-    .where(matchEditedRows(ratings, userId, edits));
-  const storedByTitleId = keyBy(storedRatings, rating => rating.titleId);
+  const storedByTitleId = await getEditedRows(
+    transaction,
+    ratings,
+    userId,
+    edits,
+  );
 
   const changedRows = selectLatestEdits(edits, getVersion).flatMap(edit => {
     const stored = storedByTitleId[edit.titleId];

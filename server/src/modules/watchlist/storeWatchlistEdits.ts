@@ -1,4 +1,4 @@
-import {identity, keyBy, union} from 'es-toolkit';
+import {identity, union} from 'es-toolkit';
 import type {Queryable} from '../../db/database.js';
 import {watchlistItems} from '../../db/schema/watchlist.js';
 import {
@@ -6,7 +6,7 @@ import {
   selectLatestEdits,
   type EditVersion,
 } from '../sync/editOrder.js';
-import {matchEditedRows} from '../sync/matchEditedRows.js';
+import {getEditedRows} from '../sync/getEditedRows.js';
 import {getTitleAvailability, NO_AVAILABILITY} from './getTitleAvailability.js';
 import {
   saveWatchlistItems,
@@ -30,11 +30,12 @@ export async function storeWatchlistEdits(
   {userId, now}: {userId: string; now: Date},
   edits: WatchlistEdit[],
 ): Promise<string[]> {
-  const storedItems = await transaction
-    .select()
-    .from(watchlistItems)
-    .where(matchEditedRows(watchlistItems, userId, edits));
-  const storedByTitleId = keyBy(storedItems, item => item.titleId);
+  const storedByTitleId = await getEditedRows(
+    transaction,
+    watchlistItems,
+    userId,
+    edits,
+  );
   const availabilityByTitleId = await getTitleAvailability(
     transaction,
     edits.map(edit => edit.titleId),
