@@ -151,6 +151,18 @@ describe('the JSON export', () => {
     ]);
   });
 
+  it('writes times in UTC with milliseconds', async () => {
+    clock.setTime('2027-01-11T22:05:09.120-03:00');
+    const user = await signInDevice(server);
+    await user.addTitle(await insertTitle(database)).expect(200);
+
+    const {watchlistItems} = JSON.parse(await fetchExport(user, 'json'));
+
+    expect(watchlistItems).toMatchObject([
+      {addedAt: '2027-01-12T01:05:09.120Z'},
+    ]);
+  });
+
   it('has no rows of another user', async () => {
     await createActiveUser(server);
 

@@ -1,9 +1,5 @@
-import {and, asc, eq, isNotNull, not, or, sql} from 'drizzle-orm';
-import {keyBy, uniq} from 'es-toolkit';
-import {equalsAny} from '../../db/bulkQueries.js';
-import {titles} from '../../db/schema/catalog.js';
-import {interactions, ratings} from '../../db/schema/library.js';
-import {watchlistItems} from '../../db/schema/watchlist.js';
+import {asc, sql} from 'drizzle-orm';
+import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import type {RequestContext} from '../../http/defineRoute.js';
 import type {BACKUP_COLUMNS} from '../history-import/parsing/backupFormat.js';
 
@@ -12,61 +8,60 @@ type HistoryTitle = Record<
   string | number | Date | null
 >;
 
-/**
- * Returns one row for each title that the user has listed, watched, favorited or rated.
- * It uses no join: with the stale statistics that follow a large import, PostgreSQL plans a quadratic one.
- */
-export async function listHistoryTitles({
+// The subquery hides the value, for which PostgreSQL would replan every execution.
+const userId = sql`(SELECT ${sql.placeholder('userId')}::uuid)`;
+
+// With the stale statistics that follow a large import, PostgreSQL plans quadratic joins.
+// So the lists are merged by grouping, and `OFFSET 0` forces one index lookup per title.
+const HISTORY_SQL = sql`(
+    SELECT title_id, max(listed_at) AS listed_at, max(watched_at) AS watched_at, max(favorited_at) AS favorited_at,
+      max(stars) AS stars, max(first_rated_at) AS first_rated_at, max(rated_at) AS rated_at, max(review) AS review
+    FROM (
+      SELECT title_id, added_at, NULL::timestamptz, NULL::timestamptz, NULL::int, NULL::timestamptz, NULL::timestamptz, NULL
+      FROM watchlist_items WHERE user_id = ${userId} AND NOT deleted
+      UNION ALL
+      SELECT title_id, NULL, CASE WHEN watched THEN watched_updated_at END, CASE WHEN favorite THEN favorite_updated_at END,
+        NULL, NULL, NULL, NULL
+      FROM interactions WHERE user_id = ${userId} AND (watched OR favorite)
+      UNION ALL
+      SELECT title_id, NULL, NULL, NULL, stars, created_at, updated_at, review
+      FROM ratings WHERE user_id = ${userId} AND stars IS NOT NULL
+    ) entry (title_id, listed_at, watched_at, favorited_at, stars, first_rated_at, rated_at, review)
+    GROUP BY title_id
+  ) history,
+  LATERAL (SELECT imdb_id, name, year FROM titles WHERE id = history.title_id OFFSET 0) title`;
+
+function parseTime(text: string): Date {
+  return new Date(text);
+}
+
+const getHistoryQuery = memoizePerDatabase(database =>
+  database
+    .select({
+      titleId: sql<string>`title_id`,
+      imdbId: sql<string | null>`imdb_id`,
+      name: sql<string>`title.name ->> ${sql.placeholder('locale')}`.as(
+        'localized_name',
+      ),
+      year: sql<number | null>`year`,
+      listedAt: sql`listed_at`.mapWith(parseTime),
+      watchedAt: sql`watched_at`.mapWith(parseTime),
+      favoritedAt: sql`favorited_at`.mapWith(parseTime),
+      stars: sql<number | null>`stars`,
+      firstRatedAt: sql`first_rated_at`.mapWith(parseTime),
+      ratedAt: sql`rated_at`.mapWith(parseTime),
+      review: sql<string | null>`review`,
+    })
+    .from(HISTORY_SQL)
+    .orderBy(row => [row.name, row.titleId].map(asc))
+    .prepare('list_history_titles'),
+);
+
+/** Returns one row for each title that the user has listed, watched, favorited or rated. */
+export function listHistoryTitles({
   database,
   userId,
   locale,
 }: RequestContext): Promise<HistoryTitle[]> {
-  const itemRows = await database
-    .select()
-    .from(watchlistItems)
-    .where(and(eq(watchlistItems.userId, userId), not(watchlistItems.deleted)));
-  const interactionRows = await database
-    .select()
-    .from(interactions)
-    .where(
-      and(
-        eq(interactions.userId, userId),
-        or(interactions.watched, interactions.favorite),
-      ),
-    );
-  const ratingRows = await database
-    .select()
-    .from(ratings)
-    .where(and(eq(ratings.userId, userId), isNotNull(ratings.stars)));
-  const titleIds = [...itemRows, ...interactionRows, ...ratingRows].map(
-    row => row.titleId,
-  );
-  const titleRows = await database
-    .select({
-      titleId: titles.id,
-      imdbId: titles.imdbId,
-      name: sql<string>`${titles.name} ->> ${locale}`,
-      year: titles.year,
-    })
-    .from(titles)
-    .where(equalsAny(titles.id, uniq(titleIds)))
-    .orderBy(row => [row.name, row.titleId].map(asc));
-
-  const itemsByTitleId = keyBy(itemRows, row => row.titleId);
-  const interactionsByTitleId = keyBy(interactionRows, row => row.titleId);
-  const ratingsByTitleId = keyBy(ratingRows, row => row.titleId);
-  return titleRows.map(title => {
-    const interaction = interactionsByTitleId[title.titleId];
-    const rating = ratingsByTitleId[title.titleId];
-    return {
-      ...title,
-      listedAt: itemsByTitleId[title.titleId]?.addedAt ?? null,
-      watchedAt: interaction?.watched ? interaction.watchedUpdatedAt : null,
-      favoritedAt: interaction?.favorite ? interaction.favoriteUpdatedAt : null,
-      stars: rating?.stars ?? null,
-      firstRatedAt: rating?.createdAt ?? null,
-      ratedAt: rating?.updatedAt ?? null,
-      review: rating?.review ?? null,
-    };
-  });
+  return getHistoryQuery(database).execute({userId, locale});
 }
