@@ -1,42 +1,42 @@
-import {and, not, sql, type SQL} from 'drizzle-orm';
+import {and, not, sql} from 'drizzle-orm';
 import {isEqual, uniq} from 'es-toolkit';
-import {equalsAny} from '../../db/bulkQueries.js';
 import type {Queryable} from '../../db/database.js';
-import {users} from '../../db/schema/accounts.js';
-import {watchlistItems} from '../../db/schema/watchlist.js';
+import {
+  watchlistItems,
+  type WatchlistItemRow,
+} from '../../db/schema/watchlist.js';
 import type {JobContext} from '../../jobs/job.js';
 import {enqueueAlerts} from './enqueueAlerts.js';
 import {evaluateItem, getAlertWindow} from './evaluateItem.js';
+import {findOutdatedItems, type ItemKey} from './findOutdatedItems.js';
 import {getTitleAvailability, NO_AVAILABILITY} from './getTitleAvailability.js';
+import {lockUsers} from './lockUsers.js';
+import {recordCheckTime} from './recordCheckTime.js';
 import {saveWatchlistItems} from './saveWatchlistItems.js';
 
 /** Bounds the job's memory and the time for which it blocks a user's writes. */
 export const BATCH_SIZE = 1000;
 
-const ITEM_KEY = sql`(${watchlistItems.userId}, ${watchlistItems.titleId})`;
-
-interface ItemKey {
-  userId: string;
-  titleId: string;
+/** Reads under the users' locks, so that it sees what a concurrent run or edit has committed. */
+async function lockItems(
+  transaction: Queryable,
+  keys: ItemKey[],
+): Promise<WatchlistItemRow[]> {
+  await lockUsers(transaction, uniq(keys.map(key => key.userId)));
+  const isInKeys = sql`(${watchlistItems.userId}, ${watchlistItems.titleId}) IN (
+    SELECT * FROM json_to_recordset(${JSON.stringify(keys)}) key("userId" uuid, "titleId" text))`;
+  return transaction
+    .select()
+    .from(watchlistItems)
+    .where(and(isInKeys, not(watchlistItems.deleted)));
 }
 
-function matchItemsAfter(key: ItemKey | undefined): SQL | undefined {
-  return and(
-    not(watchlistItems.deleted),
-    key && sql`${ITEM_KEY} > (${key.userId}, ${key.titleId})`,
-  );
-}
-
-async function checkItems(
+async function updateItems(
   transaction: Queryable,
   now: Date,
-  condition: SQL | undefined,
+  keys: ItemKey[],
 ): Promise<void> {
-  const storedItems = await transaction
-    .update(watchlistItems)
-    .set({lastCheckedAt: now})
-    .where(condition)
-    .returning();
+  const storedItems = await lockItems(transaction, keys);
   const availabilityByTitleId = await getTitleAvailability(
     transaction,
     uniq(storedItems.map(item => item.titleId)),
@@ -50,46 +50,9 @@ async function checkItems(
   });
   await saveWatchlistItems(
     transaction,
-    evaluations.map(({item}) => item),
+    evaluations.map(({item}) => ({...item, lastCheckedAt: now})),
   );
   await enqueueAlerts(transaction, now, evaluations);
-}
-
-/** Returns the batch's last key, or undefined when no item follows `previousKey`. */
-async function checkBatch(
-  transaction: Queryable,
-  now: Date,
-  previousKey: ItemKey | undefined,
-): Promise<ItemKey | undefined> {
-  const keys = await transaction
-    .select({userId: watchlistItems.userId, titleId: watchlistItems.titleId})
-    .from(watchlistItems)
-    .where(matchItemsAfter(previousKey))
-    .orderBy(watchlistItems.userId, watchlistItems.titleId)
-    .limit(BATCH_SIZE);
-  const lastKey = keys.at(-1);
-  if (!lastKey) {
-    return undefined;
-  }
-  // The items are read under their users' locks, so the batch sees what a
-  // concurrent run or edit has committed. The lock order prevents deadlocks.
-  const userIds = uniq(keys.map(key => key.userId));
-  await transaction
-    .select({id: users.id})
-    .from(users)
-    .where(equalsAny(users.id, userIds))
-    .orderBy(users.id)
-    .for('no key update');
-  await checkItems(
-    transaction,
-    now,
-    and(
-      equalsAny(watchlistItems.userId, userIds),
-      matchItemsAfter(previousKey),
-      sql`${ITEM_KEY} <= (${lastKey.userId}, ${lastKey.titleId})`,
-    ),
-  );
-  return lastKey;
 }
 
 /**
@@ -100,10 +63,17 @@ export async function checkAvailability({
   database,
   clock,
 }: Pick<JobContext, 'database' | 'clock'>): Promise<void> {
-  let lastKey: ItemKey | undefined;
+  const startTime = clock.getCurrentTime();
+  let keys: ItemKey[] = [];
   do {
-    lastKey = await database.transaction(transaction =>
-      checkBatch(transaction, clock.getCurrentTime(), lastKey),
+    const now = clock.getCurrentTime();
+    keys = await findOutdatedItems(database, now, {
+      previousKey: keys.at(-1),
+      limit: BATCH_SIZE,
+    });
+    await database.transaction(transaction =>
+      updateItems(transaction, now, keys),
     );
-  } while (lastKey);
+  } while (keys.length === BATCH_SIZE);
+  await recordCheckTime(database, startTime);
 }
