@@ -5,11 +5,15 @@ import {Keyboard} from 'react-native';
 import {ErrorFallback} from '@/components/feedback/ErrorFallback';
 import {SignInPrompt} from '@/components/feedback/SignInPrompt';
 import {useSessionStatus} from '@/hooks/account/useAccount';
-import {HasTabBarContext} from '@/hooks/layout/useScreenLayout';
+import {
+  HasTabBarContext,
+  IsFullWidthContext,
+} from '@/hooks/layout/useScreenLayout';
 import {ignoreRepeatedPush} from './ignoreRepeatedPush';
 import {
   FIRST_ROUTE_BY_TAB,
   FULL_SCREEN_ROUTES,
+  FULL_WIDTH_ROUTES,
   GUEST_ROUTES,
 } from './routeRules';
 import type {StackParamList, TabName} from './routeTypes';
@@ -33,15 +37,21 @@ function ScreenGuard({
     useSessionStatus() === 'signedIn' || GUEST_ROUTES.has(routeName);
   return (
     <HasTabBarContext value={!FULL_SCREEN_ROUTES.has(routeName)}>
-      <ErrorBoundary
-        fallbackRender={({resetErrorBoundary}) => (
-          <ErrorFallback
-            hasBackButton={!isFirstRoute}
-            onRetry={resetErrorBoundary}
-          />
-        )}>
-        {isAllowed ? children : <SignInPrompt hasBackButton={!isFirstRoute} />}
-      </ErrorBoundary>
+      <IsFullWidthContext value={isAllowed && FULL_WIDTH_ROUTES.has(routeName)}>
+        <ErrorBoundary
+          fallbackRender={({resetErrorBoundary}) => (
+            <ErrorFallback
+              hasBackButton={!isFirstRoute}
+              onRetry={resetErrorBoundary}
+            />
+          )}>
+          {isAllowed ? (
+            children
+          ) : (
+            <SignInPrompt hasBackButton={!isFirstRoute} />
+          )}
+        </ErrorBoundary>
+      </IsFullWidthContext>
     </HasTabBarContext>
   );
 }

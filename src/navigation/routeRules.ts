@@ -21,6 +21,20 @@ export const FULL_SCREEN_ROUTES: ReadonlySet<string> = new Set<RouteName>([
   'AnswerReview',
 ]);
 
+/** These fill a tablet's width with artwork. The others keep to a centered column. */
+export const FULL_WIDTH_ROUTES: ReadonlySet<string> = new Set<RouteName>([
+  'Home',
+  'Search',
+  'Title',
+  'Gallery',
+  'Person',
+  'StreamingService',
+  'Indexes',
+  'TitleList',
+  'Releases',
+  'Stories',
+]);
+
 /** On any other route, a guest sees the sign-in prompt. */
 export const GUEST_ROUTES: ReadonlySet<string> = new Set<RouteName>([
   'PlayHub',

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
-import {sizes, type ColorName} from '@/styles/tokens';
+import type {ColorName} from '@/styles/tokens';
 import {Glow} from '../base/Glow';
 
 interface ScreenProps {
@@ -22,11 +23,12 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const {contentWidth} = useScreenLayout();
   return (
     <View style={styles.page}>
       {glowColor && <Glow color={colors[glowColor]} style={styles.glow} />}
       {background}
-      <View style={[styles.content, !isFullWidth && styles.limitedWidth]}>
+      <View style={[styles.content, !isFullWidth && {maxWidth: contentWidth}]}>
         {children}
       </View>
     </View>
@@ -42,5 +44,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   glow: {top: -260, left: '-25%', width: '150%', height: 560},
   content: {flex: 1, width: '100%'},
-  limitedWidth: {maxWidth: sizes.maxContentWidth},
 }));

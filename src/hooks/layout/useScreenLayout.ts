@@ -11,6 +11,7 @@ const MIN_REGULAR_HEIGHT = 700;
 const MIN_LARGE_FONT_SCALE = 1.3;
 
 export const HasTabBarContext = createContext(false);
+export const IsFullWidthContext = createContext(false);
 
 interface ScreenLayout {
   /** The width of a `Screen`'s content, gutters included. */
@@ -36,7 +37,9 @@ export function useScreenLayout(): ScreenLayout {
   const fontScale = Math.min(Math.max(systemFontScale, 1), MAX_FONT_SCALE);
   const tabBarClearance = use(HasTabBarContext) ? sizes.tabBar + spacing.md : 0;
   return {
-    contentWidth: Math.min(frame.width, sizes.maxContentWidth),
+    contentWidth: use(IsFullWidthContext)
+      ? frame.width
+      : Math.min(frame.width, sizes.maxContentWidth),
     screenHeight: frame.height,
     isTablet: frame.width >= MIN_TABLET_WIDTH,
     isShortScreen: frame.height < MIN_REGULAR_HEIGHT,

@@ -27,7 +27,7 @@ export function GalleryScreen({route}: ScreenProps<'Gallery'>): ReactNode {
   return (
     <ThemeContext value="dark">
       <LightStatusBar />
-      <Screen isFullWidth>
+      <Screen>
         <DetailHeader heading={query.data?.name ?? t('gallery.heading')} />
         <OutdatedTag query={query} />
         <QueryContent
