@@ -7,7 +7,7 @@ import {
 import {mergePostings} from '../memory-index/postingOperations.js';
 import {findSimilarPrefixes} from './findSimilarPrefixes.js';
 import {findWordPostings} from './findWordPostings.js';
-import {isCorrectable, type TypedWord} from './listTypoBudgets.js';
+import {DISTINCTIVE_WORD_LENGTH, type TypedWord} from './listTypoBudgets.js';
 
 interface WordCorrector {
   /** The documents that have the typed word or a similar one. */
@@ -27,24 +27,22 @@ export function createWordCorrector(
       correctWord: () => unchangedWord,
     };
   }
-  const isLong = isCorrectable(text);
+  const isLong = text.length >= DISTINCTIVE_WORD_LENGTH;
   const variants = uniqBy(
     sortBy(findSimilarPrefixes(index.words.trie, text, maxTypoCount), [
       'typoCount',
     ]),
     variant => variant.node,
-  )
-    .filter(({prefix}) => isLong || prefix[0] === text[0])
-    .map(({node, prefix, typoCount}) => {
-      const isUnfinished = isLast && (isLong || typoCount === 0);
-      const getPostings = isUnfinished ? getPrefixPostings : getExactPostings;
-      return {
-        prefix,
-        typoCount,
-        isUnfinished,
-        postings: getPostings(index.words, node),
-      };
-    });
+  ).map(({node, prefix, typoCount}) => {
+    const isUnfinished = isLast && (isLong || typoCount === 0);
+    const getPostings = isUnfinished ? getPrefixPostings : getExactPostings;
+    return {
+      prefix,
+      typoCount,
+      isUnfinished,
+      postings: getPostings(index.words, node),
+    };
+  });
   return {
     postings: mergePostings(variants.map(variant => variant.postings)),
     correctWord: words => {

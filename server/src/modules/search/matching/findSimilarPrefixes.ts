@@ -29,10 +29,7 @@ export function findSimilarPrefixes(
     rest: string,
     typoCount: number,
   ): void {
-    // A second typo after a wrong first letter is rare, and would be most of the work.
-    const allowsTypo =
-      typoCount < maxTypoCount &&
-      (typoCount === 0 || prefix[0] === typedWord[0]);
+    const allowsTypo = typoCount < maxTypoCount;
     const letters = allowsTypo ? rest.charAt(0) : rest;
     const nextNode = findNode(trie, letters, node);
     if (rest === '') {
