@@ -6,5 +6,6 @@ const serverDirectory = path.join(__dirname, 'server', path.sep);
 config.resolver.blockList.push(
   new RegExp(`^${serverDirectory.replace(/\W/g, '\\$&')}`),
 );
+config.resolver.assetExts.push('pack');
 
 module.exports = config;

@@ -26,13 +26,16 @@ export interface FakeAdapters extends DeviceAdapters {
   fileSharing: FakeFileSharing;
 }
 
-export function createFakeAdapters(): FakeAdapters {
+export function createFakeAdapters(
+  readBundledPack: DeviceAdapters['readBundledPack'],
+): FakeAdapters {
   return {
     pushGateway: createFakePushGateway(),
     reminderScheduler: createFakeReminderScheduler(),
     widgetStore: createFakeWidgetStore(),
     secureStorage: fakeSecureStorage,
     fileSharing: createFakeFileSharing(),
+    readBundledPack,
     // Neither Jest nor the preview has system UI to theme.
     applySystemTheme: () => {},
     TrailerPlayer: FakeTrailerPlayer,

@@ -7,6 +7,7 @@ import {fonts} from '@/styles/tokens';
 import {createFakeAdapters} from '../adapters/createFakeAdapters';
 import {applyPreviewStyles} from './applyPreviewStyles';
 import {browserFileSharing} from './browserFileSharing';
+import {readPreloadedPack} from './readPreloadedPack';
 import {SimulatedTrailerPlayer} from './SimulatedTrailerPlayer';
 import {simulateFontScale} from './simulateFontScale';
 import {startMessagePolling} from './startMessagePolling';
@@ -15,7 +16,7 @@ import {startMessagePolling} from './startMessagePolling';
 const SAME_ORIGIN_API_URL = '/api';
 
 const adapters = {
-  ...createFakeAdapters(),
+  ...createFakeAdapters(readPreloadedPack),
   fileSharing: browserFileSharing,
   TrailerPlayer: SimulatedTrailerPlayer,
 };

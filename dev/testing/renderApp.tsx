@@ -18,6 +18,7 @@ import {
   createFakeAdapters,
   type FakeAdapters,
 } from '../adapters/createFakeAdapters';
+import {readPackFile} from '../adapters/readPackFile';
 import {createAccount} from '../fake-api/factories/accountFactories';
 import type {FakeRoutes} from '../fake-api/FakeRoutes';
 import {createAccountRoutes} from '../fake-api/routes/accountRoutes';
@@ -100,7 +101,7 @@ export async function renderApp({
   storedEntries = [],
 }: RenderOptions = {}): Promise<TestApp> {
   const account = createAccount(user);
-  const adapters = createFakeAdapters();
+  const adapters = createFakeAdapters(readPackFile);
   const api = await startFakeApi();
   for (const [route, handler] of Object.entries({
     ...createAccountRoutes(account),

@@ -1,6 +1,10 @@
 import type {ComponentType, JSXElementConstructor} from 'react';
 import type {ViewProps} from 'react-native';
-import type {ThemePreference} from '@/services/api/generated/api';
+import type {
+  Locale,
+  PracticePack,
+  ThemePreference,
+} from '@/services/api/generated/api';
 import type {FileSharing} from './FileSharing';
 import type {PushGateway} from './PushGateway';
 import type {ReminderScheduler} from './ReminderScheduler';
@@ -37,6 +41,8 @@ export interface DeviceAdapters {
   secureStorage: SecureStorage;
   fileSharing: FileSharing;
   widgetStore: WidgetStore;
+  /** Reads the practice pack that ships with the app. It needs no network. */
+  readBundledPack(locale: Locale): Promise<PracticePack>;
   /** Themes what the system draws: the keyboard, its dialogs and the window behind the app. */
   applySystemTheme(preference: ThemePreference, backgroundColor: string): void;
   TrailerPlayer: ComponentType<TrailerPlayerProps>;

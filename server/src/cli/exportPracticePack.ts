@@ -26,7 +26,7 @@ await runCommand(async ({database, logger}) => {
       posterPath: null,
     }));
     await writeFile(
-      new URL(`${locale}.json`, OUTPUT_DIRECTORY),
+      new URL(`${locale}.pack`, OUTPUT_DIRECTORY),
       `${JSON.stringify({...pack, version: BUNDLED_VERSION, questions})}\n`,
     );
     logger.info(

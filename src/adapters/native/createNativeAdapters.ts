@@ -6,6 +6,7 @@ import {createWidgetStore} from './createWidgetStore';
 import {fileSharing} from './fileSharing';
 import {createNotificationCenter} from './notifications/createNotificationCenter';
 import {createReminderScheduler} from './notifications/createReminderScheduler';
+import {readBundledPack} from './readBundledPack';
 import {secureStorage} from './secureStorage';
 import {YouTubePlayer} from './trailer/YouTubePlayer';
 
@@ -17,6 +18,7 @@ export function createNativeAdapters(): DeviceAdapters {
     widgetStore: createWidgetStore(),
     secureStorage,
     fileSharing,
+    readBundledPack,
     applySystemTheme,
     TrailerPlayer: YouTubePlayer,
     LinearGradient,

@@ -13,7 +13,6 @@ import {
 import {useLocalProgress} from '../progress/useLocalProgress';
 import {useAppDispatch, useAppSelector} from '../store/useStore';
 import {usePlayHub} from './usePlayHub';
-import {useLevels} from './usePracticePack';
 import {LIVE_QUERY_OPTIONS, type MatchState} from './useServerMatch';
 
 export function useActivePracticeMatch(): PracticeMatch | null {
@@ -24,22 +23,16 @@ export function useActivePracticeMatch(): PracticeMatch | null {
 export function usePracticeMatch(): MatchState {
   const dispatch = useAppDispatch();
   const progress = useLocalProgress(usePlayHub().data?.progress);
-  const levels = useLevels(true);
-  const {
-    data: openedMatch,
-    error,
-    isFetching,
-    refetch,
-  } = useQuery({
+  const {data, error, isFetching, refetch} = useQuery({
     queryKey: ['practiceMatch', useId()],
     queryFn: () => dispatch(openPracticeMatch()),
     ...LIVE_QUERY_OPTIONS,
   });
   const currentMatch = useAppSelector(state =>
-    selectPracticeMatch(state, openedMatch?.id),
+    selectPracticeMatch(state, data?.match.id),
   );
   const [advancedIndex, setAdvancedIndex] = useState<number | null>(null);
-  const questionIndex = advancedIndex ?? openedMatch?.optionIndexes.length ?? 0;
+  const questionIndex = advancedIndex ?? data?.match.optionIndexes.length ?? 0;
 
   function createSession(
     match: PracticeMatch,
@@ -86,7 +79,7 @@ export function usePracticeMatch(): MatchState {
   }
 
   const session =
-    currentMatch && levels ? createSession(currentMatch, levels) : undefined;
+    currentMatch && data ? createSession(currentMatch, data.levels) : undefined;
   return {
     sessionQuery: {data: session, error, isFetching, refetch},
     endedMatchId:

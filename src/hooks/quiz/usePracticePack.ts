@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {useAdapters} from '@/adapters/AdaptersContext';
 import type {Level} from '@/services/api/generated/api';
 import {
   downloadPracticePack,
@@ -23,10 +24,11 @@ export function usePracticePackDownload(): void {
 
 /** The pack's level thresholds and rank names. The pack is read only once `isEnabled` is true. */
 export function useLevels(isEnabled: boolean): Level[] | undefined {
+  const adapters = useAdapters();
   const locale = useLocale();
   return useQuery({
     queryKey: ['levels', locale],
-    queryFn: async () => (await loadPracticePack(locale)).levels,
+    queryFn: async () => (await loadPracticePack(adapters, locale)).levels,
     enabled: isEnabled,
     staleTime: 'static',
     persister: undefined,

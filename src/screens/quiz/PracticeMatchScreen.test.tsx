@@ -160,3 +160,17 @@ it("keeps a guest's match on the device until sign-in", async () => {
   expect(guestRequests).toEqual([]);
   await waitFor(() => expect(api.getRequests('POST /matches')).toHaveLength(1));
 });
+
+it('starts on a retry after the bundled pack failed to load', async () => {
+  const {adapters} = await renderApp({status: 'guest', path: 'play'});
+  const readPack = jest
+    .spyOn(adapters, 'readBundledPack')
+    .mockRejectedValue(new Error('No space left on device'));
+  await pressButton(/^Treino/);
+  await screen.findByRole('button', {name: 'Tentar de novo'});
+  readPack.mockRestore();
+
+  await pressButton('Tentar de novo');
+
+  expect(await screen.findByRole('button', {name: /^A: /})).toBeOnTheScreen();
+});

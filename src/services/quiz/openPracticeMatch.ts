@@ -1,4 +1,5 @@
 import {randomUUID} from 'expo-crypto';
+import type {Level} from '@/services/api/generated/api';
 import {
   selectActivePracticeMatch,
   setPracticeMatch,
@@ -9,10 +10,12 @@ import {loadPracticePack} from './practicePack';
 import type {PracticeMatch} from './quizTypes';
 import {selectPracticeQuestions} from './selectPracticeQuestions';
 
-/** Resolves to the unfinished on-device match, starting one if there is none. */
-export function openPracticeMatch(): AppThunk<Promise<PracticeMatch>> {
-  return async (dispatch, getState) => {
-    const pack = await loadPracticePack(selectLocale(getState()));
+/** Resolves to the unfinished on-device match, starting one if there is none, and the pack's levels. */
+export function openPracticeMatch(): AppThunk<
+  Promise<{match: PracticeMatch; levels: Level[]}>
+> {
+  return async (dispatch, getState, {adapters}) => {
+    const pack = await loadPracticePack(adapters, selectLocale(getState()));
     const match = selectActivePracticeMatch(getState()) ?? {
       id: randomUUID(),
       questions: selectPracticeQuestions(
@@ -25,6 +28,6 @@ export function openPracticeMatch(): AppThunk<Promise<PracticeMatch>> {
       ending: null,
     };
     dispatch(setPracticeMatch(match));
-    return match;
+    return {match, levels: pack.levels};
   };
 }

@@ -1,3 +1,4 @@
+import {readPackFile} from '@dev/adapters/readPackFile';
 import {
   createPracticePack,
   createProgress,
@@ -73,6 +74,7 @@ describe('applyPracticeWrites', () => {
 });
 
 describe('the practice pack', () => {
+  const adapters = {readBundledPack: readPackFile};
   let api;
 
   beforeEach(async () => {
@@ -89,16 +91,22 @@ describe('the practice pack', () => {
 
     await downloadPracticePack('pt');
 
-    expect(await loadPracticePack('pt')).toEqual(createPracticePack());
+    expect(await loadPracticePack(adapters, 'pt')).toEqual(
+      createPracticePack(),
+    );
   });
 
   it('is the bundled one for a language that was not downloaded', async () => {
-    expect((await loadPracticePack('es')).questions).toHaveLength(500);
+    expect((await loadPracticePack(adapters, 'es')).questions).toHaveLength(
+      500,
+    );
   });
 
   it('is the bundled one when the stored pack is damaged', async () => {
     await chunkedStorage.setItem('practicePack/pt', '{"version":');
 
-    expect((await loadPracticePack('pt')).questions).toHaveLength(500);
+    expect((await loadPracticePack(adapters, 'pt')).questions).toHaveLength(
+      500,
+    );
   });
 });

@@ -1,17 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type {DeviceAdapters} from '@/adapters/DeviceAdapters';
 import {
   getPracticePack,
   type Locale,
   type PracticePack,
 } from '@/services/api/generated/api';
 import {chunkedStorage} from '@/services/cache/chunkedStorage';
-
-/** Functions, so that only the pack in use is evaluated, and not at startup. */
-const BUNDLED_PACK_LOADERS: Record<Locale, () => PracticePack> = {
-  pt: () => require('@/assets/practice-pack/pt.json'),
-  en: () => require('@/assets/practice-pack/en.json'),
-  es: () => require('@/assets/practice-pack/es.json'),
-};
 
 function getPackKey(locale: Locale): string {
   return `practicePack/${locale}`;
@@ -36,8 +30,11 @@ async function readDownloadedPack(
 }
 
 /** Returns the downloaded pack, else the bundled one. It makes no request. */
-export async function loadPracticePack(locale: Locale): Promise<PracticePack> {
-  return (await readDownloadedPack(locale)) ?? BUNDLED_PACK_LOADERS[locale]();
+export async function loadPracticePack(
+  adapters: DeviceAdapters,
+  locale: Locale,
+): Promise<PracticePack> {
+  return (await readDownloadedPack(locale)) ?? adapters.readBundledPack(locale);
 }
 
 /** Stores the latest pack if the device lacks it, and resolves to its version. */

@@ -1,0 +1,4 @@
+declare module '*.pack' {
+  const assetId: number;
+  export default assetId;
+}
