@@ -10,7 +10,7 @@ import {LINK_PREFIX} from '@/navigation/linking';
 import type {User} from '@/services/api/generated/api';
 import {chunkedStorage} from '@/services/cache/chunkedStorage';
 import {TOKEN_KEY} from '@/services/session/tokenKey';
-import {PERSIST_THROTTLE_MS} from '@/store/createAppStore';
+import {PERSIST_DEBOUNCE_MS} from '@/store/createAppStore';
 import {serializeSlice, STORAGE_KEY_PREFIX} from '@/store/persistedFormat';
 import {PERSISTED_SLICES} from '@/store/rootReducer';
 import type {SessionState} from '@/store/sessionSlice';
@@ -152,6 +152,6 @@ afterEach(async () => {
     runningApp.api.close();
     runningApp = undefined;
     jest.useRealTimers();
-    await sleep(PERSIST_THROTTLE_MS * 2);
+    await sleep(PERSIST_DEBOUNCE_MS * 2);
   }
 });

@@ -23,7 +23,7 @@ import type {AppDispatch, ThunkDependencies} from './storeTypes';
 import {showToast} from './toastsSlice';
 
 /** Short, so that an edit reaches the disk before the user can close the app. */
-export const PERSIST_THROTTLE_MS = 20;
+export const PERSIST_DEBOUNCE_MS = 20;
 
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
@@ -42,7 +42,8 @@ export function createAppStore(dependencies: ThunkDependencies): AppStore {
   const storage = createStateStorage(dependencies.serverCache);
   const persistence = rememberEnhancer(storage, PERSISTED_SLICES, {
     prefix: STORAGE_KEY_PREFIX,
-    persistThrottle: PERSIST_THROTTLE_MS,
+    // The default throttle derives its delay from `Date`, so it stalls when the clock is set back.
+    persistDebounce: PERSIST_DEBOUNCE_MS,
     serialize: serializeSlice,
     unserialize: deserializeSlice,
     errorHandler: () => {

@@ -11,6 +11,7 @@ import {
   renderWatchlist,
   waitForEmptyQueue,
 } from '@dev/testing/watchlistActions';
+import {chunkedStorage} from '@/services/cache/chunkedStorage';
 import {signOut} from '@/services/session/endSession';
 import {synchronizeAccount} from '@/services/sync/synchronizeAccount';
 import {applyWatchlistDelta} from './watchlistSlice';
@@ -157,6 +158,21 @@ describe('a full device', () => {
     await waitForEmptyQueue(app);
     expect(listRowNames()).toEqual(['Bacurau']);
   });
+});
+
+it('stores an edit after the device clock is set back', async () => {
+  jest.useFakeTimers({advanceTimers: true, now: new Date('2027-01-13T15:00Z')});
+  const app = await renderWatchlist(ITEMS);
+  await app.setOnline(false);
+  jest.setSystemTime(new Date('2027-01-13T14:00Z'));
+
+  await removeTitle('Aquarius');
+
+  await waitFor(async () =>
+    expect(await chunkedStorage.getItem('state/pendingWrites')).toContain(
+      ITEMS[0].titleId,
+    ),
+  );
 });
 
 it("removes the account's cache, watchlist, writes and token at sign-out", async () => {
