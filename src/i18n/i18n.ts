@@ -1,8 +1,5 @@
 // Hermes has no Intl.PluralRules.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/es.js';
-import '@formatjs/intl-pluralrules/locale-data/pt.js';
+import 'intl-pluralrules';
 import {createInstance, type ResourceLanguage} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import type {Locale} from '@/services/api/generated/api';
