@@ -3,15 +3,12 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
-  '@formatjs',
   '@notifee',
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   '@solar-icons',
-  'github-slugger',
   'immer',
-  'marked',
   'react-redux',
 ];
 

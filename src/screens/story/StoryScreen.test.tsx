@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {createStory} from '@dev/fake-api/factories/homeFactories';
 import {renderApp} from '@dev/testing/renderApp';
@@ -55,10 +55,30 @@ describe('Story', () => {
 
     expect(screen.getByText('marco')).toHaveStyle({
       fontFamily: 'Inter-SemiBold',
+    });
+    expect(screen.getByText('Um marco')).toHaveStyle({
       fontSize: 17,
       lineHeight: 27,
       color: lightColors.text,
     });
+  });
+
+  it('leaves the color and size of emphasis to the link around it', async () => {
+    await renderStory('Veja [o *filme*](title:movie:603).');
+
+    expect(screen.getByText('filme')).toHaveProp('style', {
+      fontStyle: 'italic',
+    });
+  });
+
+  it('shows a linked image at its own aspect ratio', async () => {
+    await renderStory('[![Cartaz](https://example.com/a.png)](tel:123)');
+
+    await fireEvent(screen.getByLabelText('Cartaz'), 'load', {
+      nativeEvent: {source: {width: 200, height: 400}},
+    });
+
+    expect(screen.getByLabelText('Cartaz')).toHaveStyle({aspectRatio: 0.5});
   });
 
   it('offers the other stories when it was retracted', async () => {

@@ -1,48 +1,31 @@
-import type {TextStyle} from 'react-native';
 import {createThemedStyles} from '@/styles/theme';
 import {fonts, radii, spacing, typography} from '@/styles/tokens';
 
-export const useMarkdownStyles = createThemedStyles(colors => {
+const BLOCK_MARGINS = {marginTop: spacing.sm, marginBottom: spacing.sm};
+
+export const useMarkdownStyles = createThemedStyles(colors => ({
+  text: {...typography.article, color: colors.text},
+  paragraph: {...typography.article, ...BLOCK_MARGINS},
+  listOrdered: {marginBottom: 0},
+  listUnordered: {marginBottom: 0},
+  listItem: {marginLeft: spacing.xs, marginBottom: spacing.xs},
+  blockquote: {
+    ...BLOCK_MARGINS,
+    // The library removes the bottom margin of a quote's last paragraph.
+    paddingBottom: spacing.sm,
+    borderLeftColor: colors.violet,
+  },
+  codeInline: {backgroundColor: colors.raisedSurface},
+  codeBlock: {
+    ...BLOCK_MARGINS,
+    borderRadius: radii.poster,
+    backgroundColor: colors.raisedSurface,
+  },
+  thematicBreak: {backgroundColor: colors.border},
+  table: {...BLOCK_MARGINS, borderColor: colors.border},
+  tableHeader: {backgroundColor: colors.raisedSurface},
   // Each weight of Inter is a font family, so the library's `fontWeight` must be unset.
-  const text: TextStyle = {
-    ...typography.article,
-    color: colors.text,
-    fontWeight: undefined,
-  };
-  const heading: TextStyle = {
-    ...text,
-    ...typography.headline,
-    marginTop: spacing.lg,
-    marginBottom: 0,
-    paddingBottom: 0,
-    borderBottomWidth: 0,
-  };
-  const subheading = {...heading, ...typography.section};
-  return {
-    text,
-    li: {...text, marginBottom: spacing.xs},
-    em: text,
-    strikethrough: text,
-    codeText: text,
-    strong: {...text, fontFamily: fonts.semiBold},
-    // Emphasis inside a link inherits the color that `StoryRenderer` gives the link.
-    link: {...text, color: undefined, fontStyle: undefined},
-    h1: heading,
-    h2: heading,
-    h3: subheading,
-    h4: subheading,
-    h5: subheading,
-    h6: subheading,
-    blockquote: {
-      marginVertical: spacing.sm,
-      paddingLeft: spacing.md,
-      borderLeftWidth: 3,
-      borderLeftColor: colors.violet,
-      opacity: 1,
-    },
-    codespan: {...text, backgroundColor: colors.raisedSurface},
-    code: {borderRadius: radii.poster, backgroundColor: colors.raisedSurface},
-    hr: {marginVertical: spacing.md, borderBottomColor: colors.border},
-    table: {borderColor: colors.border},
-  };
-});
+  tableHeaderText: {fontFamily: fonts.semiBold, fontWeight: undefined},
+  tableCellDivider: {borderRightColor: colors.border},
+  tableRowDivider: {borderBottomColor: colors.border},
+}));
