@@ -8,12 +8,14 @@ import {TitlePickerResults} from './TitlePickerResults';
 
 interface TitlePickerProps {
   initialQuery?: string;
+  columnCount?: number;
   onSelect(title: TitleSummary): void;
 }
 
 /** A search field over result rows, which scroll when the parent limits their height. It includes the gutter. */
 export function TitlePicker({
   initialQuery = '',
+  columnCount = 1,
   onSelect,
 }: TitlePickerProps): ReactNode {
   const {t} = useTranslation('search');
@@ -31,7 +33,11 @@ export function TitlePicker({
         nestedScrollEnabled
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled">
-        <TitlePickerResults query={query} onSelect={onSelect} />
+        <TitlePickerResults
+          query={query}
+          columnCount={columnCount}
+          onSelect={onSelect}
+        />
       </ScrollView>
     </View>
   );

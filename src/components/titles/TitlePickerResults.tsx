@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSearch} from '@/hooks/catalog/useSearch';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
@@ -12,11 +12,13 @@ import {TitleRow, TitleRowsSkeleton} from './TitleRow';
 
 interface TitlePickerResultsProps {
   query: string;
+  columnCount: number;
   onSelect(title: TitleSummary): void;
 }
 
 export function TitlePickerResults({
   query,
+  columnCount,
   onSelect,
 }: TitlePickerResultsProps): ReactNode {
   const {t} = useTranslation(['search', 'common']);
@@ -26,13 +28,13 @@ export function TitlePickerResults({
   }
   return (
     <>
-      {search.data?.titles.map(title => (
-        <TitleRow
-          key={title.id}
-          title={title}
-          onPress={() => onSelect(title)}
-        />
-      ))}
+      <View style={styles.rows}>
+        {search.data?.titles.map(title => (
+          <View key={title.id} style={{width: `${100 / columnCount}%`}}>
+            <TitleRow title={title} onPress={() => onSelect(title)} />
+          </View>
+        ))}
+      </View>
       {search.data?.titles.length === 0 && (
         <AppText color="secondaryText" align="center" style={styles.message}>
           {t('picker.noResults')}
@@ -56,4 +58,7 @@ export function TitlePickerResults({
   );
 }
 
-const styles = StyleSheet.create({message: {padding: spacing.lg}});
+const styles = StyleSheet.create({
+  rows: {flexDirection: 'row', flexWrap: 'wrap'},
+  message: {padding: spacing.lg},
+});
