@@ -44,7 +44,7 @@ test('settings with notifications denied', async ({
   await page.getByRole('switch').first().click();
   await page
     .getByRole('link', {name: translate('settings:permission.openSettings')})
-    .waitFor();
+    .evaluate(link => link.scrollIntoView({block: 'center'}));
   await captureScreen('settings-permission-denied');
 });
 

@@ -91,6 +91,7 @@ export const sizes = {
   button: 50,
   tabBar: 68,
   maxContentWidth: 720,
+  maxSheetWidth: 560,
   maxDialogWidth: 440,
   /** YouTube's terms require a player of at least 200×200, with nothing drawn over it. */
   minPlayerHeight: 200,

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, sizes, spacing, type ColorName} from '@/styles/tokens';
 import {AppText} from './AppText';
@@ -21,6 +22,7 @@ const LABEL_COLORS = {
 
 interface ButtonProps extends TouchableProps {
   variant?: keyof typeof LABEL_COLORS;
+  /** Omitted with large text, whose label needs the full width. */
   icon?: IconComponent;
   isCompact?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -38,6 +40,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactNode {
   const styles = useStyles();
+  const {isLargeText} = useScreenLayout();
   const colorName = LABEL_COLORS[variant];
   const color = useColors()[colorName];
   return (
@@ -57,7 +60,8 @@ export function Button({
         {isBusy ? (
           <ActivityIndicator aria-hidden color={color} />
         ) : (
-          Icon && <Icon size={isCompact ? 16 : 20} color={color} />
+          Icon &&
+          !isLargeText && <Icon size={isCompact ? 16 : 20} color={color} />
         )}
         <AppText
           variant={isCompact ? 'captionStrong' : 'bodyStrong'}

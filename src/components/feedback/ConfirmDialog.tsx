@@ -39,7 +39,8 @@ export function ConfirmDialog({
   const {t} = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const {topPadding} = useScreenLayout();
+  const {isLargeText, topPadding} = useScreenLayout();
+  const paddingHorizontal = isLargeText ? 12 : spacing.lg;
   return (
     <Modal
       visible={isOpen}
@@ -51,15 +52,20 @@ export function ConfirmDialog({
       onRequestClose={() => onCancel()}>
       <ScrollView
         style={styles.scrim}
-        contentContainerStyle={[styles.centered, {paddingVertical: topPadding}]}
+        contentContainerStyle={[
+          styles.centered,
+          {paddingHorizontal, paddingVertical: topPadding},
+        ]}
         alwaysBounceVertical={false}>
-        <Card style={styles.dialog}>
-          <View style={styles.iconCircle}>
-            <Icon
-              size={28}
-              color={isDestructive ? colors.error : colors.accent}
-            />
-          </View>
+        <Card style={[styles.dialog, {paddingHorizontal}]}>
+          {!isLargeText && (
+            <View style={styles.iconCircle}>
+              <Icon
+                size={28}
+                color={isDestructive ? colors.error : colors.accent}
+              />
+            </View>
+          )}
           <AppText role="heading" variant="headline" align="center">
             {heading}
           </AppText>
@@ -99,13 +105,12 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
   },
   dialog: {
     width: '100%',
     maxWidth: sizes.maxDialogWidth,
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingVertical: spacing.lg,
     borderRadius: radii.sheet,
   },
   iconCircle: {

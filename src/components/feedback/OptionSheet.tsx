@@ -93,6 +93,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: 12,
     minHeight: ROW_HEIGHT,
     paddingHorizontal: 12,
+    paddingVertical: spacing.sm,
     borderRadius: 16,
   },
   selectedRow: {backgroundColor: colors.raisedSurface},

@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(colors => ({
   sheet: {
     flexShrink: 1,
     alignSelf: 'center',
-    maxWidth: sizes.maxContentWidth,
+    maxWidth: sizes.maxSheetWidth,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,

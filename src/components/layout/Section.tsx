@@ -49,16 +49,22 @@ export function SectionHeader({
 }
 
 interface SectionProps extends SectionHeaderProps {
+  /** False for content that does not scroll sideways, where the fades would only cover the page's glow. */
+  hasSideFades?: boolean;
   /** Full width: content that does not scroll sideways adds the gutter itself. */
   children: ReactNode;
 }
 
-export function Section({children, ...headerProps}: SectionProps): ReactNode {
+export function Section({
+  hasSideFades = true,
+  children,
+  ...headerProps
+}: SectionProps): ReactNode {
   return (
     <Animated.View entering={FadeInDown} style={styles.section}>
       <SectionHeader {...headerProps} />
       {children}
-      <SideFades />
+      {hasSideFades && <SideFades />}
     </Animated.View>
   );
 }
@@ -78,6 +84,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
   },
   heading: {flexGrow: 1, flexShrink: 1},
   chevron: {

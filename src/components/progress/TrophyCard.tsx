@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useGridLayout} from '@/hooks/layout/useScreenLayout';
+import {useGridLayout, useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import {TouchableCard} from '../base/Card';
@@ -11,9 +11,15 @@ import {HorizontalList} from '../layout/HorizontalList';
 import {isTrophyUnlocked, type DisplayedTrophy} from './displayedTrophy';
 import {TrophyBadge} from './TrophyBadge';
 
-export const MIN_TROPHY_CARD_WIDTH = 104;
+const MIN_CARD_WIDTH = {phone: 104, tablet: 128, largeText: 220};
 /** Leaves part of the next card visible. */
 const CAROUSEL_WIDTH_RATIO = 0.96;
+
+export function useTrophyGridLayout(): ReturnType<typeof useGridLayout> {
+  const {isTablet, isLargeText} = useScreenLayout();
+  const minWidth = MIN_CARD_WIDTH[isTablet ? 'tablet' : 'phone'];
+  return useGridLayout(isLargeText ? MIN_CARD_WIDTH.largeText : minWidth);
+}
 
 function formatStatus(
   t: TFunction<'trophies'>,
@@ -39,6 +45,8 @@ export function TrophyCard({
   onSelect,
 }: TrophyCardProps): ReactNode {
   const {t} = useTranslation('trophies');
+  const {isTablet, isLargeText} = useScreenLayout();
+  const align = isLargeText ? 'left' : 'center';
   const {icon, tier, progress} = trophy;
   const isUnlocked = isTrophyUnlocked(trophy);
   const name = trophy.name ?? t('secret.name');
@@ -48,23 +56,30 @@ export function TrophyCard({
     <TouchableCard
       label={`${name}, ${tierName}, ${status}`}
       onPress={() => onSelect(trophy)}
-      style={[styles.card, {width}]}>
-      <TrophyBadge icon={icon} tier={tier} isUnlocked={isUnlocked} size={62} />
-      <View style={styles.name}>
-        <AppText variant="captionStrong" align="center" numberOfLines={3}>
-          {name}
+      style={[styles.card, isLargeText && styles.horizontalCard, {width}]}>
+      <TrophyBadge
+        icon={icon}
+        tier={tier}
+        isUnlocked={isUnlocked}
+        size={isTablet ? 76 : 62}
+      />
+      <View style={styles.details}>
+        <View style={styles.name}>
+          <AppText variant="captionStrong" align={align} numberOfLines={3}>
+            {name}
+          </AppText>
+        </View>
+        <AppText variant="caption" color="secondaryText" align={align}>
+          {isUnlocked ? tierName : status}
         </AppText>
-      </View>
-      <AppText variant="caption" color="secondaryText" align="center">
-        {isUnlocked ? tierName : status}
-      </AppText>
-      <View style={styles.progress}>
-        {!isUnlocked && progress && (
-          <StaticProgressBar
-            fraction={progress.value / progress.threshold}
-            height={5}
-          />
-        )}
+        <View style={[styles.progress, !isLargeText && styles.insetProgress]}>
+          {!isUnlocked && progress && (
+            <StaticProgressBar
+              fraction={progress.value / progress.threshold}
+              height={5}
+            />
+          )}
+        </View>
       </View>
     </TouchableCard>
   );
@@ -78,7 +93,7 @@ export function TrophyCarousel({
   trophies,
   onSelect,
 }: TrophyCarouselProps): ReactNode {
-  const {columnWidth} = useGridLayout(MIN_TROPHY_CARD_WIDTH);
+  const {columnWidth} = useTrophyGridLayout();
   return (
     <HorizontalList
       data={trophies}
@@ -97,19 +112,13 @@ export function TrophyCarousel({
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.xs,
     paddingVertical: 12,
   },
-  name: {
-    flexGrow: 1,
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    marginTop: spacing.sm,
-  },
-  progress: {
-    alignSelf: 'stretch',
-    height: 5,
-    marginTop: 6,
-    marginHorizontal: 6,
-  },
+  horizontalCard: {flexDirection: 'row', gap: 12, paddingHorizontal: 12},
+  details: {flexGrow: 1, flexShrink: 1, alignSelf: 'stretch'},
+  name: {flexGrow: 1, justifyContent: 'center'},
+  progress: {height: 5, marginTop: 6},
+  insetProgress: {marginHorizontal: 6},
 });

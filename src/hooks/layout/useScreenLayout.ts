@@ -9,6 +9,7 @@ import {MAX_FONT_SCALE, sizes, spacing} from '@/styles/tokens';
 const MIN_TABLET_WIDTH = 600;
 const MIN_REGULAR_HEIGHT = 700;
 const MIN_LARGE_FONT_SCALE = 1.3;
+const MIN_LIST_COLUMN_WIDTH = 320;
 
 export const HasTabBarContext = createContext(false);
 export const IsFullWidthContext = createContext(false);
@@ -75,4 +76,9 @@ export function useGridLayout(minColumnWidth: number): {
     columnCount,
     columnWidth: Math.floor(rowWidth / columnCount - spacing.sm),
   };
+}
+
+/** How many of a phone's full-width rows or cards fit side by side. */
+export function useListColumnCount(): number {
+  return useGridLayout(MIN_LIST_COLUMN_WIDTH).columnCount;
 }

@@ -8,6 +8,7 @@ import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {SettingsRow} from '@/components/base/SettingsRow';
 import {useAccountExport} from '@/hooks/account/useAccountExport';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {ExportFormat} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 
@@ -18,16 +19,19 @@ const APPEARANCE = {
 
 export function ExportRow({format}: {format: ExportFormat}): ReactNode {
   const {t} = useTranslation('history');
+  const {isTablet} = useScreenLayout();
   const {isPending, errorMessage, shareExport} = useAccountExport(format);
   const {icon, variant} = APPEARANCE[format];
   return (
-    <>
-      <SettingsRow
-        icon={icon}
-        label={t(`export.${format}.label`)}
-        description={t(`export.${format}.description`)}
-      />
-      <View style={styles.action}>
+    <View style={isTablet && styles.tabletRow}>
+      <View style={styles.description}>
+        <SettingsRow
+          icon={icon}
+          label={t(`export.${format}.label`)}
+          description={t(`export.${format}.description`)}
+        />
+      </View>
+      <View style={[styles.action, isTablet && styles.tabletAction]}>
         <Button
           isCompact
           variant={variant}
@@ -42,10 +46,13 @@ export function ExportRow({format}: {format: ExportFormat}): ReactNode {
           </AppText>
         )}
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   action: {gap: spacing.sm, paddingHorizontal: 14, paddingBottom: 14},
+  description: {flexGrow: 1, flexShrink: 1},
+  tabletRow: {flexDirection: 'row', alignItems: 'center'},
+  tabletAction: {width: '36%', paddingTop: 14},
 });

@@ -6,8 +6,8 @@ import {View} from 'react-native';
 import {Button} from '@/components/base/Button';
 import {SettingsGroup} from '@/components/base/SettingsGroup';
 import {SettingsRow} from '@/components/base/SettingsRow';
-import {ScrollContent} from '@/components/layout/ScrollContent';
 import type {AmbiguityAnswer} from '@/hooks/account/useHistoryImport';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {
   DateOrder,
   HistoryAmbiguity,
@@ -15,6 +15,7 @@ import type {
 } from '@/services/api/generated/api';
 import {IconBadge} from './IconBadge';
 import {LIST_APPEARANCE} from './listAppearance';
+import {StepContent} from './StepContent';
 import {StepHeading} from './StepHeading';
 import {stepStyles} from './stepStyles';
 
@@ -33,11 +34,12 @@ export function AmbiguityStep({
   onCancel,
 }: AmbiguityStepProps): ReactNode {
   const {t} = useTranslation('history');
+  const {isShortScreen} = useScreenLayout();
   return (
-    <ScrollContent>
+    <StepContent>
       <View style={stepStyles.column}>
         <StepHeading
-          illustration={<IconBadge icon={InfoCircleIcon} />}
+          illustration={!isShortScreen && <IconBadge icon={InfoCircleIcon} />}
           heading={t(`ambiguity.${missingField}`)}
           caption={message}
         />
@@ -62,6 +64,6 @@ export function AmbiguityStep({
             ))}
       </SettingsGroup>
       <Button variant="link" label={t('pickOtherFiles')} onPress={onCancel} />
-    </ScrollContent>
+    </StepContent>
   );
 }

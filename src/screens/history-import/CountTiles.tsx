@@ -4,15 +4,19 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {HistoryCounts} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {IMPORTED_LISTS, LIST_APPEARANCE} from './listAppearance';
 
+const MIN_TILE_WIDTH = 106;
+
 export function CountTiles({counts}: {counts: HistoryCounts}): ReactNode {
   const {t} = useTranslation('history');
   const {formatNumber} = useFormatters();
   const colors = useColors();
+  const {fontScale} = useScreenLayout();
   return (
     <View style={styles.grid}>
       {IMPORTED_LISTS.map(list => {
@@ -25,7 +29,7 @@ export function CountTiles({counts}: {counts: HistoryCounts}): ReactNode {
             accessible
             role="group"
             aria-label={`${name}: ${count}`}
-            style={styles.tile}>
+            style={[styles.tile, {minWidth: MIN_TILE_WIDTH * fontScale}]}>
             <View style={styles.countRow}>
               <AppText
                 variant="headline"

@@ -6,6 +6,7 @@ import {Button} from '@/components/base/Button';
 import {Card} from '@/components/base/Card';
 import {SegmentedControl} from '@/components/base/SegmentedControl';
 import {Section} from '@/components/layout/Section';
+import {useScaledWidth} from '@/hooks/layout/useScreenLayout';
 import {useOpenWebPage} from '@/hooks/navigation/useOpenWebPage';
 import {createThemedStyles} from '@/styles/theme';
 import {radii} from '@/styles/tokens';
@@ -13,6 +14,7 @@ import {stepStyles} from './stepStyles';
 
 const SOURCES = ['letterboxd', 'imdb', 'matine'] as const;
 const STEP_KEYS = ['first', 'second', 'third'] as const;
+const STEP_NUMBER_SIZE = 28;
 
 type Source = (typeof SOURCES)[number];
 
@@ -24,12 +26,13 @@ const EXPORT_PAGE_URLS: Partial<Record<Source, string>> = {
 export function ExportInstructions(): ReactNode {
   const {t} = useTranslation('history');
   const styles = useStyles();
+  const stepNumberSize = useScaledWidth(STEP_NUMBER_SIZE);
   const openWebPage = useOpenWebPage();
   const [source, setSource] = useState<Source>('letterboxd');
   const pageUrl = EXPORT_PAGE_URLS[source];
 
   return (
-    <Section heading={t('instructions.heading')}>
+    <Section heading={t('instructions.heading')} hasSideFades={false}>
       <View style={stepStyles.column}>
         <SegmentedControl<Source>
           options={SOURCES.map(value => ({
@@ -42,7 +45,11 @@ export function ExportInstructions(): ReactNode {
         <Card style={styles.card}>
           {STEP_KEYS.map((stepKey, index) => (
             <View key={stepKey} accessible style={styles.step}>
-              <View style={styles.stepNumber}>
+              <View
+                style={[
+                  styles.stepNumber,
+                  {width: stepNumberSize, height: stepNumberSize},
+                ]}>
                 <AppText variant="captionStrong" color="accent" align="center">
                   {index + 1}
                 </AppText>
@@ -73,8 +80,7 @@ const useStyles = createThemedStyles(colors => ({
   card: {gap: 14},
   step: {flexDirection: 'row', alignItems: 'center', gap: 12},
   stepNumber: {
-    minWidth: 28,
-    padding: 5,
+    justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.raisedSurface,
   },

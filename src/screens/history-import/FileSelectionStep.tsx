@@ -5,11 +5,11 @@ import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {Banner} from '@/components/feedback/Banner';
-import {ScrollContent} from '@/components/layout/ScrollContent';
 import type {HistoryAnalysisState} from '@/hooks/account/useHistoryImport';
 import {getErrorMessage, isRefusal} from '@/utils/apiErrors';
 import {ExportInstructions} from './ExportInstructions';
 import {ImportIllustration} from './ImportIllustration';
+import {StepContent} from './StepContent';
 import {StepHeading} from './StepHeading';
 import {stepStyles} from './stepStyles';
 
@@ -22,7 +22,7 @@ export function FileSelectionStep({
   const {fileErrorReason, requestError} = state;
   const retryAction = {label: t('common:retry'), onPress: state.retryRequest};
   return (
-    <ScrollContent>
+    <StepContent>
       <View style={stepStyles.column}>
         <StepHeading
           illustration={<ImportIllustration />}
@@ -49,6 +49,6 @@ export function FileSelectionStep({
         />
       )}
       <ExportInstructions />
-    </ScrollContent>
+    </StepContent>
   );
 }

@@ -1,8 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {useHistoryAnalysis} from '@/hooks/account/useHistoryImport';
+import {sizes} from '@/styles/tokens';
 import {AmbiguityStep} from './AmbiguityStep';
 import {AnalysisStep} from './AnalysisStep';
 import {FileSelectionStep} from './FileSelectionStep';
@@ -34,7 +36,18 @@ export function HistoryImportScreen(): ReactNode {
   return (
     <Screen glowColor="violet">
       <DetailHeader heading={t('heading')} />
-      <CurrentStep />
+      <View style={styles.step}>
+        <CurrentStep />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  step: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxSheetWidth,
+  },
+});

@@ -3,12 +3,12 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/base/Button';
-import {ScrollContent} from '@/components/layout/ScrollContent';
 import type {HistoryPreview} from '@/services/api/generated/api';
 import {CountTiles} from './CountTiles';
 import {IconBadge} from './IconBadge';
 import {ImportNotes} from './ImportNotes';
 import {PosterFan} from './PosterFan';
+import {StepContent} from './StepContent';
 import {StepHeading} from './StepHeading';
 import {stepStyles} from './stepStyles';
 
@@ -36,7 +36,7 @@ export function PreviewStep({
   const {t} = useTranslation('history');
   const {matchedCount, sampleTitles, entries, unmatchedEntries} = preview;
   return (
-    <ScrollContent>
+    <StepContent>
       <View style={stepStyles.column}>
         <StepHeading
           illustration={
@@ -59,6 +59,6 @@ export function PreviewStep({
       </View>
       <Button variant="link" label={t('pickOtherFiles')} onPress={onCancel} />
       <ImportNotes preview={preview} unmatchedCount={unmatchedEntries.length} />
-    </ScrollContent>
+    </StepContent>
   );
 }

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '@/components/base/Button';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {
   useOpenTab,
   useStackNavigation,
@@ -26,6 +27,7 @@ export function SummaryHeader({
   const {t} = useTranslation('history');
   const navigation = useStackNavigation();
   const openTab = useOpenTab();
+  const {isLargeText} = useScreenLayout();
   return (
     <View style={stepStyles.column}>
       <StepHeading
@@ -34,20 +36,20 @@ export function SummaryHeader({
         caption={t('summary.caption', {count: titleCount})}
       />
       <CountTiles counts={counts} />
-      <View style={styles.links}>
+      <View style={[styles.links, !isLargeText && styles.inlineLinks]}>
         <Button
           isCompact
           variant="secondary"
           label={t('summary.openWatchlist')}
           onPress={() => openTab('WatchlistTab')}
-          style={styles.link}
+          style={!isLargeText && styles.inlineLink}
         />
         <Button
           isCompact
           variant="secondary"
           label={t('summary.openWatched')}
           onPress={() => navigation.push('Library', {list: 'watched'})}
-          style={styles.link}
+          style={!isLargeText && styles.inlineLink}
         />
       </View>
     </View>
@@ -55,6 +57,7 @@ export function SummaryHeader({
 }
 
 const styles = StyleSheet.create({
-  links: {flexDirection: 'row', gap: spacing.sm, marginBottom: 12},
-  link: {flex: 1},
+  links: {gap: spacing.sm, marginBottom: 12},
+  inlineLinks: {flexDirection: 'row'},
+  inlineLink: {flex: 1},
 });

@@ -6,6 +6,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {TouchableCard} from '@/components/base/Card';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {LibraryList, Profile} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
@@ -28,6 +29,7 @@ function LibraryTile({
 }: LibraryTileProps): ReactNode {
   const {t} = useTranslation('profile');
   const navigation = useStackNavigation();
+  const {isTablet} = useScreenLayout();
   const formattedCount = useFormatters().formatNumber(count);
   const unit = t(`unit.${list}`, {count});
   return (
@@ -37,7 +39,7 @@ function LibraryTile({
       style={style}>
       <View style={styles.countRow}>
         <AppText
-          variant={list === 'watched' ? 'display' : 'headline'}
+          variant={isTablet || list === 'watched' ? 'display' : 'headline'}
           numberOfLines={1}
           adjustsFontSizeToFit
           style={styles.count}>
@@ -46,7 +48,7 @@ function LibraryTile({
         {icon}
       </View>
       <AppText
-        variant="caption"
+        variant={isTablet ? 'body' : 'caption'}
         color="secondaryText"
         numberOfLines={1}
         adjustsFontSizeToFit>
@@ -63,6 +65,7 @@ export function LibraryTiles({
   profile: Profile;
 }): ReactNode {
   const colors = useColors();
+  const iconSize = useScreenLayout().isTablet ? 36 : 26;
   return (
     <View style={styles.tiles}>
       <View style={styles.wideColumn}>
@@ -77,13 +80,13 @@ export function LibraryTiles({
         <LibraryTile
           list="favorites"
           count={favorites.count}
-          icon={<HeartIcon size={26} color={colors.pink} />}
+          icon={<HeartIcon size={iconSize} color={colors.pink} />}
           style={styles.smallTile}
         />
         <LibraryTile
           list="ratings"
           count={ratings.count}
-          icon={<StarIcon size={26} color={colors.amber} />}
+          icon={<StarIcon size={iconSize} color={colors.amber} />}
           style={styles.smallTile}
         />
       </View>

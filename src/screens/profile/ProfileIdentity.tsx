@@ -8,6 +8,7 @@ import {ProgressRing} from '@/components/base/ProgressRing';
 import {Touchable} from '@/components/base/Touchable';
 import {useUser} from '@/hooks/account/useAccount';
 import {useAnimatedFraction} from '@/hooks/animation/useAnimatedFraction';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useLevelCompletion} from '@/hooks/progress/useLevelCompletion';
 import {useLocalProgress} from '@/hooks/progress/useLocalProgress';
 import type {Profile} from '@/services/api/generated/api';
@@ -15,9 +16,14 @@ import {useColors} from '@/styles/theme';
 import {sizes, spacing} from '@/styles/tokens';
 import {DisplayNameSheet} from './DisplayNameSheet';
 
+export const LEVEL_RING_SIZE = {phone: 82, tablet: 112};
+const AVATAR_INSET = 9;
+
 export function ProfileIdentity({profile}: {profile: Profile}): ReactNode {
   const {t} = useTranslation('profile');
   const colors = useColors();
+  const {isTablet} = useScreenLayout();
+  const ringSize = LEVEL_RING_SIZE[isTablet ? 'tablet' : 'phone'];
   const [isEditing, setIsEditing] = useState(false);
   const name = useUser()?.displayName ?? profile.displayName;
   const progress = useLocalProgress(profile.progress);
@@ -27,15 +33,19 @@ export function ProfileIdentity({profile}: {profile: Profile}): ReactNode {
   return (
     <View>
       <View style={styles.identity}>
-        <ProgressRing fraction={levelFraction} size={82} strokeWidth={5}>
-          <Avatar name={name} size={64} />
+        <ProgressRing fraction={levelFraction} size={ringSize} strokeWidth={5}>
+          <Avatar name={name} size={ringSize - 2 * AVATAR_INSET} />
         </ProgressRing>
         <View style={styles.texts}>
           <Touchable
             label={t('name.edit', {name})}
             onPress={() => setIsEditing(true)}
             style={styles.nameButton}>
-            <AppText variant="section" numberOfLines={1} style={styles.name}>
+            <AppText
+              variant={isTablet ? 'headline' : 'section'}
+              numberOfLines={name.includes(' ') ? 3 : 1}
+              adjustsFontSizeToFit
+              style={styles.name}>
               {name}
             </AppText>
             <PenIcon size={15} color={colors.secondaryText} />
@@ -74,6 +84,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     marginBottom: -10,
+    paddingVertical: 10,
     zIndex: 1,
   },
   name: {flexShrink: 1},

@@ -1,25 +1,34 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import {SkeletonBlock} from '@/components/feedback/Skeleton';
+import {
+  cardColumnStyles,
+  CardColumnsSkeleton,
+} from '@/components/layout/CardColumns';
 import {PagedList, type PagedListProps} from '@/components/layout/PagedList';
+import {useListColumnCount} from '@/hooks/layout/useScreenLayout';
 import type {LibraryItem} from '@/services/api/generated/api';
-import {radii, spacing} from '@/styles/tokens';
 import {RatingCard} from './RatingCard';
 
-const SKELETON_CARD_COUNT = 5;
+const SKELETON_CARD_HEIGHT = 122;
 
 interface RatingListProps extends Pick<PagedListProps<LibraryItem>, 'query'> {
   items: LibraryItem[];
 }
 
 export function RatingList({items, query}: RatingListProps): ReactNode {
+  const columnCount = useListColumnCount();
   return (
     <PagedList
       query={query}
       data={items}
+      numColumns={columnCount}
+      style={cardColumnStyles.container}
       renderItem={({item: {title, rating}}) =>
         rating && (
-          <RatingCard title={title} rating={rating} style={styles.card} />
+          <RatingCard
+            title={title}
+            rating={rating}
+            style={cardColumnStyles.card}
+          />
         )
       }
     />
@@ -27,16 +36,5 @@ export function RatingList({items, query}: RatingListProps): ReactNode {
 }
 
 export function RatingListSkeleton(): ReactNode {
-  return Array.from({length: SKELETON_CARD_COUNT}, (_, index) => (
-    <SkeletonBlock
-      key={index}
-      height={122}
-      borderRadius={radii.card}
-      style={styles.card}
-    />
-  ));
+  return <CardColumnsSkeleton cardHeight={SKELETON_CARD_HEIGHT} />;
 }
-
-const styles = StyleSheet.create({
-  card: {marginHorizontal: spacing.gutter, marginBottom: 10},
-});

@@ -1,14 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {SkeletonBlock} from '@/components/feedback/Skeleton';
+import {CardColumnsSkeleton} from '@/components/layout/CardColumns';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import type {ScreenProps} from '@/navigation/routeTypes';
-import {radii, spacing} from '@/styles/tokens';
 import {MatchSummaryPage} from './MatchSummaryPage';
 import {ReviewList} from './review/ReviewList';
 
-const SKELETON_CARD_COUNT = 3;
+const SKELETON_CARD_HEIGHT = 250;
 
 export function AnswerReviewScreen({
   route,
@@ -18,19 +16,8 @@ export function AnswerReviewScreen({
     <MatchSummaryPage
       matchId={route.params.matchId}
       renderHeader={() => <DetailHeader heading={t('review.heading')} />}
-      skeleton={Array.from({length: SKELETON_CARD_COUNT}, (_, index) => (
-        <SkeletonBlock
-          key={index}
-          height={220}
-          borderRadius={radii.card}
-          style={styles.skeletonCard}
-        />
-      ))}>
+      skeleton={<CardColumnsSkeleton cardHeight={SKELETON_CARD_HEIGHT} />}>
       {summary => <ReviewList summary={summary} />}
     </MatchSummaryPage>
   );
 }
-
-const styles = StyleSheet.create({
-  skeletonCard: {marginHorizontal: spacing.gutter, marginTop: 10},
-});

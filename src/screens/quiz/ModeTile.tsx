@@ -11,6 +11,9 @@ import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {MODE_APPEARANCE} from './modeAppearance';
 
+/** Fits the longest word of a heading at the default text size. */
+const MIN_TILE_WIDTH = 126;
+
 interface ModeTileProps extends TouchableProps {
   mode: MatchMode;
   heading: string;
@@ -29,10 +32,15 @@ export function ModeTile({
 }: ModeTileProps): ReactNode {
   const {Icon, colorName} = MODE_APPEARANCE[mode];
   const color = useColors()[colorName];
-  const {isTablet} = useScreenLayout();
+  const {isTablet, isShortScreen, isLargeText, fontScale} = useScreenLayout();
   return (
     <TouchableCard
-      style={[styles.tile, isTablet && styles.tabletTile, style]}
+      style={[
+        styles.tile,
+        isTablet && styles.tabletTile,
+        {minWidth: MIN_TILE_WIDTH * fontScale},
+        style,
+      ]}
       {...touchableProps}>
       <Gradient
         colors={[applyOpacity(color, 0.2), applyOpacity(color, 0)]}
@@ -43,7 +51,12 @@ export function ModeTile({
       <View style={styles.watermark}>
         <Icon size={isTablet ? 170 : 96} color={color} />
       </View>
-      <View style={[styles.icons, isTablet && styles.tabletIcons]}>
+      <View
+        style={[
+          styles.icons,
+          isTablet && styles.tabletIcons,
+          (isShortScreen || isLargeText) && styles.compactIcons,
+        ]}>
         <Icon size={isTablet ? 44 : 30} color={color} />
         {badge}
       </View>
@@ -72,4 +85,5 @@ const styles = StyleSheet.create({
     marginBottom: 22,
   },
   tabletIcons: {marginBottom: spacing.xxl},
+  compactIcons: {marginBottom: spacing.xs},
 });

@@ -5,7 +5,7 @@ import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {Gradient} from '@/components/base/Gradient';
 import type {PinnedRankingEntry} from '@/services/api/generated/api';
-import {radii, spacing} from '@/styles/tokens';
+import {MAX_BAR_FONT_SCALE, radii, spacing} from '@/styles/tokens';
 import {EntryLine} from './RankingRow';
 
 export function PinnedPosition({
@@ -38,10 +38,16 @@ export function PlayInvitation({onPlay}: {onPlay(): void}): ReactNode {
     <View style={[styles.bar, styles.invitation]}>
       <Gradient style={StyleSheet.absoluteFill} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color="onColor">
+        <AppText
+          variant="bodyStrong"
+          color="onColor"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t('unranked.heading')}
         </AppText>
-        <AppText variant="caption" color="onColor">
+        <AppText
+          variant="caption"
+          color="onColor"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t('unranked.caption')}
         </AppText>
       </View>

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Gradient} from '@/components/base/Gradient';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {RankingEntry} from '@/services/api/generated/api';
 import {applyOpacity} from '@/styles/colorUtils';
 import {useColors, useThemeName} from '@/styles/theme';
@@ -17,10 +18,21 @@ export const PODIUM_STEPS = [
 
 /** The entry indexes from left to right. */
 export const PODIUM_ORDER = [1, 0, 2] as const;
+const PODIUM_SCALES = {shortScreen: 0.76, tablet: 1.5};
+
+/** Multiplies the sizes in `PODIUM_STEPS`. */
+export function usePodiumScale(): number {
+  const {isTablet, isShortScreen} = useScreenLayout();
+  if (isShortScreen) {
+    return PODIUM_SCALES.shortScreen;
+  }
+  return isTablet ? PODIUM_SCALES.tablet : 1;
+}
 
 /** Tied players stand on equal steps. */
 export function Podium({entries}: {entries: RankingEntry[]}): ReactNode {
   const colors = useColors();
+  const scale = usePodiumScale();
   const isDark = useThemeName() === 'dark';
   return (
     <View style={styles.podium}>
@@ -35,12 +47,12 @@ export function Podium({entries}: {entries: RankingEntry[]}): ReactNode {
               <PodiumPlayer
                 entry={entry}
                 ringColor={colors[metal]}
-                avatarSize={avatarSize}
+                avatarSize={avatarSize * scale}
               />
             ) : (
-              <PodiumVacancy avatarSize={avatarSize} />
+              <PodiumVacancy avatarSize={avatarSize * scale} />
             )}
-            <View aria-hidden style={[styles.step, {height}]}>
+            <View aria-hidden style={[styles.step, {height: height * scale}]}>
               <Gradient
                 direction="vertical"
                 colors={[

@@ -3,9 +3,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {RankingEntry} from '@/services/api/generated/api';
 import {createThemedStyles, useColors, useThemeName} from '@/styles/theme';
-import {radii, spacing} from '@/styles/tokens';
+import {MAX_BAR_FONT_SCALE, radii, spacing} from '@/styles/tokens';
 import {PlayerAvatar} from './PlayerAvatar';
 import {useEntryTexts} from './useEntryTexts';
 
@@ -25,8 +26,10 @@ export function PodiumPlayer({
   const {t} = useTranslation('rankings');
   const styles = useStyles();
   const colors = useColors();
+  const {isTablet, isLargeText} = useScreenLayout();
   const crownColor = useThemeName() === 'dark' ? colors.gold : colors.amber;
   const {name, label} = useEntryTexts(entry);
+  const isNameWide = isLargeText || name.length > MAX_LARGE_NAME_LENGTH;
   return (
     <View accessible role="group" aria-label={label} style={styles.player}>
       {entry.position === 1 && <CrownIcon size={26} color={crownColor} />}
@@ -34,14 +37,17 @@ export function PodiumPlayer({
         <PlayerAvatar displayName={entry.displayName} size={avatarSize} />
       </View>
       <AppText
-        variant={
-          name.length > MAX_LARGE_NAME_LENGTH ? 'captionStrong' : 'bodyStrong'
-        }
+        variant={isNameWide && !isTablet ? 'captionStrong' : 'bodyStrong'}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.name}>
         {name}
       </AppText>
-      <AppText variant="caption" color="secondaryText" align="center">
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {t('points', {points: entry.points})}
       </AppText>
     </View>
@@ -60,7 +66,11 @@ export function PodiumVacancy({avatarSize}: {avatarSize: number}): ReactNode {
           {width: avatarSize, height: avatarSize},
         ]}
       />
-      <AppText variant="caption" color="secondaryText" align="center">
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {t('vacant')}
       </AppText>
     </View>

@@ -2,11 +2,12 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {radii, spacing} from '@/styles/tokens';
-import {PODIUM_ORDER, PODIUM_STEPS} from './Podium';
+import {PODIUM_ORDER, PODIUM_STEPS, usePodiumScale} from './Podium';
 
-const ROW_COUNT = 6;
+const ROW_COUNT = 10;
 
 export function RankingSkeleton(): ReactNode {
+  const scale = usePodiumScale();
   return (
     <View style={styles.skeleton}>
       <View style={styles.podium}>
@@ -15,12 +16,12 @@ export function RankingSkeleton(): ReactNode {
           return (
             <View key={index} style={styles.column}>
               <SkeletonBlock
-                width={avatarSize}
-                height={avatarSize}
+                width={avatarSize * scale}
+                height={avatarSize * scale}
                 borderRadius={radii.pill}
               />
               <SkeletonBlock width="70%" height={14} />
-              <SkeletonBlock width="100%" height={height} />
+              <SkeletonBlock width="100%" height={height * scale} />
             </View>
           );
         })}

@@ -18,7 +18,11 @@ export function AccountSummary({user}: {user: User}): ReactNode {
       <Avatar name={user.displayName} size={52} />
       <View style={styles.texts}>
         <AppText variant="section">{user.displayName}</AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={1}
+          ellipsizeMode="middle">
           {user.email}
         </AppText>
       </View>

@@ -50,7 +50,9 @@ function ThemeOption({theme}: {theme: ThemePreference}): ReactNode {
       <AppText
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? 'accent' : 'secondaryText'}
-        align="center">
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit>
         {t(`theme.${theme}`)}
       </AppText>
     </Touchable>

@@ -1,10 +1,11 @@
 import {RankingIcon} from '@solar-icons/react-native/bold/ranking';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
+import {cardColumnStyles} from '@/components/layout/CardColumns';
 import {Section} from '@/components/layout/Section';
 import {TrendingButton} from '@/components/titles/TrendingButton';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
@@ -30,14 +31,16 @@ export function SuggestedServices({advice}: AdviceProps): ReactNode {
   return (
     <>
       <CoverageSummary advice={advice} />
-      <Section heading={t('advisor.suggestions')}>
-        {suggestions.map((coverage, index) => (
-          <CoverageCard
-            key={coverage.streamingService.id}
-            coverage={coverage}
-            kind={index === 0 ? 'best' : 'suggested'}
-          />
-        ))}
+      <Section heading={t('advisor.suggestions')} hasSideFades={false}>
+        <View style={styles.cards}>
+          {suggestions.map((coverage, index) => (
+            <CoverageCard
+              key={coverage.streamingService.id}
+              coverage={coverage}
+              kind={index === 0 ? 'best' : 'suggested'}
+            />
+          ))}
+        </View>
         <AppText variant="caption" color="secondaryText" style={styles.inset}>
           {t(
             suggestions.length > 0 ? 'advisor.credit' : 'advisor.noSuggestions',
@@ -55,14 +58,16 @@ export function OwnServices({advice: {ownServices}}: AdviceProps): ReactNode {
     return null;
   }
   return (
-    <Section heading={t('advisor.ownServices')}>
-      {ownServices.map(coverage => (
-        <CoverageCard
-          key={coverage.streamingService.id}
-          coverage={coverage}
-          kind="own"
-        />
-      ))}
+    <Section heading={t('advisor.ownServices')} hasSideFades={false}>
+      <View style={styles.cards}>
+        {ownServices.map(coverage => (
+          <CoverageCard
+            key={coverage.streamingService.id}
+            coverage={coverage}
+            kind="own"
+          />
+        ))}
+      </View>
       <Button
         label={t('advisor.editServices')}
         variant="secondary"
@@ -73,4 +78,7 @@ export function OwnServices({advice: {ownServices}}: AdviceProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({inset: {marginHorizontal: spacing.gutter}});
+const styles = StyleSheet.create({
+  cards: {...cardColumnStyles.container, ...cardColumnStyles.wrappingRow},
+  inset: {marginHorizontal: spacing.gutter},
+});

@@ -14,10 +14,10 @@ import {radii, spacing} from '@/styles/tokens';
 import {splitIntoRows} from '@/utils/splitIntoRows';
 import {AlertScopeGroup} from './AlertScopeGroup';
 import {searchServices} from './searchServices';
-import {MIN_TILE_HEIGHT, ServiceTile} from './ServiceTile';
+import {ServiceTile, useServiceTileSizes} from './ServiceTile';
 
 const SKELETON_ROW_COUNT = 3;
-const MIN_TILE_WIDTH = {phone: 90, tablet: 130};
+const MIN_TILE_WIDTH = {phone: 90, tablet: 160};
 
 function useTileLayout(): ReturnType<typeof useGridLayout> {
   const {isTablet} = useScreenLayout();
@@ -88,6 +88,7 @@ export function ServiceGrid({
 }
 
 export function ServiceGridSkeleton(): ReactNode {
+  const {minHeight} = useServiceTileSizes();
   const {columnCount, columnWidth} = useTileLayout();
   return (
     <View style={styles.row}>
@@ -101,7 +102,7 @@ export function ServiceGridSkeleton(): ReactNode {
         <SkeletonBlock
           key={index}
           width={columnWidth}
-          height={MIN_TILE_HEIGHT}
+          height={minHeight}
           borderRadius={radii.card}
         />
       ))}

@@ -2,12 +2,22 @@ import type {ReactNode} from 'react';
 import {AppText} from '@/components/base/AppText';
 import {TouchableCard} from '@/components/base/Card';
 import {MarkedServiceLogo} from '@/components/titles/MarkedServiceLogo';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {StreamingService} from '@/services/api/generated/api';
 import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 
-export const MIN_TILE_HEIGHT = 116;
+const PHONE_SIZES = {minHeight: 116, paddingVertical: spacing.md, logoSize: 56};
+const TABLET_SIZES = {
+  minHeight: 162,
+  paddingVertical: spacing.lg,
+  logoSize: 86,
+};
+
+export function useServiceTileSizes(): typeof PHONE_SIZES {
+  return useScreenLayout().isTablet ? TABLET_SIZES : PHONE_SIZES;
+}
 
 interface ServiceTileProps {
   service: StreamingService;
@@ -23,16 +33,21 @@ export function ServiceTile({
   onToggle,
 }: ServiceTileProps): ReactNode {
   const styles = useStyles();
+  const {logoSize, ...tileSizes} = useServiceTileSizes();
   return (
     <TouchableCard
       role="checkbox"
       label={service.name}
       aria-checked={isSelected}
       onPress={() => onToggle()}
-      style={[styles.tile, isSelected && styles.selectedTile, {width}]}>
+      style={[
+        styles.tile,
+        isSelected && styles.selectedTile,
+        {width, ...tileSizes},
+      ]}>
       <MarkedServiceLogo
         streamingService={service}
-        size={56}
+        size={logoSize}
         isMarked={isSelected}
       />
       <AppText
@@ -50,7 +65,6 @@ const useStyles = createThemedStyles(colors => ({
   tile: {
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: MIN_TILE_HEIGHT,
     paddingHorizontal: spacing.xs,
   },
   selectedTile: {

@@ -4,9 +4,10 @@ import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
 import {Touchable} from '@/components/base/Touchable';
 import {TrophyBadge} from '@/components/progress/TrophyBadge';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {TrophyTier, TrophyTierCount} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
-import {spacing} from '@/styles/tokens';
+import {MAX_BAR_FONT_SCALE, spacing} from '@/styles/tokens';
 import {playSelectionHaptic} from '@/utils/haptics';
 
 interface TierCountsProps {
@@ -22,6 +23,7 @@ export function TierCounts({
 }: TierCountsProps): ReactNode {
   const {t} = useTranslation('trophies');
   const styles = useStyles();
+  const {isTablet} = useScreenLayout();
 
   function toggleTier(tier: TrophyTier): void {
     playSelectionHaptic();
@@ -38,15 +40,25 @@ export function TierCounts({
           label={`${t(`tier.${tier}`)}: ${t('progress', {value: unlockedCount, threshold: totalCount})}`}
           onPress={() => toggleTier(tier)}
           style={[styles.tier, tier === selectedTier && styles.selectedTier]}>
-          <TrophyBadge icon="cup" tier={tier} isUnlocked size={44} />
-          <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+          <TrophyBadge
+            icon="cup"
+            tier={tier}
+            isUnlocked
+            size={isTablet ? 64 : 44}
+          />
+          <AppText
+            variant="headline"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {unlockedCount}
           </AppText>
           <AppText
             variant="caption"
             color="secondaryText"
             numberOfLines={1}
-            adjustsFontSizeToFit>
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t(`tier.${tier}`)}
           </AppText>
         </Touchable>

@@ -1,6 +1,8 @@
 import {CupStarIcon} from '@solar-icons/react-native/bold/cup-star';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {SideFades} from '@/components/artwork/SideFades';
 import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {OutdatedTag} from '@/components/feedback/OutdatedTag';
@@ -8,11 +10,10 @@ import {QueryContent} from '@/components/feedback/QueryContent';
 import {PagedList} from '@/components/layout/PagedList';
 import {SectionHeader} from '@/components/layout/Section';
 import {
-  MIN_TROPHY_CARD_WIDTH,
   TrophyCarousel,
+  useTrophyGridLayout,
 } from '@/components/progress/TrophyCard';
 import {useTrophySheet} from '@/components/progress/useTrophySheet';
-import {useGridLayout} from '@/hooks/layout/useScreenLayout';
 import {useTrophies, type TrophyFilters} from '@/hooks/progress/useTrophies';
 import type {TrophyRoom} from '@/services/api/generated/api';
 import {buildTrophyRows} from './buildTrophyRows';
@@ -28,7 +29,7 @@ interface TrophyListProps {
 
 export function TrophyList({unfilteredRoom}: TrophyListProps): ReactNode {
   const {t} = useTranslation('trophies');
-  const {columnCount, columnWidth} = useGridLayout(MIN_TROPHY_CARD_WIDTH);
+  const {columnCount, columnWidth} = useTrophyGridLayout();
   const {trophySheet, openTrophy} = useTrophySheet();
   const [filters, setFilters] = useState<TrophyFilters>({});
   const query = useTrophies(filters);
@@ -49,14 +50,15 @@ export function TrophyList({unfilteredRoom}: TrophyListProps): ReactNode {
         onSelect={category => setFilters({...filters, category})}
       />
       {room && room.nearlyEarned.length > 0 && (
-        <>
+        <View>
           <SectionHeader heading={t('nearlyEarned')} />
           <TrophyCarousel
             key={`${filters.category}:${filters.tier}`}
             trophies={room.nearlyEarned}
             onSelect={openTrophy}
           />
-        </>
+          <SideFades />
+        </View>
       )}
     </>
   );

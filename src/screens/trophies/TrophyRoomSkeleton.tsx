@@ -1,14 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
-import {MIN_TROPHY_CARD_WIDTH} from '@/components/progress/TrophyCard';
-import {useGridLayout} from '@/hooks/layout/useScreenLayout';
+import {useTrophyGridLayout} from '@/components/progress/TrophyCard';
 import {radii, spacing} from '@/styles/tokens';
 
-const ROW_COUNT = 3;
+const ROW_COUNT = 5;
 
 export function TrophyGridSkeleton(): ReactNode {
-  const {columnCount, columnWidth} = useGridLayout(MIN_TROPHY_CARD_WIDTH);
+  const {columnCount, columnWidth} = useTrophyGridLayout();
   return (
     <View style={styles.section}>
       <SkeletonBlock width={120} height={20} style={styles.heading} />

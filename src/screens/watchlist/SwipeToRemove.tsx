@@ -7,8 +7,11 @@ import Swipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {AppText} from '@/components/base/AppText';
 import {Touchable} from '@/components/base/Touchable';
+import {useScaledWidth} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
+
+const ACTIONS_WIDTH = 88;
 
 /** The list holds this state by title, because a recycled row must keep none. */
 export interface SwipeState {
@@ -30,6 +33,7 @@ export function SwipeToRemove({
   const {t} = useTranslation('watchlist');
   const styles = useStyles();
   const colors = useColors();
+  const actionsWidth = useScaledWidth(ACTIONS_WIDTH);
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   useLayoutEffect(() => {
@@ -52,7 +56,7 @@ export function SwipeToRemove({
       onSwipeableOpenStartDrag={() => onSwipeChange(true)}
       onSwipeableClose={() => onSwipeChange(false)}
       renderRightActions={() => (
-        <View style={styles.actions}>
+        <View style={[styles.actions, {width: actionsWidth}]}>
           {isSwiped && (
             <Touchable
               label={t('remove')}
@@ -77,12 +81,13 @@ export function SwipeToRemove({
 
 const useStyles = createThemedStyles(colors => ({
   content: {backgroundColor: colors.background},
-  actions: {width: 88, paddingRight: spacing.gutter, paddingVertical: 6},
+  actions: {paddingRight: spacing.gutter, paddingVertical: 6},
   button: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: 16,
     backgroundColor: colors.destructiveFill,
   },

@@ -5,6 +5,7 @@ import {AppText} from '@/components/base/AppText';
 import {Touchable} from '@/components/base/Touchable';
 import {Poster} from '@/components/titles/Poster';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import {useWatchlistToggle} from '@/hooks/watchlist/useWatchlistToggle';
 import type {WatchlistItem} from '@/services/api/generated/api';
@@ -15,7 +16,7 @@ import {ItemAvailability} from './ItemAvailability';
 import {SwipeToRemove, type SwipeState} from './SwipeToRemove';
 import {useItemStatus} from './useItemStatus';
 
-export const POSTER_WIDTH = 64;
+export const POSTER_WIDTH = {phone: 64, tablet: 92};
 const REMOVE_ACTION = 'remove';
 
 interface WatchlistItemRowProps extends SwipeState {
@@ -32,6 +33,7 @@ export function WatchlistItemRow({
   const {t} = useTranslation('watchlist');
   const {formatRuntime, formatTitleType} = useFormatters();
   const openTitle = useOpenTitle();
+  const {isTablet, isLargeText} = useScreenLayout();
   const {title, streamingServices, hasRentOrBuy} = item;
   const {toggleListed} = useWatchlistToggle(title, {
     streamingServices,
@@ -63,10 +65,13 @@ export function WatchlistItemRow({
           }
         }}
         onPress={isSwiped ? undefined : () => openTitle(title.id)}
-        style={styles.row}>
-        <Poster title={title} width={POSTER_WIDTH} />
+        style={[styles.row, isLargeText && styles.largeTextRow]}>
+        <Poster
+          title={title}
+          width={POSTER_WIDTH[isTablet ? 'tablet' : 'phone']}
+        />
         <View style={styles.texts}>
-          <AppText variant="subtitle" numberOfLines={2}>
+          <AppText variant="subtitle" numberOfLines={isLargeText ? 4 : 2}>
             {title.name}
           </AppText>
           <AppText variant="caption" color="secondaryText">
@@ -87,5 +92,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: 6,
   },
+  largeTextRow: {alignItems: 'flex-start', paddingVertical: 14},
   texts: {flex: 1},
 });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {SectionHeader} from '@/components/layout/Section';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {spacing} from '@/styles/tokens';
 import type {SectionRow} from './buildWatchlistRows';
 
@@ -16,8 +17,14 @@ export function WatchlistSectionHeader({
   isListEmpty,
 }: WatchlistSectionHeaderProps): ReactNode {
   const {t} = useTranslation('watchlist');
+  const {isLargeText} = useScreenLayout();
   return (
-    <View style={!isListEmpty && styles.spacedSection}>
+    <View
+      style={
+        isListEmpty && !isLargeText
+          ? styles.compactSection
+          : styles.spacedSection
+      }>
       <SectionHeader
         heading={t(`section.${state}`)}
         caption={t('titleCount', {count: titleCount})}
@@ -32,6 +39,7 @@ export function WatchlistSectionHeader({
 }
 
 const styles = StyleSheet.create({
+  compactSection: {marginBottom: -12},
   spacedSection: {paddingTop: spacing.sm},
   note: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm},
 });

@@ -2,6 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {VerticalList} from '@/components/layout/VerticalList';
 import {useLocale} from '@/hooks/account/useAccount';
 import {usePullToRefresh} from '@/hooks/feedback/usePullToRefresh';
+import {useListColumnCount} from '@/hooks/layout/useScreenLayout';
 import {useDeviceDate} from '@/hooks/time/useCurrentTime';
 import {useWatchlistSortOrder} from '@/hooks/watchlist/useWatchlist';
 import type {WatchlistItem} from '@/services/api/generated/api';
@@ -23,6 +24,7 @@ export function WatchlistSections({
   const {sortOrder} = useWatchlistSortOrder();
   const locale = useLocale();
   const today = useDeviceDate();
+  const columnCount = useListColumnCount();
   const refreshControl = usePullToRefresh(onRefresh);
   const [swipedTitleId, setSwipedTitleId] = useState<string | null>(null);
   const isEmpty = items.length === 0;
@@ -42,6 +44,10 @@ export function WatchlistSections({
       data={buildWatchlistRows(items, {sortOrder, locale, today})}
       keyExtractor={row => (row.type === 'item' ? row.item.titleId : row.state)}
       getItemType={row => row.type}
+      numColumns={columnCount}
+      overrideItemLayout={(layout, row) => {
+        layout.span = row.type === 'section' ? columnCount : 1;
+      }}
       renderItem={({item: row}) =>
         row.type === 'section' ? (
           <WatchlistSectionHeader section={row} isListEmpty={isEmpty} />

@@ -5,7 +5,10 @@ import {SegmentedControl} from '@/components/base/SegmentedControl';
 import {KeyboardAvoidingContent} from '@/components/layout/KeyboardAvoidingContent';
 import {TitlePicker} from '@/components/titles/TitlePicker';
 import {useFormatDecade} from '@/hooks/formatting/useFormatDecade';
-import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
+import {
+  useListColumnCount,
+  useScreenLayout,
+} from '@/hooks/layout/useScreenLayout';
 import type {QuizScopes} from '@/services/api/generated/api';
 import {DEFAULT_QUESTION_COUNT} from '@/services/quiz/questionCountLimits';
 import {spacing} from '@/styles/tokens';
@@ -28,6 +31,7 @@ export function BuilderForm({
   const {t} = useTranslation('quiz');
   const formatDecade = useFormatDecade();
   const {bottomPadding} = useScreenLayout();
+  const columnCount = useListColumnCount();
   const [scopeType, setScopeType] = useState<(typeof SCOPE_TYPES)[number]>(
     initialTitleId ? 'title' : 'genre',
   );
@@ -72,7 +76,10 @@ export function BuilderForm({
         )}
         {scopeType === 'title' &&
           (titleId === undefined ? (
-            <TitlePicker onSelect={title => setTitleId(title.id)} />
+            <TitlePicker
+              columnCount={columnCount}
+              onSelect={title => setTitleId(title.id)}
+            />
           ) : (
             <TitleScopeSetup
               titleId={titleId}

@@ -2,6 +2,13 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {radii, spacing} from '@/styles/tokens';
+import {useMatchLayout} from '../match/useMatchLayout';
+
+const TILE_GRIDS = {
+  compact: {rowCount: 1, columnCount: 2},
+  regular: {rowCount: 3, columnCount: 3},
+  tablet: {rowCount: 5, columnCount: 4},
+};
 
 interface SkeletonRowProps {
   blockCount: number;
@@ -24,12 +31,13 @@ function SkeletonRow({blockCount, height}: SkeletonRowProps): ReactNode {
 }
 
 export function BuilderSkeleton(): ReactNode {
+  const {rowCount, columnCount} = TILE_GRIDS[useMatchLayout().size];
   return (
     <View style={styles.skeleton}>
       <SkeletonBlock height={46} borderRadius={radii.pill} />
-      <SkeletonRow blockCount={3} height={80} />
-      <SkeletonRow blockCount={3} height={80} />
-      <SkeletonRow blockCount={3} height={80} />
+      {Array.from({length: rowCount}, (_, index) => (
+        <SkeletonRow key={index} blockCount={columnCount} height={80} />
+      ))}
       <SkeletonRow blockCount={1} height={156} />
       <SkeletonRow blockCount={2} height={140} />
     </View>

@@ -4,13 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useStartMatch} from '@/hooks/quiz/useStartMatch';
 import type {CustomMatchMode} from '@/services/api/generated/api';
 import {
   MAX_QUESTION_COUNT,
   MIN_QUESTION_COUNT,
 } from '@/services/quiz/questionCountLimits';
-import {spacing} from '@/styles/tokens';
+import {sizes, spacing} from '@/styles/tokens';
 import {FooterFade} from '../FooterFade';
 import {ModeSelector} from './ModeSelector';
 import {QuestionCountCard} from './QuestionCountCard';
@@ -43,6 +44,7 @@ export function MatchSetup({
   children,
 }: MatchSetupProps): ReactNode {
   const {t} = useTranslation('quiz');
+  const {isTablet} = useScreenLayout();
   const {startingMode, startMatch} = useStartMatch('replace');
   const isPlayable =
     scope !== undefined && availableCount >= MIN_QUESTION_COUNT;
@@ -51,7 +53,9 @@ export function MatchSetup({
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        style={isTablet && styles.tabletScrollView}
+        contentContainerStyle={styles.content}>
         {children}
         {isPlayable ? (
           <View style={styles.settings}>
@@ -92,7 +96,7 @@ export function MatchSetup({
             questionCount,
           })
         }
-        style={styles.startButton}
+        style={isTablet ? styles.tabletStartButton : styles.startButton}
       />
     </>
   );
@@ -102,4 +106,6 @@ const styles = StyleSheet.create({
   content: {flexGrow: 1, paddingBottom: spacing.md},
   settings: {gap: 12, marginTop: 12, paddingHorizontal: spacing.gutter},
   startButton: {marginHorizontal: spacing.gutter},
+  tabletScrollView: {flexGrow: 0},
+  tabletStartButton: {alignSelf: 'center', width: sizes.maxDialogWidth},
 });

@@ -52,7 +52,7 @@ export function ModeSelector({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: {flexDirection: 'row', gap: 10},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
   tile: {borderWidth: 2},
   selectedTile: {borderColor: colors.text},
 }));

@@ -2,6 +2,7 @@ import {CheckCircleIcon} from '@solar-icons/react-native/bold/check-circle';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IndexTile} from '@/components/browse/IndexTile';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii} from '@/styles/tokens';
 import type {QuizScope} from './MatchSetup';
@@ -29,6 +30,7 @@ export function ScopeTile({
 }: ScopeTileProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const {isTablet, isLargeText} = useScreenLayout();
   const formatAvailableCount = useAvailableCountFormatter();
 
   return (
@@ -40,7 +42,11 @@ export function ScopeTile({
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.tile}>
+      style={[
+        styles.tile,
+        isTablet && styles.tabletTile,
+        isLargeText && styles.largeTextTile,
+      ]}>
       {isSelected && (
         <View style={[StyleSheet.absoluteFill, styles.selection]}>
           <CheckCircleIcon size={22} color={colors.text} />
@@ -52,6 +58,9 @@ export function ScopeTile({
 
 const useStyles = createThemedStyles(colors => ({
   tile: {minWidth: 132, minHeight: 80},
+  tabletTile: {minHeight: 96},
+  // Keeps the name clear of the check mark.
+  largeTextTile: {paddingRight: 36},
   selection: {
     alignItems: 'flex-end',
     padding: 6,

@@ -1,13 +1,15 @@
+import {PenIcon} from '@solar-icons/react-native/bold/pen';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {LinkCard} from '@/components/base/LinkCard';
 import {QueryContent} from '@/components/feedback/QueryContent';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {Poster} from '@/components/titles/Poster';
 import {useTitle} from '@/hooks/catalog/useTitle';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
+import {useColors} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
 import {MatchSetup, type MatchSettingsProps} from './MatchSetup';
@@ -24,6 +26,8 @@ export function TitleScopeSetup({
   ...settingsProps
 }: TitleScopeSetupProps): ReactNode {
   const {t} = useTranslation('quiz');
+  const {isTablet} = useScreenLayout();
+  const colors = useColors();
   const formatAvailableCount = useAvailableCountFormatter();
   const query = useTitle(titleId);
   return (
@@ -43,18 +47,14 @@ export function TitleScopeSetup({
             availableCount={title.questionCount}
             {...settingsProps}>
             <LinkCard
-              leading={<Poster title={title} width={72} />}
+              leading={<Poster title={title} width={isTablet ? 150 : 72} />}
               heading={title.name}
               caption={joinDetails([
                 title.year,
                 formatAvailableCount(title.questionCount),
               ])}
               accessibilityHint={t('builder.changeTitle')}
-              trailing={
-                <AppText variant="captionStrong" color="accent">
-                  {t('builder.changeTitle')}
-                </AppText>
-              }
+              trailing={<PenIcon size={22} color={colors.accent} />}
               onPress={onClear}
               style={styles.card}
             />

@@ -25,7 +25,8 @@ interface DailyCardProps {
 export function DailyCard({hub, progress}: DailyCardProps): ReactNode {
   const {t} = useTranslation('quiz');
   const {formatDate, formatRuntime} = useFormatters();
-  const {contentWidth, isTablet} = useScreenLayout();
+  const {contentWidth, isTablet, isLargeText} = useScreenLayout();
+  const isStacked = isLargeText && !isTablet;
   const deviceDate = useDeviceDate();
   const currentTimeMs = useCurrentTimeMs(MINUTE_MS);
   const remainingMs = hub
@@ -77,7 +78,7 @@ export function DailyCard({hub, progress}: DailyCardProps): ReactNode {
             {getCaption()}
           </AppText>
         </View>
-        <PosterPair titles={hub?.posterTitles ?? []} />
+        {!isStacked && <PosterPair titles={hub?.posterTitles ?? []} />}
       </View>
       <View style={styles.footer}>
         <StreakStrip
@@ -90,7 +91,11 @@ export function DailyCard({hub, progress}: DailyCardProps): ReactNode {
           isCompact={contentWidth < MIN_REGULAR_WIDTH}
           isBusy={isOpening}
           onPress={openDailyQuiz}
-          style={styles.button}
+          style={[
+            styles.button,
+            isTablet && styles.tabletButton,
+            isStacked && styles.stackedButton,
+          ]}
         />
       </View>
     </View>
@@ -99,7 +104,7 @@ export function DailyCard({hub, progress}: DailyCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: {gap: 12, padding: 18, borderRadius: radii.sheet, overflow: 'hidden'},
-  tabletCard: {padding: spacing.xl},
+  tabletCard: {gap: spacing.xl, padding: spacing.xl},
   summary: {flexDirection: 'row', gap: spacing.xs},
   texts: {flex: 1},
   heading: {fontSize: 27},
@@ -112,4 +117,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   button: {minHeight: sizes.touchTarget},
+  stackedButton: {width: '100%'},
+  tabletButton: {minWidth: 172, minHeight: sizes.button},
 });

@@ -66,4 +66,6 @@ export function ModeGrid(): ReactNode {
   ));
 }
 
-const styles = StyleSheet.create({row: {flexDirection: 'row', gap: 10}});
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
+});

@@ -4,14 +4,18 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {LinkCard} from '@/components/base/LinkCard';
+import {useScaledWidth} from '@/hooks/layout/useScreenLayout';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {PlayHub} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
+
+const MIN_CARD_WIDTH = 155;
 
 export function ProgressLinks({hub}: {hub: PlayHub | undefined}): ReactNode {
   const {t} = useTranslation('quiz');
   const colors = useColors();
   const navigation = useStackNavigation();
+  const cardStyle = [styles.card, {minWidth: useScaledWidth(MIN_CARD_WIDTH)}];
   const position = hub?.weeklyPosition;
   return (
     <View style={styles.row}>
@@ -25,7 +29,7 @@ export function ProgressLinks({hub}: {hub: PlayHub | undefined}): ReactNode {
         }
         trailing={false}
         onPress={() => navigation.navigate('Rankings')}
-        style={styles.card}
+        style={cardStyle}
       />
       <LinkCard
         leading={<CupStarIcon size={24} color={colors.warning} />}
@@ -33,7 +37,7 @@ export function ProgressLinks({hub}: {hub: PlayHub | undefined}): ReactNode {
         caption={t('hub.trophyCount', {count: hub?.unlockedTrophyCount ?? 0})}
         trailing={false}
         onPress={() => navigation.navigate('Trophies')}
-        style={styles.card}
+        style={cardStyle}
       />
     </View>
   );
@@ -41,5 +45,5 @@ export function ProgressLinks({hub}: {hub: PlayHub | undefined}): ReactNode {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
-  card: {flex: 1, minWidth: 155, gap: 10, paddingLeft: 14, paddingRight: 6},
+  card: {flex: 1, gap: 10, paddingLeft: 14, paddingRight: 6},
 });

@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles, useColors} from '@/styles/theme';
-import {radii} from '@/styles/tokens';
+import {radii, spacing} from '@/styles/tokens';
 import {addDays, type IsoDate} from '@/utils/calendarDates';
 
 const DAY_COUNT = 7;
@@ -23,6 +24,7 @@ export function StreakStrip({
   const {t} = useTranslation('quiz');
   const styles = useStyles();
   const colors = useColors();
+  const {isTablet} = useScreenLayout();
   const {formatDate} = useFormatters();
   const dates = Array.from({length: DAY_COUNT}, (_, index) =>
     addDays(endDate, index + 1 - DAY_COUNT),
@@ -37,12 +39,12 @@ export function StreakStrip({
         playedCount: playedDates.length,
         dayCount: DAY_COUNT,
       })}
-      style={styles.strip}>
+      style={[styles.strip, isTablet && styles.tabletStrip]}>
       {dates.map(date => (
         <View key={date} style={styles.day}>
           {playedDates.includes(date) ? (
             <View style={[styles.circle, styles.played]}>
-              <FireIcon size={16} color={colors.gold} />
+              <FireIcon size={isTablet ? 22 : 16} color={colors.gold} />
             </View>
           ) : (
             <View
@@ -67,6 +69,7 @@ export function StreakStrip({
 
 const useStyles = createThemedStyles(colors => ({
   strip: {flex: 1, minWidth: 140, maxWidth: 200, flexDirection: 'row', gap: 3},
+  tabletStrip: {maxWidth: 300, gap: spacing.sm},
   day: {flex: 1, gap: 1},
   circle: {
     width: '100%',

@@ -8,17 +8,22 @@ import Animated, {
 } from 'react-native-reanimated';
 import {AppText} from '@/components/base/AppText';
 import {Card, TouchableCard} from '@/components/base/Card';
-import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, sizes, spacing} from '@/styles/tokens';
 import {VerdictIcon} from '../VerdictIcon';
+import {useMatchLayout} from './useMatchLayout';
 
 export const OPTION_LETTERS = ['A', 'B', 'C', 'D'];
 const REVEAL_DURATION_MS = 420;
 const PULSE_SCALE_GAIN = 0.035;
 const SHAKE_DISTANCE = 7;
 const SHAKE_COUNT = 3;
+const TEXT_VARIANTS = {
+  compact: 'bodyStrong',
+  regular: 'subtitle',
+  tablet: 'section',
+} as const;
 
 export type OptionState =
   'open' | 'selected' | 'correct' | 'wrong' | 'inactive';
@@ -27,7 +32,6 @@ interface AnswerOptionProps {
   index: number;
   text: string;
   state: OptionState;
-  isCompact: boolean;
   onPress(): void;
 }
 
@@ -36,13 +40,12 @@ export function AnswerOption({
   index,
   text,
   state,
-  isCompact,
   onPress,
 }: AnswerOptionProps): ReactNode {
   const {t} = useTranslation('quiz');
   const styles = useStyles();
   const colors = useColors();
-  const {isTablet} = useScreenLayout();
+  const {size} = useMatchLayout();
   const isRevealed = state === 'correct' || state === 'wrong';
   const revealFraction = useSharedValue(0);
   const revealStyle = useAnimatedStyle(() => {
@@ -70,11 +73,7 @@ export function AnswerOption({
   }, [isRevealed, revealFraction]);
 
   const label = `${OPTION_LETTERS[index]}: ${text}`;
-  const style = [
-    styles.option,
-    isCompact && styles.compactOption,
-    isTablet && styles.tabletOption,
-  ];
+  const style = [styles.option, styles[`${size}Option`]];
   const content = (
     <>
       <View style={styles.letter}>
@@ -86,7 +85,7 @@ export function AnswerOption({
         </AppText>
       </View>
       <AppText
-        variant={isCompact ? 'bodyStrong' : 'subtitle'}
+        variant={TEXT_VARIANTS[size]}
         color={state === 'inactive' ? 'secondaryText' : 'text'}
         style={styles.text}>
         {text}
@@ -94,29 +93,28 @@ export function AnswerOption({
     </>
   );
 
-  if (state === 'open') {
-    return (
-      <TouchableCard label={label} onPress={onPress} style={style}>
-        {content}
-      </TouchableCard>
-    );
-  }
   return (
-    <Animated.View style={revealStyle}>
-      <Card
-        accessible
-        role="button"
-        aria-disabled
-        aria-label={isRevealed ? t(`match.option.${state}`, {text}) : label}
-        style={[style, styles[state]]}>
-        {content}
-        {state === 'selected' && (
-          <ActivityIndicator aria-hidden color={colors.accent} />
-        )}
-        {isRevealed && (
-          <VerdictIcon isCorrect={state === 'correct'} size={24} />
-        )}
-      </Card>
+    <Animated.View style={[size === 'tablet' && styles.gridCell, revealStyle]}>
+      {state === 'open' ? (
+        <TouchableCard label={label} onPress={onPress} style={style}>
+          {content}
+        </TouchableCard>
+      ) : (
+        <Card
+          accessible
+          role="button"
+          aria-disabled
+          aria-label={isRevealed ? t(`match.option.${state}`, {text}) : label}
+          style={[style, styles[state]]}>
+          {content}
+          {state === 'selected' && (
+            <ActivityIndicator aria-hidden color={colors.accent} />
+          )}
+          {isRevealed && (
+            <VerdictIcon isCorrect={state === 'correct'} size={24} />
+          )}
+        </Card>
+      )}
     </Animated.View>
   );
 }
@@ -126,16 +124,16 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    minHeight: 56,
-    paddingHorizontal: 14,
     paddingVertical: spacing.xs,
   },
+  regularOption: {minHeight: 56, paddingHorizontal: 14},
   compactOption: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     borderRadius: 16,
   },
-  tabletOption: {minHeight: 76, paddingHorizontal: spacing.lg},
+  tabletOption: {flexGrow: 1, minHeight: 140, paddingHorizontal: spacing.lg},
+  gridCell: {flexGrow: 1, flexBasis: '40%'},
   selected: {
     borderColor: colors.accent,
     backgroundColor: applyOpacity(colors.accent, 0.14),

@@ -4,7 +4,6 @@ import Svg, {Text as SvgText} from 'react-native-svg';
 import {RemoteImage} from '@/components/artwork/RemoteImage';
 import {TintFill} from '@/components/artwork/TintFill';
 import {AppText} from '@/components/base/AppText';
-import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {fonts, radii, spacing, type TextVariant} from '@/styles/tokens';
 import {useMatchLayout} from './useMatchLayout';
@@ -34,10 +33,15 @@ interface ClueCardProps {
 export function ClueCard({clue, imagePath}: ClueCardProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const {isTablet} = useScreenLayout();
-  const {isCompact, artworkWidth, artworkHeight} = useMatchLayout();
+  const {size, isCompact, artworkWidth, artworkHeight} = useMatchLayout();
+  const isTablet = size === 'tablet';
   return (
-    <View style={[styles.card, {minHeight: artworkHeight + EXTRA_HEIGHT}]}>
+    <View
+      style={[
+        styles.card,
+        isTablet && styles.tabletCard,
+        {minHeight: artworkHeight + EXTRA_HEIGHT},
+      ]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <TintFill seed={clue} />
         <Svg width={MARK_SIZE} height={MARK_SIZE} style={styles.mark}>
@@ -73,6 +77,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.sheet,
     overflow: 'hidden',
   },
+  tabletCard: {paddingHorizontal: 2 * spacing.xxl},
   mark: {position: 'absolute'},
   scrim: {backgroundColor: colors.scrim},
 }));

@@ -28,7 +28,7 @@ export function FeedbackPanel({
 }: FeedbackPanelProps): ReactNode {
   const {t} = useTranslation(['quiz', 'common']);
   const styles = useStyles();
-  const {bottomPadding} = useScreenLayout();
+  const {isTablet, bottomPadding} = useScreenLayout();
   const {isCorrect, explanation, points, xpGained} = outcome;
   const {answerResults, questionCount} = session;
   const position = session.rankingStrip?.currentUser?.position;
@@ -66,7 +66,11 @@ export function FeedbackPanel({
   return (
     <Animated.View
       entering={FadeInDown.duration(ENTER_DURATION_MS)}
-      style={[styles.panel, {paddingBottom: bottomPadding}]}>
+      style={[
+        styles.panel,
+        isTablet && styles.tabletPanel,
+        {paddingBottom: bottomPadding},
+      ]}>
       <ScrollView alwaysBounceVertical={false}>
         <View style={styles.heading}>
           <View style={styles.headingTexts}>
@@ -80,7 +84,7 @@ export function FeedbackPanel({
           </View>
           <ReportButton onPress={onReport} />
         </View>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant={isTablet ? 'body' : 'caption'} color="secondaryText">
           {explanation}
         </AppText>
       </ScrollView>
@@ -92,6 +96,7 @@ export function FeedbackPanel({
         )}
         isBusy={session.isAdvancing}
         onPress={() => session.advanceMatch()}
+        style={isTablet && styles.tabletButton}
       />
     </Animated.View>
   );
@@ -109,6 +114,13 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  tabletPanel: {
+    flexDirection: 'row',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  tabletButton: {alignSelf: 'center', minWidth: 200},
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -122,6 +134,7 @@ const useStyles = createThemedStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
+    paddingVertical: 6,
   },
   verdict: {fontFamily: fonts.extraBold},
 }));

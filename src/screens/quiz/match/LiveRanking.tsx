@@ -17,23 +17,27 @@ function RankedPlayer({entry}: {entry: RankingEntry}): ReactNode {
   const {t} = useTranslation('quiz');
   const styles = useStyles();
   const {formatNumber} = useFormatters();
-  const {isCompact} = useMatchLayout();
+  const {size, isCompact} = useMatchLayout();
   const name = entry.displayName ?? t('ranking.anonymous');
   const position = t('position', {position: entry.position});
-  const ownPosition = `${position} ${t('ranking.you')}`;
+  const positionAndName = `${position} ${entry.isCurrentUser ? t('ranking.you') : name}`;
   return (
     <View
       accessible
       role="img"
-      aria-label={`${entry.isCurrentUser ? ownPosition : `${position} ${name}`}, ${t('match.points', {points: entry.points})}`}
+      aria-label={`${positionAndName}, ${t('match.points', {points: entry.points})}`}
       style={styles.row}>
       <Avatar name={name} size={isCompact ? 26 : 32} />
       <View>
         <AppText
           variant="captionStrong"
           color={entry.isCurrentUser ? 'accent' : 'text'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {entry.isCurrentUser ? ownPosition : position}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numberOfLines={1}
+          style={styles.name}>
+          {entry.isCurrentUser || size === 'tablet'
+            ? positionAndName
+            : position}
         </AppText>
         <AppText
           variant="caption"
@@ -91,6 +95,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 10,
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  name: {maxWidth: 170},
   liveDot: {
     width: 7,
     height: 7,

@@ -7,7 +7,7 @@ import {IconButton} from '@/components/base/IconButton';
 import {useCountUp} from '@/hooks/animation/useCountUp';
 import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {MatchSession} from '@/services/quiz/quizTypes';
-import {spacing} from '@/styles/tokens';
+import {MAX_BAR_FONT_SCALE, spacing} from '@/styles/tokens';
 import {Countdown} from './Countdown';
 import {MatchProgress} from './MatchProgress';
 
@@ -19,7 +19,7 @@ function Score({
   const {t} = useTranslation('quiz');
   const points = useCountUp(score, score);
   return (
-    <AppText variant="bodyStrong">
+    <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
       {isRanked
         ? t('match.points', {points})
         : t('match.correctCount', {
@@ -44,7 +44,10 @@ export function MatchHeader({session, onQuit}: MatchHeaderProps): ReactNode {
       <IconButton icon={CloseIcon} label={t('match.leave')} onPress={onQuit} />
       <View style={styles.progress}>
         <View style={styles.texts}>
-          <AppText variant="caption" color="secondaryText">
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t('match.position', {
               questionNumber: question.index + 1,
               questionCount,
@@ -84,5 +87,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
+    columnGap: spacing.xs,
   },
 });

@@ -10,8 +10,8 @@ import {fonts, radii} from '@/styles/tokens';
 import {useMatchLayout} from './useMatchLayout';
 
 const PERFORATION_INSET = 12;
-/** The average width of an ExtraBold capital, relative to the font size. */
-const CAPITAL_WIDTH_RATIO = 0.7;
+/** The width of a wide ExtraBold capital, relative to the font size. */
+const CAPITAL_WIDTH_RATIO = 0.8;
 
 interface QuestionArtworkProps {
   category: string;

@@ -14,15 +14,18 @@ import {useMatchLayout} from './useMatchLayout';
 
 const DIFFICULTY_KEYS = ['easy', 'medium', 'hard'] as const;
 const MAX_SHORT_PROMPT_LENGTH = 72;
+const PROMPT_VARIANTS = {
+  compact: {short: 'section', long: 'subtitle'},
+  regular: {short: 'headline', long: 'section'},
+  tablet: {short: 'display', long: 'headline'},
+} as const;
 
 function getPromptVariant(
   {heading, clue}: PromptParts,
-  isCompact: boolean,
+  size: keyof typeof PROMPT_VARIANTS,
 ): TextVariant {
-  if (clue === null && heading.length <= MAX_SHORT_PROMPT_LENGTH) {
-    return isCompact ? 'section' : 'headline';
-  }
-  return isCompact ? 'subtitle' : 'section';
+  const isShort = clue === null && heading.length <= MAX_SHORT_PROMPT_LENGTH;
+  return PROMPT_VARIANTS[size][isShort ? 'short' : 'long'];
 }
 
 function getOptionState(
@@ -43,7 +46,7 @@ function getOptionState(
 
 export function QuestionView({session}: {session: MatchSession}): ReactNode {
   const {t} = useTranslation('quiz');
-  const {isCompact} = useMatchLayout();
+  const {size, isCompact} = useMatchLayout();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const {question, outcome} = session;
   const {heading, clue} = splitPrompt(question);
@@ -64,7 +67,11 @@ export function QuestionView({session}: {session: MatchSession}): ReactNode {
       onLayout={revealOptions}>
       <Animated.View
         entering={FadeInRight}
-        style={[styles.content, isCompact && styles.compactContent]}>
+        style={[
+          styles.content,
+          isCompact && styles.compactContent,
+          size === 'tablet' && styles.tabletContent,
+        ]}>
         {clue === null ? (
           <QuestionArtwork category={question.category} imagePath={imagePath} />
         ) : (
@@ -80,18 +87,18 @@ export function QuestionView({session}: {session: MatchSession}): ReactNode {
           </AppText>
           <AppText
             role="heading"
-            variant={getPromptVariant({heading, clue}, isCompact)}>
+            variant={getPromptVariant({heading, clue}, size)}>
             {heading}
           </AppText>
         </View>
-        <View style={isCompact ? styles.compactOptions : styles.options}>
+        <View style={styles[`${size}Options`]}>
           {question.options.map((text, optionIndex) => (
             <AnswerOption
               key={optionIndex}
               index={optionIndex}
               text={text}
               state={getOptionState(session, optionIndex)}
-              isCompact={isCompact}
+
               onPress={() => session.submitAnswer(optionIndex)}
             />
           ))}
@@ -104,7 +111,9 @@ export function QuestionView({session}: {session: MatchSession}): ReactNode {
 const styles = StyleSheet.create({
   content: {gap: 14, paddingHorizontal: spacing.gutter, paddingVertical: 12},
   compactContent: {gap: spacing.sm, paddingVertical: 6},
+  tabletContent: {gap: spacing.lg, paddingVertical: spacing.md},
   prompt: {gap: 2},
-  options: {gap: 9},
+  regularOptions: {gap: 9},
   compactOptions: {gap: 6},
+  tabletOptions: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
 });

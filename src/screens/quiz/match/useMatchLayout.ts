@@ -8,7 +8,8 @@ const MIN_ARTWORK_HEIGHT = 72;
 const MAX_ARTWORK_HEIGHT_RATIO = 9 / 16;
 
 interface MatchLayout {
-  /** True on a short phone, where type and options shrink. */
+  size: keyof typeof CONTROLS_HEIGHT;
+  /** True on a short phone or with large text, where type and options shrink. */
   isCompact: boolean;
   artworkWidth: number;
   /** 0 when the screen has no room for artwork. */
@@ -16,15 +17,23 @@ interface MatchLayout {
 }
 
 export function useMatchLayout(): MatchLayout {
-  const {contentWidth, screenHeight, isTablet, topPadding, bottomPadding} =
-    useScreenLayout();
+  const {
+    contentWidth,
+    screenHeight,
+    isTablet,
+    isLargeText,
+    fontScale,
+    topPadding,
+    bottomPadding,
+  } = useScreenLayout();
   const usableHeight = screenHeight - topPadding - bottomPadding;
-  const isCompact = usableHeight < MIN_REGULAR_HEIGHT;
-  const phoneSize = isCompact ? 'compact' : 'regular';
-  const freeHeight =
-    usableHeight - CONTROLS_HEIGHT[isTablet ? 'tablet' : phoneSize];
+  const isCompact = usableHeight < MIN_REGULAR_HEIGHT || isLargeText;
+  const fullSize = isTablet ? 'tablet' : 'regular';
+  const size = isCompact ? 'compact' : fullSize;
+  const freeHeight = usableHeight - CONTROLS_HEIGHT[size] * fontScale;
   const artworkWidth = contentWidth - 2 * spacing.gutter;
   return {
+    size,
     isCompact,
     artworkWidth,
     artworkHeight:

@@ -8,7 +8,7 @@ import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {useStartMatch} from '@/hooks/quiz/useStartMatch';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
-import {spacing} from '@/styles/tokens';
+import {sizes, spacing} from '@/styles/tokens';
 import {ResultShareCard} from './ResultShareCard';
 
 export function ResultActions({summary}: {summary: MatchSummary}): ReactNode {
@@ -65,7 +65,12 @@ export function ResultActions({summary}: {summary: MatchSummary}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: {paddingHorizontal: spacing.gutter},
+  actions: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxDialogWidth,
+    paddingHorizontal: spacing.gutter,
+  },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

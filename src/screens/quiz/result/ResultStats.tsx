@@ -5,7 +5,10 @@ import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
 import {useCountUp} from '@/hooks/animation/useCountUp';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
+
+const MIN_STAT_WIDTH = 70;
 
 interface StatProps {
   value: number;
@@ -21,13 +24,14 @@ function Stat({
   caption,
 }: StatProps): ReactNode {
   const {formatNumber} = useFormatters();
+  const {fontScale} = useScreenLayout();
   const displayedValue = useCountUp(value);
   return (
     <Card
       accessible
       role="img"
       aria-label={`${prefix}${formatNumber(value)}${suffix} ${caption}`}
-      style={styles.stat}>
+      style={[styles.stat, {minWidth: MIN_STAT_WIDTH * fontScale}]}>
       <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
         {prefix + formatNumber(displayedValue) + suffix}
       </AppText>
@@ -70,11 +74,11 @@ export function ResultStats({summary}: {summary: MatchSummary}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: 10},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
   stat: {
     flex: 1,
     alignItems: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: 6,
     paddingVertical: 11,
   },
 });

@@ -6,6 +6,7 @@ import {AppText} from '@/components/base/AppText';
 import {Glow} from '@/components/base/Glow';
 import {useAnimatedFraction} from '@/hooks/animation/useAnimatedFraction';
 import {useCountUp} from '@/hooks/animation/useCountUp';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
@@ -55,7 +56,8 @@ function AnimatedScoreRing({
 export function ResultView({summary}: {summary: MatchSummary}): ReactNode {
   const {t} = useTranslation('quiz');
   const colors = useColors();
-  const {isCompact} = useMatchLayout();
+  const {size, isCompact} = useMatchLayout();
+  const {isLargeText} = useScreenLayout();
   const {progressChange, unlockedTrophies} = summary;
   const grade = gradeMatch(summary);
   const ringSize = useScoreRingSize();
@@ -73,8 +75,12 @@ export function ResultView({summary}: {summary: MatchSummary}): ReactNode {
   return (
     <>
       <Glow color={colors.violet} style={styles.glow} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.score}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          size === 'tablet' && styles.tabletContent,
+        ]}>
+        <View style={[styles.score, size === 'tablet' && styles.tabletScore]}>
           {hasConfetti && <Confetti ringSize={ringSize} />}
           <AnimatedScoreRing summary={summary} size={ringSize} />
           <AppText
@@ -101,9 +107,18 @@ export function ResultView({summary}: {summary: MatchSummary}): ReactNode {
         </Animated.View>
         <UploadNotice matchId={summary.id} />
         <MatchTitles review={summary.review} />
+        {isLargeText && (
+          <View style={styles.scrollingActions}>
+            <ResultActions summary={summary} />
+          </View>
+        )}
       </ScrollView>
-      <FooterFade />
-      <ResultActions summary={summary} />
+      {!isLargeText && (
+        <>
+          <FooterFade />
+          <ResultActions summary={summary} />
+        </>
+      )}
     </>
   );
 }
@@ -111,11 +126,14 @@ export function ResultView({summary}: {summary: MatchSummary}): ReactNode {
 const styles = StyleSheet.create({
   glow: {top: -60, left: '-20%', width: '140%', height: 500, zIndex: -1},
   content: {paddingBottom: spacing.md},
+  tabletContent: {flexGrow: 1, justifyContent: 'center'},
   score: {
     alignItems: 'center',
     gap: 10,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
   },
+  tabletScore: {gap: spacing.md, marginBottom: spacing.md},
+  scrollingActions: {marginTop: spacing.lg},
   cards: {gap: 10, marginTop: 18, paddingHorizontal: spacing.gutter},
 });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
+import {cardColumnStyles} from '@/components/layout/CardColumns';
 import type {ReviewedAnswer} from '@/services/api/generated/api';
 import {sizes, spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
@@ -48,9 +49,12 @@ export function ReviewCard({answer, onReport}: ReviewCardProps): ReactNode {
   const {options, optionIndex} = answer;
   const {heading, clue} = splitPrompt(answer);
   return (
-    <Card style={styles.card}>
+    <Card style={[cardColumnStyles.card, styles.card]}>
       <View style={styles.heading}>
-        <AppText variant="overline" color="secondaryText" style={styles.text}>
+        <AppText
+          variant="overline"
+          color="secondaryText"
+          style={styles.overline}>
           {joinDetails([
             t('review.questionNumber', {
               questionNumber: answer.questionIndex + 1,
@@ -73,7 +77,10 @@ export function ReviewCard({answer, onReport}: ReviewCardProps): ReactNode {
         />
       )}
       <AnswerLine text={options[answer.correctIndex]} isCorrect />
-      <AppText variant="caption" color="secondaryText">
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        style={styles.explanation}>
         {answer.explanation}
       </AppText>
       <ReviewedTitle
@@ -85,13 +92,7 @@ export function ReviewCard({answer, onReport}: ReviewCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: 6,
-    marginHorizontal: spacing.gutter,
-    marginTop: 10,
-    paddingTop: 0,
-    paddingBottom: 12,
-  },
+  card: {gap: 6, paddingTop: 0, paddingBottom: 12},
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -100,4 +101,6 @@ const styles = StyleSheet.create({
   },
   line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   text: {flex: 1},
+  overline: {flex: 1, paddingVertical: 12},
+  explanation: {flexGrow: 1},
 });

@@ -4,7 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SegmentedControl} from '@/components/base/SegmentedControl';
 import {EmptyState} from '@/components/feedback/EmptyState';
+import {cardColumnStyles} from '@/components/layout/CardColumns';
 import {VerticalList} from '@/components/layout/VerticalList';
+import {useListColumnCount} from '@/hooks/layout/useScreenLayout';
 import type {MatchSummary} from '@/services/quiz/quizTypes';
 import {spacing} from '@/styles/tokens';
 import {ReportSheet} from '../ReportSheet';
@@ -18,6 +20,7 @@ export function ReviewList({
   summary: MatchSummary;
 }): ReactNode {
   const {t} = useTranslation('quiz');
+  const columnCount = useListColumnCount();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [reportedIndex, setReportedIndex] = useState<number | null>(null);
   const answersByFilter = {
@@ -41,6 +44,8 @@ export function ReviewList({
       )}
       <VerticalList
         key={filter}
+        numColumns={columnCount}
+        style={cardColumnStyles.container}
         data={answersByFilter[filter]}
         keyExtractor={answer => String(answer.questionIndex)}
         renderItem={({item: answer}) => (
@@ -63,5 +68,9 @@ export function ReviewList({
 }
 
 const styles = StyleSheet.create({
-  filter: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs},
+  filter: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: 12,
+  },
 });
