@@ -1,6 +1,7 @@
-import {count, sql} from 'drizzle-orm';
+import {count} from 'drizzle-orm';
 import {uniqBy} from 'es-toolkit';
 import type {Queryable} from '../../db/database.js';
+import {equalsAnyPlaceholder} from '../../db/equalsAnyPlaceholder.js';
 import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {titles} from '../../db/schema/catalog.js';
 import {ApiError} from '../../http/apiError.js';
@@ -18,7 +19,7 @@ const getTitleCountQuery = memoizePerDatabase(database =>
   database
     .select({titleCount: count()})
     .from(titles)
-    .where(sql`${titles.id} = any(${sql.placeholder('titleIds')})`)
+    .where(equalsAnyPlaceholder(titles.id, 'titleIds'))
     .prepare('count_titles_by_id'),
 );
 

@@ -1,4 +1,5 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
+import {equalsAnyPlaceholder} from '../../db/equalsAnyPlaceholder.js';
 import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {offers, streamingServices} from '../../db/schema/catalog.js';
 import type {MatchRow} from '../../db/schema/matches.js';
@@ -22,7 +23,7 @@ const getSubscriptionsQuery = memoizePerDatabase(database =>
     )
     .where(
       and(
-        sql`${offers.titleId} = any(${sql.placeholder('titleIds')})`,
+        equalsAnyPlaceholder(offers.titleId, 'titleIds'),
         eq(offers.type, 'subscription'),
       ),
     )

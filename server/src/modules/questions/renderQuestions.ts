@@ -1,6 +1,7 @@
 import {eq, sql} from 'drizzle-orm';
 import {compact} from 'es-toolkit';
 import type {Queryable} from '../../db/database.js';
+import {equalsAnyPlaceholder} from '../../db/equalsAnyPlaceholder.js';
 import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {titles} from '../../db/schema/catalog.js';
 import {questions, type QuestionRow} from '../../db/schema/questions.js';
@@ -76,10 +77,7 @@ const getQuestionsQuery = memoizePerDatabase(database =>
     })
     .from(questions)
     .innerJoin(titles, eq(titles.id, questions.titleId))
-    // The subquery hides the array's length, so that PostgreSQL reuses one plan.
-    .where(
-      sql`${questions.id} = ANY(ARRAY(SELECT unnest(${sql.placeholder('questionIds')}::text[])))`,
-    )
+    .where(equalsAnyPlaceholder(questions.id, 'questionIds'))
     .prepare('render_questions'),
 );
 

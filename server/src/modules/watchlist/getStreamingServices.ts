@@ -1,6 +1,6 @@
-import {sql} from 'drizzle-orm';
 import {uniq} from 'es-toolkit';
 import type {Queryable} from '../../db/database.js';
+import {equalsAnyPlaceholder} from '../../db/equalsAnyPlaceholder.js';
 import {memoizePerDatabase} from '../../db/memoizePerDatabase.js';
 import {streamingServices} from '../../db/schema/catalog.js';
 import {
@@ -12,7 +12,7 @@ const getServicesQuery = memoizePerDatabase(database =>
   database
     .select(streamingServiceColumns)
     .from(streamingServices)
-    .where(sql`${streamingServices.id} = any(${sql.placeholder('serviceIds')})`)
+    .where(equalsAnyPlaceholder(streamingServices.id, 'serviceIds'))
     .orderBy(streamingServices.displayPriority, streamingServices.id)
     .prepare('list_streaming_services_by_id'),
 );

@@ -1,6 +1,7 @@
 import {gt, not, sql} from 'drizzle-orm';
 import type {SelectResultFields} from 'drizzle-orm/query-builders/select.types';
 import {omit, pick} from 'es-toolkit';
+import {buildSelectList} from '../../db/buildSelectList.js';
 import {formatIsoTime} from '../../db/formatIsoTime.js';
 import {watchlistItems} from '../../db/schema/watchlist.js';
 import type {RequestContext} from '../../http/defineRoute.js';
@@ -27,13 +28,6 @@ type ItemRow = SelectResultFields<typeof FIELDS> & {name: string};
 
 const TITLE_FIELD_NAMES = titleSummarySchema.keyof().options;
 
-const SELECT_LIST = sql.join(
-  Object.entries(FIELDS).map(
-    ([name, field]) => sql`${field} AS ${sql.identifier(name)}`,
-  ),
-  sql`, `,
-);
-
 /** Returns the listed items, or with `since` the changed items and tombstones, newest first. */
 export async function listWatchlistItems(
   {database, userId, locale}: RequestContext,
@@ -45,7 +39,7 @@ export async function listWatchlistItems(
       : gt(watchlistItems.revision, since);
   // `execute` skips Drizzle's row mapping, which for a long list takes as long as the query.
   const {rows} = await database.execute<ItemRow>(sql`
-    SELECT ${SELECT_LIST}, titles.name ->> ${locale} AS name
+    SELECT ${buildSelectList(FIELDS)}, titles.name ->> ${locale} AS name
     FROM watchlist_items JOIN titles ON titles.id = title_id
     WHERE user_id = ${userId} AND ${isRequested}
     ORDER BY added_at DESC, title_id`);
