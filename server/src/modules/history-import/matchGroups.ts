@@ -1,19 +1,15 @@
 import {and, isNull, or} from 'drizzle-orm';
-import {chunk, compact, groupBy, partition, sortBy} from 'es-toolkit';
+import {compact, groupBy, partition, sortBy} from 'es-toolkit';
 import {equalsAny} from '../../db/bulkQueries.js';
 import type {Database} from '../../db/database.js';
 import {titles} from '../../db/schema/catalog.js';
-import {
-  findTitlesByNames,
-  type NamedTitle,
-} from '../search/findTitlesByNames.js';
+import type {TitleSummaryRow} from '../catalog/titleSummary.js';
+import {findTitlesByName} from '../search/findTitlesByName.js';
 import {createNameKey, type RowGroup} from './groupRows.js';
 import {mapInBatches} from './mapInBatches.js';
 
 const MAX_YEAR_DIFFERENCE = 1;
 const MAX_CANDIDATE_COUNT = 6;
-/** Normalizing every name at once would block the event loop. */
-const NAMES_PER_QUERY = 2000;
 
 export interface GroupMatch {
   group: RowGroup;
@@ -58,7 +54,7 @@ async function matchByIds(
   });
 }
 
-function getYearDifference(group: RowGroup, title: NamedTitle): number {
+function getYearDifference(group: RowGroup, title: TitleSummaryRow): number {
   return group.year && title.year
     ? Math.abs(group.year - title.year)
     : Infinity;
@@ -67,7 +63,7 @@ function getYearDifference(group: RowGroup, title: NamedTitle): number {
 /** @param nameKeys The name and year of every group that has no id match. */
 function selectOnlyNamesake(
   group: RowGroup,
-  namesakes: NamedTitle[],
+  namesakes: TitleSummaryRow[],
   nameKeys: Set<string>,
 ): string | undefined {
   const [title, otherTitle] = namesakes.filter(
@@ -88,18 +84,11 @@ async function matchByNames(
   database: Database,
   groups: RowGroup[],
 ): Promise<GroupMatch[]> {
-  const titlesByName = new Map<string, NamedTitle[]>();
-  for (const batch of chunk(groups, NAMES_PER_QUERY)) {
-    const names = batch.map(group => group.name);
-    for (const [name, namesakes] of await findTitlesByNames(database, names)) {
-      titlesByName.set(name, namesakes);
-    }
-  }
   const nameKeys = new Set(
     await mapInBatches(groups, ({name, year}) => createNameKey(name, year)),
   );
   return mapInBatches(groups, group => {
-    const namesakes = titlesByName.get(group.name) ?? [];
+    const namesakes = findTitlesByName(database, group.name);
     return {
       group,
       titleId: selectOnlyNamesake(group, namesakes, nameKeys),

@@ -1,4 +1,4 @@
-import {chunk, compact, groupBy, keyBy, partition, uniq} from 'es-toolkit';
+import {compact, groupBy, keyBy, partition, uniq} from 'es-toolkit';
 import type {RequestContext} from '../../http/defineRoute.js';
 import {getTitleSummaries, type TitleSummary} from '../catalog/titleSummary.js';
 import {AmbiguousFileError, describeAmbiguity} from './errors.js';
@@ -18,8 +18,6 @@ import {
 } from './schemas.js';
 
 const SAMPLE_TITLE_COUNT = 5;
-/** `getTitleSummaries` binds one parameter per id. */
-const SUMMARY_BATCH_SIZE = 5000;
 
 /** Several groups can match one title, as when both an IMDb and a Letterboxd file list it. */
 function mergeMatchedGroups(
@@ -49,10 +47,7 @@ async function getSummariesById(
   {database, locale}: RequestContext,
   titleIds: string[],
 ): Promise<Record<string, TitleSummary>> {
-  const summaries: TitleSummary[] = [];
-  for (const batch of chunk(uniq(titleIds), SUMMARY_BATCH_SIZE)) {
-    summaries.push(...(await getTitleSummaries(database, batch, locale)));
-  }
+  const summaries = await getTitleSummaries(database, uniq(titleIds), locale);
   return keyBy(summaries, summary => summary.id);
 }
 

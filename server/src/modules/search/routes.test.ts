@@ -23,8 +23,14 @@ it.each([
   {streamingServiceId: 'netflix,'},
   {sort: 'rating'},
   {cursor: 'abc'},
-  {query: 'a', cursor: encodeCursor({phrases: ['a'], offset: -20})},
-  {query: 'a', cursor: encodeCursor({phrases: ['!'], offset: 20})},
+  {
+    query: 'a',
+    cursor: encodeCursor({phrases: ['a'], minPosition: 0, offset: -20}),
+  },
+  {
+    query: 'a',
+    cursor: encodeCursor({phrases: ['!'], minPosition: 0, offset: 20}),
+  },
 ])('refuses the malformed request %j', async request => {
   const {api} = await server.signIn();
 

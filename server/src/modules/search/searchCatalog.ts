@@ -3,7 +3,7 @@ import type {Locale} from '../../i18n/locale.js';
 import {normalizeName} from './normalizeName.js';
 import {promoteFranchisePart} from './promoteFranchisePart.js';
 import type {SearchRequest, SearchResults} from './schemas.js';
-import {searchMisspelledPeople, searchPeople} from './searchPeople.js';
+import {searchPeople} from './searchPeople.js';
 import {searchTitles} from './searchTitles.js';
 import {isStopWord} from './stopWords.js';
 import {toFilterTokens} from './filterTokens.js';
@@ -19,16 +19,14 @@ export async function searchCatalog(
   const includesPeople =
     phrase !== '' && !cursor && toFilterTokens(filters).length === 0;
 
-  const [page, people] = await Promise.all([
-    searchTitles(database, locale, request),
-    includesPeople ? searchPeople(database, phrase) : [],
-  ]);
+  const page = await searchTitles(database, locale, request);
+  const people = includesPeople ? searchPeople(database, phrase) : [];
   if (cursor || page.items.length > 0 || people.length > 0) {
     return {...page, people};
   }
 
   const similarPeople = includesPeople
-    ? await searchMisspelledPeople(database, phrase)
+    ? searchPeople(database, phrase, {allowsTypos: true})
     : [];
   const leadingWords = phrase.split(' ');
   const droppedWord = leadingWords.pop() ?? '';

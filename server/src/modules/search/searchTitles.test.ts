@@ -148,6 +148,17 @@ describe('ranking', () => {
     },
   );
 
+  it('ranks a famous longer name above many obscure exact ones', async () => {
+    await Promise.all(
+      range(70).map(() => insertIndexedTitle(database, {name: 'Home'})),
+    );
+    await insertTitles({'Home Alone': 12_000});
+
+    const [firstName] = await searchNames('home');
+
+    expect(firstName).toBe('Home Alone');
+  });
+
   it('ranks votes above the popularity of a series', async () => {
     await insertIndexedTitle(database, {
       name: 'Cidade Alerta',
@@ -182,6 +193,9 @@ describe('typos', () => {
     ['vimgador', 'Vingadores: Ultimato'],
     ['imtirestelar', 'Interestelar'],
     ['rey leao', 'O Rei Leão'],
+    ['guerra ans estrelas', 'Guerra nas Estrelas'],
+    ['cavairo das trevas', 'O Cavaleiro das Trevas'],
+    ['enterestalar', 'Interestelar'],
   ])('corrects "%s" to "%s"', async (query, name) => {
     await insertTitles({[name]: 0, Up: 0});
 
@@ -201,6 +215,12 @@ describe('typos', () => {
     await insertTitles({Carros: 14_000, Carlos: 500});
 
     expect(await searchNames('carlos')).toEqual(['Carlos']);
+  });
+
+  it('corrects a word that another title has', async () => {
+    await insertTitles({'Cidade de Deus': 0, Zeus: 0});
+
+    expect(await searchNames('zeus cidade')).toEqual(['Cidade de Deus']);
   });
 
   it('leaves numbers uncorrected', async () => {

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {Database} from '../../db/database.js';
 import type {Locale} from '../../i18n/locale.js';
-import {getTitleSummaries} from '../catalog/titleSummary.js';
+import {toTitleSummary} from '../catalog/titleSummary.js';
 import {browseTitles} from './browseTitles.js';
 import {decodeCursor, encodeCursor} from './cursor.js';
 import {filterIndex, type FilteredIndex} from './matching/filterIndex.js';
@@ -10,7 +10,6 @@ import {
   MAX_CORRECTION_COUNT,
 } from './matching/findCorrections.js';
 import {rankDocuments, type RankedPage} from './matching/rankDocuments.js';
-import type {SearchDocument} from './memory-index/createDocumentStore.js';
 import {getSearchIndex} from './memory-index/searchIndex.js';
 import {normalizeName} from './normalizeName.js';
 import {PAGE_SIZE, type SearchRequest, type TitlePage} from './schemas.js';
@@ -27,47 +26,35 @@ const cursorSchema = z.object({
     .array(z.string().overwrite(normalizeName).min(1))
     .min(1)
     .max(MAX_CORRECTION_COUNT + 1),
-  offset: z.int().min(0).max(10_000_000).multipleOf(PAGE_SIZE),
+  minPosition: z.int().min(0),
+  offset: z.int().min(0),
 });
 
-type PagePosition = z.infer<typeof cursorSchema>;
-type RankedTitles = RankedPage<string> & PagePosition;
-
-function rankPage(
-  index: FilteredIndex<string>,
-  position: PagePosition,
-): RankedTitles {
-  return {
-    ...position,
-    ...rankDocuments(index, {...position, pageSize: PAGE_SIZE}),
-  };
-}
-
 function isSpelledCorrectly(
+  index: FilteredIndex,
   phrase: string,
-  matches: SearchDocument[],
+  matches: number[],
 ): boolean {
   return (
     matches.length >= CONFIDENT_MATCH_COUNT ||
-    matches.some(match => match.fame >= KNOWN_TITLE_MIN_FAME) ||
+    matches.some(
+      position => index.getDocument(position).fame >= KNOWN_TITLE_MIN_FAME,
+    ) ||
     (matches.length > 0 &&
       listRequiredWords(phrase).length >= CONFIDENT_WORD_COUNT)
   );
 }
 
-function rankFirstPage(
-  index: FilteredIndex<string>,
-  phrase: string,
-): RankedTitles {
-  const page = rankPage(index, {phrases: [phrase], offset: 0});
-  if (isSpelledCorrectly(phrase, page.documents)) {
+function rankFirstPage(index: FilteredIndex, phrase: string): RankedPage {
+  const page = rankDocuments(index, {phrases: [phrase]}, PAGE_SIZE);
+  if (isSpelledCorrectly(index, phrase, page.positions)) {
     return page;
   }
-  const minFame = page.documents.length > 0 ? KNOWN_TITLE_MIN_FAME : 0;
+  const minFame = page.positions.length > 0 ? KNOWN_TITLE_MIN_FAME : 0;
   const corrections = findCorrections(index, phrase, minFame);
   return corrections.length === 0
     ? page
-    : rankPage(index, {phrases: [phrase, ...corrections], offset: 0});
+    : rankDocuments(index, {phrases: [phrase, ...corrections]}, PAGE_SIZE);
 }
 
 /** Returns one page of the titles that match `query`, or of all titles when it is empty. */
@@ -84,14 +71,13 @@ export async function searchTitles(
     return {items: [], nextCursor: null};
   }
   const index = filterIndex(getSearchIndex(database).titles, filters);
-  const {documents, hasNextPage, phrases, offset} = cursor
-    ? rankPage(index, decodeCursor(cursor, cursorSchema))
+  const {positions, nextPage} = cursor
+    ? rankDocuments(index, decodeCursor(cursor, cursorSchema), PAGE_SIZE)
     : rankFirstPage(index, phrase);
-  const titleIds = documents.map(document => document.id);
   return {
-    items: await getTitleSummaries(database, titleIds, locale),
-    nextCursor: hasNextPage
-      ? encodeCursor({phrases, offset: offset + PAGE_SIZE})
-      : null,
+    items: positions.map(position =>
+      toTitleSummary(index.getSummary(position), locale),
+    ),
+    nextCursor: nextPage && encodeCursor(nextPage),
   };
 }

@@ -4,12 +4,15 @@ import {findPostings} from '../memory-index/invertedIndex.js';
 import {
   intersectPostings,
   mergePostings,
+  type PositionRange,
 } from '../memory-index/postingOperations.js';
 import type {SearchFilters} from '../schemas.js';
 
-export interface FilteredIndex<Id = unknown> extends DocumentIndex<Id> {
-  /** Returns the positions of the `limit` most famous documents that pass the filters and are in all of `postingLists`. */
-  findPositions(postingLists: Uint32Array[], limit: number): number[];
+export interface FilteredIndex<
+  Summary = unknown,
+> extends DocumentIndex<Summary> {
+  /** Returns the positions of the most famous documents that pass the filters and are in all of `postingLists`. */
+  findPositions(postingLists: Uint32Array[], range: PositionRange): number[];
 }
 
 /** Returns one posting list for each filter. */
@@ -25,14 +28,14 @@ export function findFilterPostings(
   });
 }
 
-export function filterIndex<Id>(
-  index: DocumentIndex<Id>,
+export function filterIndex<Summary>(
+  index: DocumentIndex<Summary>,
   filters: SearchFilters = {},
-): FilteredIndex<Id> {
+): FilteredIndex<Summary> {
   const filterPostings = findFilterPostings(index, filters);
   return {
     ...index,
-    findPositions: (postingLists, limit) =>
-      intersectPostings([...postingLists, ...filterPostings], limit),
+    findPositions: (postingLists, range) =>
+      intersectPostings([...postingLists, ...filterPostings], range),
   };
 }

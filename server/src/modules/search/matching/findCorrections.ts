@@ -22,7 +22,7 @@ function listCorrectedTexts(
   const corrections = index
     .findPositions(
       correctors.map(corrector => corrector.postings),
-      CANDIDATE_LIMIT,
+      {limit: CANDIDATE_LIMIT},
     )
     .map(index.getDocument)
     .filter(document => document.fame >= minFame)

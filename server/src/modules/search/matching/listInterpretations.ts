@@ -5,7 +5,7 @@ import {listRequiredWords} from '../stopWords.js';
 
 const REMOVED_STOP_WORDS_WEIGHT = 0.1;
 
-interface Interpretation extends WeightedText {
+export interface Interpretation extends WeightedText {
   year?: number;
 }
 

@@ -7,7 +7,7 @@ export const DISTINCTIVE_WORD_LENGTH = 4;
 /** The shortest word that may have one typo, and two. In a phrase, the other words rule out wrong corrections. */
 const TYPO_MIN_LENGTHS = {
   onlyWord: [DISTINCTIVE_WORD_LENGTH, 8],
-  phraseWord: [2, 6],
+  phraseWord: [3, 6],
 };
 /** The typos that each attempt allows in a word that some name has, and in a word that none has. */
 const ATTEMPTS = [
@@ -15,6 +15,8 @@ const ATTEMPTS = [
   {indexedWord: 0, unknownWord: 2},
   {indexedWord: 1, unknownWord: 2},
 ];
+/** Bounds the time for which one search can hold the event loop. */
+const MAX_WORD_COUNT = 15;
 const NUMBER = /^\d+$/;
 
 export interface TypedWord {
@@ -42,6 +44,9 @@ export function listTypoBudgets(
   index: DocumentIndex,
   words: string[],
 ): TypedWord[][] {
+  if (words.length > MAX_WORD_COUNT) {
+    return [];
+  }
   const typedWords = words.map((text, wordIndex) => {
     const isLast = wordIndex === words.length - 1;
     return {

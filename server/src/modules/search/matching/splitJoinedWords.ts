@@ -9,7 +9,7 @@ function hasAdjacentWords(index: FilteredIndex, words: string[]): boolean {
   return index
     .findPositions(
       words.map(word => findPostings(index.words, word)),
-      CANDIDATE_LIMIT,
+      {limit: CANDIDATE_LIMIT},
     )
     .some(position =>
       index.getDocument(position).names.includes(words.join(' ')),

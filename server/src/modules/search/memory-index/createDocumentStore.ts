@@ -1,44 +1,40 @@
-export interface SearchDocument<Id = unknown> {
-  id: Id;
+import {createTextStore} from './createTextStore.js';
+
+/** What a search matches and ranks of a title or a person. */
+export interface SearchDocument {
   fame: number;
   names: string;
 }
 
-interface DocumentStore<Id> {
-  addBatch(documents: SearchDocument<Id>[]): void;
-  /** Returns a function that reads the document at a position. */
-  createReader(): (position: number) => SearchDocument<Id>;
+export interface DocumentRow extends SearchDocument {
+  filterTokens?: string[];
+  summary: string;
 }
 
-function createReader<Id>(
-  bytes: Buffer,
-  offsets: Uint32Array,
-): (position: number) => SearchDocument<Id> {
-  return position => {
-    const [id, fame, names] = JSON.parse(
-      bytes.toString('utf8', offsets[position], offsets[position + 1]),
-    );
-    return {id, fame, names};
-  };
+export interface DocumentReader<Summary> {
+  getDocument(position: number): SearchDocument;
+  /** Returns what a search result shows. */
+  getSummary(position: number): Summary;
 }
 
-/** Keeps the documents as JSON in one buffer. As objects, they would double the memory and slow every garbage collection. */
-export function createDocumentStore<Id>(): DocumentStore<Id> {
-  const buffers: Buffer[] = [];
-  const offsets = [0];
-  let byteCount = 0;
+export function createDocumentStore<Summary>(
+  parseSummary: (text: string) => Summary,
+): {addBatch(rows: DocumentRow[]): void; reader: DocumentReader<Summary>} {
+  const fames: number[] = [];
+  const names = createTextStore();
+  const summaries = createTextStore();
   return {
-    addBatch: documents => {
-      const texts = documents.map(({id, fame, names}) =>
-        JSON.stringify([id, fame, names]),
-      );
-      for (const text of texts) {
-        byteCount += Buffer.byteLength(text);
-        offsets.push(byteCount);
-      }
-      buffers.push(Buffer.from(texts.join('')));
+    addBatch: rows => {
+      fames.push(...rows.map(row => row.fame));
+      names.addBatch(rows.map(row => row.names));
+      summaries.addBatch(rows.map(row => row.summary));
     },
-    createReader: () =>
-      createReader(Buffer.concat(buffers), new Uint32Array(offsets)),
+    reader: {
+      getDocument: position => ({
+        fame: fames[position] ?? 0,
+        names: names.getText(position),
+      }),
+      getSummary: position => parseSummary(summaries.getText(position)),
+    },
   };
 }

@@ -2,7 +2,8 @@ import {crc32} from 'node:zlib';
 import {listNameKeys, listWords} from '../spellings.js';
 import {
   createDocumentStore,
-  type SearchDocument,
+  type DocumentReader,
+  type DocumentRow,
 } from './createDocumentStore.js';
 import {createPrefixFinder, type PrefixFinder} from './createPrefixFinder.js';
 import {
@@ -18,13 +19,10 @@ import {
 
 const NAME_BUCKETS_PER_DOCUMENT = 4;
 
-interface DocumentRow<Id> extends SearchDocument<Id> {
-  filterTokens?: string[];
-}
-
-export interface DocumentIndex<Id = unknown> {
-  /** Position 0 is the most famous document, so ascending postings are in order of fame. */
-  getDocument(position: number): SearchDocument<Id>;
+/** Position 0 is the most famous document, so ascending postings are in order of fame. */
+export interface DocumentIndex<
+  Summary = unknown,
+> extends DocumentReader<Summary> {
   words: InvertedIndex;
   findPrefixPostings: PrefixFinder;
   filterTokens: InvertedIndex;
@@ -37,10 +35,11 @@ function hashNameKey(nameKey: string): number {
 }
 
 /** `rowBatches` must be in descending order of fame. */
-export async function buildDocumentIndex<Id>(
-  rowBatches: AsyncIterable<DocumentRow<Id>[]>,
-): Promise<DocumentIndex<Id>> {
-  const documents = createDocumentStore<Id>();
+export async function buildDocumentIndex<Summary>(
+  rowBatches: AsyncIterable<DocumentRow[]>,
+  parseSummary: (text: string) => Summary,
+): Promise<DocumentIndex<Summary>> {
+  const documents = createDocumentStore(parseSummary);
   const wordBuilder = createInvertedIndexBuilder();
   const filterTokenBuilder = createInvertedIndexBuilder();
   const nameHashBatches = [];
@@ -65,7 +64,7 @@ export async function buildDocumentIndex<Id>(
   const words = await wordBuilder.buildIndex();
   const bucketCount = documentCount * NAME_BUCKETS_PER_DOCUMENT + 1;
   return {
-    getDocument: documents.createReader(),
+    ...documents.reader,
     words,
     findPrefixPostings: await createPrefixFinder(words),
     filterTokens: await filterTokenBuilder.buildIndex(),

@@ -20,26 +20,35 @@ export function mergePostings(postingLists: Uint32Array[]): Uint32Array {
         .filter((position, index) => position !== postings[index + 1]);
 }
 
-function hasPosition(postings: Uint32Array, position: number): boolean {
-  const index = findFirstIndex(
+/** Returns the index of the first posting that is at least `position`. */
+function seekPosition(postings: Uint32Array, position: number): number {
+  return findFirstIndex(
     0,
     postings.length,
     index => (postings[index] ?? 0) >= position,
   );
-  return postings[index] === position;
 }
 
-/** Returns the first `limit` positions that are in all of the ascending `postingLists`. */
+export interface PositionRange {
+  minPosition?: number;
+  limit: number;
+}
+
+/** Returns the first positions that are in all of the ascending `postingLists`. */
 export function intersectPostings(
   postingLists: Uint32Array[],
-  limit: number,
+  {minPosition = 0, limit}: PositionRange,
 ): number[] {
-  const [shortestList = [], ...otherLists] = postingLists.toSorted(
-    (first, second) => first.length - second.length,
+  const [shortestList = new Uint32Array(), ...otherLists] =
+    postingLists.toSorted((first, second) => first.length - second.length);
+  const candidates = shortestList.subarray(
+    seekPosition(shortestList, minPosition),
   );
   const positions = [];
-  for (const position of shortestList) {
-    if (otherLists.every(postings => hasPosition(postings, position))) {
+  for (const position of candidates) {
+    if (
+      otherLists.every(list => list[seekPosition(list, position)] === position)
+    ) {
       positions.push(position);
     }
     if (positions.length === limit) {

@@ -1,20 +1,15 @@
 import {invariant} from 'es-toolkit';
 import type {Database} from '../../../db/database.js';
-import {readRowBatches} from '../../../db/readRowBatches.js';
+import type {TitleSummaryRow} from '../../catalog/titleSummary.js';
+import type {PersonResult} from '../schemas.js';
 import {readSearchRevision} from '../searchRevision.js';
-import {buildDocumentIndex, type DocumentIndex} from './documentIndex.js';
-
-const TITLE_QUERY = `
-  SELECT id, fame, names, to_json(filter_tokens) AS "filterTokens"
-  FROM title_documents JOIN browse_entries USING (id)
-  ORDER BY fame DESC, id COLLATE "C"`;
-const PERSON_QUERY = `
-  SELECT id, fame, names FROM person_documents ORDER BY fame DESC, id`;
+import type {DocumentIndex} from './documentIndex.js';
+import {loadPersonIndex, loadTitleIndex} from './loadDocumentIndexes.js';
 
 interface SearchIndex {
   revision: string | null;
-  titles: DocumentIndex<string>;
-  people: DocumentIndex<number>;
+  titles: DocumentIndex<TitleSummaryRow>;
+  people: DocumentIndex<PersonResult>;
 }
 
 const indexesByDatabase = new WeakMap<Database, SearchIndex>();
@@ -26,8 +21,8 @@ export async function refreshSearchIndex(database: Database): Promise<void> {
   if (revision !== indexesByDatabase.get(database)?.revision) {
     indexesByDatabase.set(database, {
       revision,
-      titles: await buildDocumentIndex(readRowBatches(database, TITLE_QUERY)),
-      people: await buildDocumentIndex(readRowBatches(database, PERSON_QUERY)),
+      titles: await loadTitleIndex(database),
+      people: await loadPersonIndex(database),
     });
   }
 }
