@@ -16,8 +16,8 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
-/** Creates a migrated database with a random name on the server in `DATABASE_URL`. */
-export async function createTestDatabase(
+/** Creates a database with a random name on the server in `DATABASE_URL`. */
+export async function createUnmigratedDatabase(
   templateName?: string,
 ): Promise<TestDatabase> {
   const name = `matine_test_${randomBytes(6).toString('hex')}`;
@@ -27,7 +27,6 @@ export async function createTestDatabase(
     client.query(`ALTER DATABASE ${name} SET synchronous_commit = off`),
   );
   const database = connectDatabase(url, createLogger('silent'));
-  await migrateDatabase(database);
   return {
     database,
     name,
@@ -37,6 +36,14 @@ export async function createTestDatabase(
       await dropDatabase(url);
     },
   };
+}
+
+export async function createTestDatabase(
+  templateName?: string,
+): Promise<TestDatabase> {
+  const testDatabase = await createUnmigratedDatabase(templateName);
+  await migrateDatabase(testDatabase.database);
+  return testDatabase;
 }
 
 /** One statement defers foreign key checks to its end, and is much faster than TRUNCATE. */

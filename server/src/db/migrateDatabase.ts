@@ -2,10 +2,13 @@ import {fileURLToPath} from 'node:url';
 import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import type {Database} from './database.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(
+export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
 
-export async function migrateDatabase(database: Database): Promise<void> {
-  await migrate(database, {migrationsFolder: MIGRATIONS_DIRECTORY});
+export async function migrateDatabase(
+  database: Database,
+  directory = MIGRATIONS_DIRECTORY,
+): Promise<void> {
+  await migrate(database, {migrationsFolder: directory});
 }
