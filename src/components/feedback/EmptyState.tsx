@@ -78,7 +78,11 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  tabletIllustration: {marginVertical: spacing.xl, transform: [{scale: 1.35}]},
+  tabletIllustration: {
+    marginTop: 2 * spacing.xxl,
+    marginBottom: spacing.xl,
+    transform: [{scale: 1.35}],
+  },
   compactIllustration: {
     marginTop: -52,
     marginBottom: -30,

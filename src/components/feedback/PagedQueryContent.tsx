@@ -1,17 +1,18 @@
-import type {ListRenderItem} from '@shopify/flash-list';
 import type {ReactNode} from 'react';
 import type {QueryState} from '@/services/cache/QueryState';
-import {PagedList} from '../layout/PagedList';
+import {PagedList, type PagedListProps} from '../layout/PagedList';
 import {ScrollContent} from '../layout/ScrollContent';
 import {OutdatedTag} from './OutdatedTag';
 import type {PagingState} from './PagingFooter';
 import {QueryContent} from './QueryContent';
 
-interface PagedQueryContentProps<Item> {
+interface PagedQueryContentProps<Item> extends Pick<
+  PagedListProps<Item>,
+  'renderItem' | 'numColumns' | 'style'
+> {
   query: QueryState<Item[]> & PagingState;
   skeleton: ReactNode;
   emptyState: ReactNode;
-  renderItem: ListRenderItem<Item>;
 }
 
 /** `QueryContent` for a page that is one paged list. */
@@ -19,7 +20,7 @@ export function PagedQueryContent<Item extends {id: string}>({
   query,
   skeleton,
   emptyState,
-  renderItem,
+  ...listProps
 }: PagedQueryContentProps<Item>): ReactNode {
   return (
     <>
@@ -33,7 +34,7 @@ export function PagedQueryContent<Item extends {id: string}>({
               query={query}
               data={items}
               keyExtractor={item => item.id}
-              renderItem={renderItem}
+              {...listProps}
             />
           )
         }

@@ -7,7 +7,7 @@ import {
 } from '@/hooks/layout/useScreenLayout';
 import {radii, spacing} from '@/styles/tokens';
 
-const CARD_GAP = 10;
+export const CARD_GAP = 10;
 
 /** Spaces cards evenly between the gutters, in any number of equal columns. */
 export const cardColumnStyles = StyleSheet.create({
