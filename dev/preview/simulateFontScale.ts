@@ -69,8 +69,8 @@ export function simulateFontScale(): void {
     return;
   }
   Dimensions.get('window').fontScale = fontScale;
-  Dimensions.addEventListener('change', ({window}) => {
-    window.fontScale = fontScale;
+  Dimensions.addEventListener('change', () => {
+    Dimensions.get('window').fontScale = fontScale;
   });
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync(SCALED_TEXT_STYLES);
