@@ -1,6 +1,7 @@
 import {range} from 'es-toolkit';
 import {expect, it} from 'vitest';
 import {setUpImportTest} from '../../../test/importTestContext.js';
+import {requestSearchPages} from '../../../test/searchFactories.js';
 import {deleteAllRows} from '../../../test/testDatabase.js';
 import {
   createSeriesBody,
@@ -188,11 +189,10 @@ it('stores the translated name of a franchise', async () => {
 });
 
 it('makes an imported title searchable', async () => {
-  const {api} = await context.signIn();
   addMovie(1);
 
   await runImport();
 
-  const {body} = await api.get('/search').query({query: 'northern'});
-  expect(body.items).toMatchObject([{id: 'movie:1'}]);
+  const [{items}] = await requestSearchPages(context, {query: 'northern'});
+  expect(items).toMatchObject([{id: 'movie:1'}]);
 });

@@ -72,7 +72,7 @@ async function completeStage(context: ImportContext): Promise<void> {
   ]);
   // Autovacuum may not have seen the new rows yet, and the jobs' query plans depend on it.
   await context.database.execute(
-    'ANALYZE titles, title_details, title_facts, credits, people, offers',
+    'ANALYZE titles, title_details (title_id), title_facts (title_id), credits, people, offers',
   );
   for (const jobName of DERIVED_DATA_JOB_NAMES) {
     await runJob(context, jobName);

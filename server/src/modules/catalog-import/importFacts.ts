@@ -1,4 +1,5 @@
 import {chunk} from 'es-toolkit';
+import {pMapIterable, pMapSkip, pMapStop} from 'p-map';
 import {upsertRows} from '../../db/bulkQueries.js';
 import {titleFacts} from '../../db/schema/catalog.js';
 import type {JobContext} from '../../jobs/job.js';
@@ -10,22 +11,27 @@ import {fetchLabels, fetchStatements} from './wikidata/fetchStatements.js';
 const BATCH_SIZE = 100;
 const MAX_CONSECUTIVE_FAILURES = 2;
 
-/** Fetches Wikidata's facts, one request at a time. A failure is logged and keeps the stored facts. */
+/** Fetches Wikidata's facts, one request at a time, while the previous batch is saved. A failure is logged and keeps the stored facts. */
 export async function importFacts(
   context: JobContext,
   titleIds: string[],
 ): Promise<ImportResult> {
   let processedCount = 0;
   let consecutiveFailureCount = 0;
-  for (const batchIds of chunk(titleIds, BATCH_SIZE)) {
-    const records = await fetchFacts(context, batchIds);
-    if (records) {
-      await saveFacts(context, records);
-      processedCount += records.length;
-      consecutiveFailureCount = 0;
-    } else if (++consecutiveFailureCount === MAX_CONSECUTIVE_FAILURES) {
-      break;
-    }
+  const batches = pMapIterable(
+    chunk(titleIds, BATCH_SIZE),
+    async batchIds => {
+      const records = await fetchFacts(context, batchIds);
+      consecutiveFailureCount = records ? 0 : consecutiveFailureCount + 1;
+      return consecutiveFailureCount === MAX_CONSECUTIVE_FAILURES
+        ? pMapStop
+        : (records ?? pMapSkip);
+    },
+    {concurrency: 1, backpressure: 2},
+  );
+  for await (const records of batches) {
+    await saveFacts(context, records);
+    processedCount += records.length;
   }
   return {processedCount, skippedCount: titleIds.length - processedCount};
 }
@@ -56,6 +62,6 @@ async function saveFacts(
     database,
     titleFacts,
     [titleFacts.titleId],
-    records.map(record => ({...record, fetchedAt})),
+    records.map(record => ({fetchedAt, ...record})),
   );
 }

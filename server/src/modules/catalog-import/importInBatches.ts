@@ -5,8 +5,6 @@ import {describeRequestError} from './http/requestErrors.js';
 import {TmdbAccessError} from './tmdb/createTmdbClient.js';
 
 const BATCH_SIZE = 100;
-/** With two, a batch's slowest request does not leave the other connections idle. */
-const PREFETCHED_BATCH_COUNT = 2;
 
 export interface ImportResult {
   processedCount: number;
@@ -21,7 +19,7 @@ interface BatchImport<Id, Value> {
   reportProgress?(recordCount: number): void;
 }
 
-/** Saves batches in order, while the next ones are fetched. A record that fails to fetch is logged and skipped. */
+/** Saves batches in order, each while the next is fetched. A record that fails to fetch is logged and skipped. */
 export async function importInBatches<Id, Value>(
   logger: Logger,
   batchImport: BatchImport<Id, Value>,
@@ -33,7 +31,7 @@ export async function importInBatches<Id, Value>(
       ids,
       recordsById: await fetchBatch(logger, {...batchImport, ids}),
     }),
-    {concurrency: PREFETCHED_BATCH_COUNT},
+    {concurrency: 1},
   );
   for await (const {ids, recordsById} of batches) {
     await batchImport.saveRecords(recordsById);

@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit';
 import {describe, expect, it} from 'vitest';
 import {createSparqlBody} from '../../../dev/fake-sources/createFakeWikidataRouter.js';
 import {
@@ -14,6 +15,7 @@ import {
   titles,
   trendingTitles,
 } from '../../db/schema/catalog.js';
+import {importFacts} from './importFacts.js';
 
 const context = await setUpImportTest();
 const {
@@ -206,6 +208,17 @@ describe('refresh-facts', () => {
     expect(await readRows(titleFacts)).toMatchObject([
       {awards: [{awardId: 'Q1', name: {en: 'Best Picture'}, outcome: 'won'}]},
     ]);
+  });
+
+  it('stops querying Wikidata after two consecutive failures', async () => {
+    responses.set('/sparql', sendStatus(403));
+
+    await importFacts(
+      context,
+      range(500).map(id => `movie:${id}`),
+    );
+
+    expect(context.requestedPaths).toHaveLength(2);
   });
 
   it.each([

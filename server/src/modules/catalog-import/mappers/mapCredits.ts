@@ -51,11 +51,6 @@ function mapRoleCredits(
         gender: GENDERS[member.gender ?? 0] ?? 'unknown',
         profilePath: member.profile_path,
         popularity: member.popularity,
-        biography: null,
-        birthday: null,
-        deathday: null,
-        birthplace: null,
-        detailsFetchedAt: null,
       },
     }));
 }

@@ -10,6 +10,10 @@ import type {
 } from '../../../db/schema/catalog.js';
 
 export type FranchiseRecord = Omit<typeof franchises.$inferSelect, 'fetchedAt'>;
+export type PersonRecord = Pick<
+  PersonRow,
+  'id' | 'name' | 'gender' | 'profilePath' | 'popularity'
+>;
 export type SeasonRecord = Omit<typeof seasons.$inferSelect, 'titleId'>;
 export type StreamingServiceRecord = typeof streamingServices.$inferSelect;
 
@@ -17,7 +21,7 @@ export interface CreditRecord extends Omit<
   typeof credits.$inferSelect,
   'titleId' | 'personId'
 > {
-  person: PersonRow;
+  person: PersonRecord;
 }
 
 export interface OfferRecord {
@@ -35,4 +39,10 @@ export interface TitleRecord {
   credits: CreditRecord[] | null;
   /** Null when the response has no providers; the stored offers are kept. */
   offers: OfferRecord[] | null;
+}
+
+export function listCreditedPeople(records: TitleRecord[]): PersonRecord[] {
+  return records
+    .flatMap(record => record.credits ?? [])
+    .map(({person}) => person);
 }

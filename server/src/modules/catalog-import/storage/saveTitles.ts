@@ -7,9 +7,11 @@ import {
   titles,
 } from '../../../db/schema/catalog.js';
 import {indexTitles} from '../../search/indexTitles.js';
-import type {TitleRecord} from '../mappers/titleRecord.js';
+import {listCreditedPeople, type TitleRecord} from '../mappers/titleRecord.js';
+import {indexCreditedPeople} from './indexCreditedPeople.js';
 import {saveCredits} from './saveCredits.js';
 import {saveOffers} from './saveOffers.js';
+import {savePeople} from './savePeople.js';
 
 export async function saveTitles(
   transaction: Queryable,
@@ -18,19 +20,19 @@ export async function saveTitles(
 ): Promise<void> {
   const titleIds = records.map(({title}) => title.id);
   const titleRows = records.map(({title}) => ({
-    ...title,
     fetchedAt,
     deletedAt: null,
+    ...title,
   }));
   const detailRows = records.map(({title, details}) => ({
-    ...details,
     titleId: title.id,
+    ...details,
   }));
   const franchiseRows = records.flatMap(({franchise}) =>
     franchise ? {...franchise, fetchedAt: null} : [],
   );
   const seasonRows = records.flatMap(record =>
-    record.seasons.map(season => ({...season, titleId: record.title.id})),
+    record.seasons.map(season => ({titleId: record.title.id, ...season})),
   );
 
   await upsertRows(transaction, titles, [titles.id], titleRows);
@@ -47,14 +49,11 @@ export async function saveTitles(
     .onConflictDoNothing();
   await transaction.delete(seasons).where(equalsAny(seasons.titleId, titleIds));
   await transaction.insert(seasons).select(selectRows(seasons, seasonRows));
-  await saveCredits(
+  const changedPersonIds = await savePeople(
     transaction,
-    new Map(
-      records.flatMap(({title, credits}) =>
-        credits ? [[title.id, credits]] : [],
-      ),
-    ),
+    listCreditedPeople(records),
   );
+  await saveCredits(transaction, records);
   await saveOffers(
     transaction,
     new Map(
@@ -63,5 +62,6 @@ export async function saveTitles(
       ),
     ),
   );
+  await indexCreditedPeople(transaction, records, changedPersonIds);
   await indexTitles(transaction, titleIds);
 }

@@ -12,11 +12,13 @@ const RETRY_LIMIT = 1;
 
 const EMAIL_PATTERN = /[\w.+-]+@[\w.-]+/;
 
-const sparqlResultSchema = z.object({
-  results: z.object({
-    bindings: z.array(z.record(z.string(), z.object({value: z.string()}))),
+const sparqlResultSchema = z.compile(
+  z.object({
+    results: z.object({
+      bindings: z.array(z.record(z.string(), z.object({value: z.string()}))),
+    }),
   }),
-});
+);
 
 /** Returns each row as an object of its bound variables' values. */
 export async function runSparqlQuery<Row>(
