@@ -1,16 +1,14 @@
-import {compact, range, uniq} from 'es-toolkit';
-import {LOCALES, type Locale} from '../../../i18n/locale.js';
+import {compact, range} from 'es-toolkit';
 import {
   getOptionKey,
   OPTION_COUNT,
-  QUESTION_TEMPLATES,
   type QuestionOption,
 } from '../questionTemplates.js';
-import {formatPrompt, type ResolvedOption} from '../wording/formatQuestion.js';
+import type {ResolvedOption} from '../wording/formatQuestion.js';
 import type {TitleFacts} from './loadTitleFacts.js';
+import {createLabelRegistry, revealsAnswer} from './optionLabels.js';
 import type {OptionLayout, QuestionDraft} from './questionDraft.js';
 import {createSeededRandom, type SeededRandom} from './seededRandom.js';
-import {isLatinScript, normalizeText} from './words.js';
 
 /** The closest titles are shuffled, so that one title's questions differ in their distractors. */
 const SHUFFLED_TITLE_COUNT = 6;
@@ -21,47 +19,6 @@ export interface DistractorSources {
   getSimilarTitles: () => TitleFacts[];
   franchiseTitles: TitleFacts[];
   titlesById: ReadonlyMap<string, TitleFacts>;
-}
-
-function getLabel(
-  {template}: QuestionDraft,
-  {option, title, personName}: ResolvedOption,
-  locale: Locale,
-): string {
-  const labels = {
-    title: title.name[locale],
-    person: personName,
-    value: option.value,
-  };
-  return labels[QUESTION_TEMPLATES[template].optionField] ?? '';
-}
-
-function revealsAnswer(draft: QuestionDraft): boolean {
-  const {template, clue = null, answer} = draft;
-  return LOCALES.some(locale =>
-    normalizeText(
-      `${formatPrompt({template, clue}, answer, locale)} ${clue?.[locale] ?? ''}`,
-    ).includes(normalizeText(getLabel(draft, answer, locale))),
-  );
-}
-
-/** Returns a function that accepts an option only when its labels are readable and not yet in use. */
-function createLabelRegistry(
-  draft: QuestionDraft,
-): (option: ResolvedOption) => boolean {
-  const usedLabels: string[] = [];
-  return option => {
-    const labels = uniq(
-      LOCALES.map(locale => getLabel(draft, option, locale)),
-    ).map(normalizeText);
-    const isAccepted = labels.every(
-      label => isLatinScript(label) && !usedLabels.includes(label),
-    );
-    if (isAccepted) {
-      usedLabels.push(...labels);
-    }
-    return isAccepted;
-  };
 }
 
 function* iterateDistractors(

@@ -1,4 +1,3 @@
-import {sum} from 'es-toolkit';
 import type {TitleFacts} from './loadTitleFacts.js';
 
 const SIMILAR_TITLE_COUNT = 60;
@@ -21,31 +20,42 @@ export function getDecade({year}: TitleFacts): number {
   return year - (year % 10);
 }
 
+function calculateLanguageDistance(
+  language: string,
+  otherLanguage: string,
+): number {
+  if (language === otherLanguage) {
+    return 0;
+  }
+  const isOtherRegion =
+    ASIAN_LANGUAGES.has(language) !== ASIAN_LANGUAGES.has(otherLanguage);
+  return (
+    DISTANCE_WEIGHTS.language +
+    (isOtherRegion ? DISTANCE_WEIGHTS.languageRegion : 0)
+  );
+}
+
 function calculateDistance(title: TitleFacts, other: TitleFacts): number {
-  const sharedGenreCount = title.genreIds.filter(id =>
-    other.genreIds.includes(id),
-  ).length;
+  const sharedGenreCount = title.genreIds.reduce(
+    (count, id) => (other.genreIds.includes(id) ? count + 1 : count),
+    0,
+  );
   const genreCount = Math.max(1, title.genreIds.length, other.genreIds.length);
-  return sum([
-    DISTANCE_WEIGHTS.type * Number(title.type !== other.type),
-    DISTANCE_WEIGHTS.language *
-      Number(title.originalLanguage !== other.originalLanguage),
-    DISTANCE_WEIGHTS.languageRegion *
-      Number(
-        ASIAN_LANGUAGES.has(title.originalLanguage) !==
-          ASIAN_LANGUAGES.has(other.originalLanguage),
-      ),
-    DISTANCE_WEIGHTS.animation *
-      Number(title.isAnimation !== other.isAnimation),
-    DISTANCE_WEIGHTS.genreAndDecade *
-      Number(sharedGenreCount === 0 && getDecade(title) !== getDecade(other)),
-    DISTANCE_WEIGHTS.genres * (1 - sharedGenreCount / genreCount),
-    DISTANCE_WEIGHTS.country *
-      Number(title.countryCodes[0] !== other.countryCodes[0]),
-    DISTANCE_WEIGHTS.perYear * Math.abs(title.year - other.year),
+  const sharesGenreOrDecade =
+    sharedGenreCount > 0 || getDecade(title) === getDecade(other);
+  return (
+    (title.type === other.type ? 0 : DISTANCE_WEIGHTS.type) +
+    calculateLanguageDistance(title.originalLanguage, other.originalLanguage) +
+    (title.isAnimation === other.isAnimation ? 0 : DISTANCE_WEIGHTS.animation) +
+    (sharesGenreOrDecade ? 0 : DISTANCE_WEIGHTS.genreAndDecade) +
+    DISTANCE_WEIGHTS.genres * (1 - sharedGenreCount / genreCount) +
+    (title.countryCodes[0] === other.countryCodes[0]
+      ? 0
+      : DISTANCE_WEIGHTS.country) +
+    DISTANCE_WEIGHTS.perYear * Math.abs(title.year - other.year) +
     DISTANCE_WEIGHTS.perVoteDoubling *
-      Math.abs(Math.log2(title.weightedVoteCount / other.weightedVoteCount)),
-  ]);
+      Math.abs(Math.log2(title.weightedVoteCount / other.weightedVoteCount))
+  );
 }
 
 /** Returns the `candidates` that give the most plausible distractors for `title`, the closest first. */

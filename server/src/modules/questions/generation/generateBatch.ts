@@ -1,13 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
-import {inArray, or} from 'drizzle-orm';
-import {
-  compact,
-  difference,
-  differenceBy,
-  isEqual,
-  once,
-  uniq,
-} from 'es-toolkit';
+import {and, not, or} from 'drizzle-orm';
+import {compact, differenceBy, isEqual, once, sortBy, uniq} from 'es-toolkit';
+import {equalsAny} from '../../../db/bulkQueries.js';
 import type {Queryable} from '../../../db/database.js';
 import {titles} from '../../../db/schema/catalog.js';
 import {parseIsoDate, type IsoDate} from '../../../time/brazilDate.js';
@@ -37,23 +31,28 @@ export async function generateBatch(
   );
   const referencedTitles = await loadTitleFacts(
     queryable,
-    or(
-      inArray(
-        titles.id,
-        difference(
-          optionTitleIds,
-          nearbyTitles.map(({id}) => id),
+    and(
+      or(
+        equalsAny(titles.id, optionTitleIds),
+        equalsAny(
+          titles.franchiseId,
+          compact(batch.map(({franchiseId}) => franchiseId)),
         ),
       ),
-      inArray(
-        titles.franchiseId,
-        compact(batch.map(({franchiseId}) => franchiseId)),
+      not(
+        equalsAny(
+          titles.id,
+          nearbyTitles.map(({id}) => id),
+        ),
       ),
     ),
     today,
   );
-  const titlesById = new Map(
-    [...referencedTitles, ...nearbyTitles].map(title => [title.id, title]),
+  const loadedTitles = [...referencedTitles, ...nearbyTitles];
+  const titlesById = new Map(loadedTitles.map(title => [title.id, title]));
+  const titlesInFranchises = sortBy(
+    loadedTitles.filter(({franchiseId}) => franchiseId !== null),
+    ['id'],
   );
   const storedById = new Map(stored.map(question => [question.id, question]));
   const currentYear = parseIsoDate(today).year;
@@ -64,7 +63,7 @@ export async function generateBatch(
       title,
       titlesById,
       getSimilarTitles: once(() => findSimilarTitles(title, nearbyTitles)),
-      franchiseTitles: referencedTitles.filter(
+      franchiseTitles: titlesInFranchises.filter(
         other => other.id !== title.id && isSameFranchise(title, other),
       ),
     };

@@ -1,3 +1,4 @@
+import {once} from 'es-toolkit';
 import {createWordSet, isLatinScript, listWords} from './words.js';
 
 const MAX_NAME_LENGTH = 32;
@@ -35,8 +36,8 @@ export interface Character {
   name: string | null;
   isVoiceRole: boolean;
   isSelf: boolean;
-  /** The identifying words of each name in the credit. */
-  aliases: string[][];
+  /** The identifying words of each name in the credit. Lazy, because only the first roles are compared. */
+  getAliases: () => string[][];
 }
 
 function isProperName(name: string): boolean {
@@ -65,9 +66,11 @@ export function parseCharacter(credit: string): Character {
     name: !isSelf && isProperName(firstName) ? firstName : null,
     isVoiceRole: /\((voice|voz)/i.test(credit),
     isSelf,
-    aliases: names.map(name =>
-      listWords(name).filter(
-        word => !HONORIFICS.has(word) && !DESCRIPTIVE_WORDS.has(word),
+    getAliases: once(() =>
+      names.map(name =>
+        listWords(name).filter(
+          word => !HONORIFICS.has(word) && !DESCRIPTIVE_WORDS.has(word),
+        ),
       ),
     ),
   };
@@ -85,7 +88,9 @@ function isSameAlias(first: string[], second: string[]): boolean {
 
 /** Errs towards true: "Murph" matches "Young Murph", but "Vito Corleone" does not match "Michael Corleone". */
 export function isSameCharacter(first: Character, second: Character): boolean {
-  return first.aliases.some(alias =>
-    second.aliases.some(otherAlias => isSameAlias(alias, otherAlias)),
-  );
+  return first
+    .getAliases()
+    .some(alias =>
+      second.getAliases().some(otherAlias => isSameAlias(alias, otherAlias)),
+    );
 }

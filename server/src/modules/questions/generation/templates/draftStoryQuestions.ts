@@ -1,4 +1,4 @@
-import {mapValues, uniq} from 'es-toolkit';
+import {compact, mapValues, uniq} from 'es-toolkit';
 import {LOCALES, type LocalizedText} from '../../../../i18n/locale.js';
 import type {TitleFacts} from '../loadTitleFacts.js';
 import {
@@ -37,10 +37,11 @@ function createSynopsisClue(title: TitleFacts): LocalizedText | null {
   }
   const clue = mapValues(title.synopsis, extractExcerpt);
   // Equal excerpts mean that a locale fell back to another language.
-  const excerpts = uniq(Object.values(clue)).filter(
-    excerpt => excerpt && !mentionsName(excerpt, title),
-  );
-  return excerpts.length === LOCALES.length ? clue : null;
+  const excerpts = uniq(compact(Object.values(clue)));
+  return excerpts.length === LOCALES.length &&
+    !excerpts.some(excerpt => mentionsName(excerpt, title))
+    ? clue
+    : null;
 }
 
 export function draftStoryQuestions(title: TitleFacts): QuestionDraft[] {
