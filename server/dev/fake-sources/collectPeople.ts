@@ -7,12 +7,12 @@ import {deriveId} from './deriveId.js';
 const POPULARITY_SHARE = 0.1;
 
 /** The fields that TMDB repeats in every credit. */
-interface CreditedPerson {
+export interface CreditedPerson {
   id: number;
   name: string;
   gender: number;
   popularity: number;
-  profile_path: null;
+  profile_path: string | null;
 }
 
 export type PeopleByName = Map<string, CreditedPerson>;

@@ -91,6 +91,10 @@ export function createFakeTmdbRouter(
     );
 }
 
+export function parseLocale(query: Request['query']): Locale {
+  return localeSchema.catch('en').parse(String(query.language).split('-')[0]);
+}
+
 function serveResource(
   findResource: (
     params: Request['params'],
@@ -98,10 +102,7 @@ function serveResource(
   ) => TmdbResource | undefined,
 ): RequestHandler {
   return ({params, query}, response) => {
-    const locale = localeSchema
-      .catch('en')
-      .parse(String(query.language).split('-')[0]);
-    const resource = findResource(params, locale);
+    const resource = findResource(params, parseLocale(query));
     if (!resource) {
       response.status(404).json(NOT_FOUND_BODY);
       return;

@@ -1,4 +1,4 @@
-import {mapValues} from 'es-toolkit';
+import {identity, mapValues} from 'es-toolkit';
 import {Router, urlencoded} from 'express';
 import type {LocalizedText} from '../../src/i18n/locale.js';
 import type {SampleCatalog} from '../sample-catalog/loadSampleCatalog.js';
@@ -11,14 +11,20 @@ const QUERY_KEY_PATTERN = /(?:movie|series):\d+|Q\d+/g;
 
 type Row = Record<string, string>;
 
-/** Answers the importer's two queries by the ids that they list, without evaluating SPARQL. */
-export function createFakeWikidataRouter(catalog: SampleCatalog): Router {
-  const rowsByKey = new Map<string, Row[]>();
+/**
+ * Answers the importer's two queries by the ids that they list, without evaluating SPARQL.
+ * `getSampleTitleId` selects the title of `catalog` whose statements a requested title gets.
+ */
+export function createFakeWikidataRouter(
+  catalog: SampleCatalog,
+  getSampleTitleId: (titleId: string) => string = identity,
+): Router {
+  const labelsByItemId = new Map<string, Row[]>();
 
   function registerItem(labels: LocalizedText | {mul: string}): string {
     const itemId = `Q${deriveId('mul' in labels ? labels.mul : `${labels.en}/${labels.pt}`)}`;
     const item = ENTITY_URI + itemId;
-    rowsByKey.set(
+    labelsByItemId.set(
       itemId,
       Object.entries(labels).map(([language, label]) => ({
         item,
@@ -61,17 +67,26 @@ export function createFakeWikidataRouter(catalog: SampleCatalog): Router {
     ];
   }
 
-  for (const title of catalog.titles) {
-    rowsByKey.set(
-      title.id,
-      createStatements(title).map(row => ({...row, titleId: title.id})),
+  const statementsByTitleId = new Map(
+    catalog.titles.map(title => [title.id, createStatements(title)]),
+  );
+
+  function listStatements(titleId: string): Row[] {
+    return (statementsByTitleId.get(getSampleTitleId(titleId)) ?? []).map(
+      row => ({titleId, ...row}),
     );
   }
 
   return Router().post('/', urlencoded(), (request, response) => {
     const keys = String(request.body.query).match(QUERY_KEY_PATTERN) ?? [];
     response.json(
-      createSparqlBody(keys.flatMap(key => rowsByKey.get(key) ?? [])),
+      createSparqlBody(
+        keys.flatMap(key =>
+          key.startsWith('Q')
+            ? (labelsByItemId.get(key) ?? [])
+            : listStatements(key),
+        ),
+      ),
     );
   });
 }

@@ -13,6 +13,7 @@ import {createWatchProvidersBody} from './createWatchProvidersBody.js';
 
 const GALLERY_IMAGE_COUNT = 5;
 const THEATRICAL_RELEASE_TYPE = 3;
+const NAME_KEYS = {movie: 'title', series: 'name'};
 
 export interface TmdbResource {
   body: object;
@@ -31,7 +32,7 @@ export function createTitleResource(
   options: TitleResourceOptions,
 ): TmdbResource {
   const {type, tmdbId} = parseTitleId(title.id);
-  const nameKey = type === 'movie' ? 'title' : 'name';
+  const nameKey = NAME_KEYS[type];
   const {body, appendable} =
     type === 'movie'
       ? createMovieFields(title, options)
@@ -61,10 +62,7 @@ export function createTitleResource(
       ...body,
     },
     appendable: {
-      translations: createTranslations(locale => ({
-        [nameKey]: title.name[locale],
-        overview: title.synopsis[locale],
-      })),
+      translations: createTitleTranslations(title),
       videos: {results: trailer.key ? [trailer] : []},
       images: {
         backdrops: range(1, GALLERY_IMAGE_COUNT + 1).map(index => ({
@@ -76,6 +74,15 @@ export function createTitleResource(
       ...appendable,
     },
   };
+}
+
+export function createTitleTranslations(title: SampleTitle): {
+  translations: object[];
+} {
+  return createTranslations(locale => ({
+    [NAME_KEYS[parseTitleId(title.id).type]]: title.name[locale],
+    overview: title.synopsis[locale],
+  }));
 }
 
 function createMovieFields(

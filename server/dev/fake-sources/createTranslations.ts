@@ -3,9 +3,9 @@ import {LOCALES, type Locale} from '../../src/i18n/locale.js';
 const COUNTRY_CODES = {pt: 'BR', en: 'US', es: 'MX'};
 
 /** Builds TMDB's `translations` key. */
-export function createTranslations(
-  getData: (locale: Locale) => object,
-): object {
+export function createTranslations(getData: (locale: Locale) => object): {
+  translations: object[];
+} {
   return {
     translations: LOCALES.map(locale => ({
       iso_639_1: locale,

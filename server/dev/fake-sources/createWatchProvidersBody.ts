@@ -4,7 +4,7 @@ import type {SampleTitle} from '../sample-catalog/sampleSchemas.js';
 
 export function createWatchProvidersBody({
   offers,
-}: Pick<SampleTitle, 'offers'>): object {
+}: Pick<SampleTitle, 'offers'>): {results: {BR: object}} {
   return {
     results: {
       BR: {
