@@ -1,10 +1,10 @@
-import {ClapperboardIcon} from '@solar-icons/react-native/bold/clapperboard';
 import {EarthIcon} from '@solar-icons/react-native/bold/earth';
 import {GhostIcon} from '@solar-icons/react-native/bold/ghost';
 import {LockKeyholeIcon} from '@solar-icons/react-native/bold/lock-keyhole';
 import {PenIcon} from '@solar-icons/react-native/bold/pen';
 import {StarIcon} from '@solar-icons/react-native/bold/star';
 import {TvIcon} from '@solar-icons/react-native/bold/tv';
+import {Image} from 'expo-image';
 import type {ComponentProps, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -30,6 +30,16 @@ function CreditRow({url, ...rowProps}: CreditRowProps): ReactNode {
   );
 }
 
+function TmdbLogo(): ReactNode {
+  return (
+    <Image
+      source={require('@/assets/images/tmdb-logo.png')}
+      accessibilityLabel=""
+      style={styles.logo}
+    />
+  );
+}
+
 export function CreditsScreen(): ReactNode {
   const {t} = useTranslation('settings');
   return (
@@ -44,7 +54,7 @@ export function CreditsScreen(): ReactNode {
         </View>
         <SettingsGroup heading={t('credits.catalog')}>
           <CreditRow
-            icon={ClapperboardIcon}
+            icon={TmdbLogo}
             iconColor="blue"
             label="TMDB"
             description={t('credits.tmdb')}
@@ -105,6 +115,7 @@ export function CreditsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  logo: {width: 28, height: 28},
   privacyNote: {padding: spacing.md},
   hero: {alignItems: 'center', gap: 12, padding: spacing.lg},
 });
