@@ -8,8 +8,8 @@ import {joinSpellings} from './spellings.js';
 
 const FAME_PER_POPULARITY = 100;
 const MIN_PERSON_POPULARITY = 1;
-const MIN_TITLE_VOTE_COUNT = 100;
-const MIN_TITLE_POPULARITY = 10;
+export const KNOWN_TITLE_MIN_VOTE_COUNT = 100;
+export const KNOWN_TITLE_MIN_POPULARITY = 10;
 
 /**
  * Call after people and their credits are stored. Most of the catalog's people
@@ -27,8 +27,8 @@ export async function indexPeople(
       and(
         eq(credits.personId, people.id),
         or(
-          gte(titles.voteCount, MIN_TITLE_VOTE_COUNT),
-          gte(titles.popularity, MIN_TITLE_POPULARITY),
+          gte(titles.voteCount, KNOWN_TITLE_MIN_VOTE_COUNT),
+          gte(titles.popularity, KNOWN_TITLE_MIN_POPULARITY),
         ),
       ),
     )

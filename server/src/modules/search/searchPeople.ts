@@ -7,18 +7,25 @@ import type {PersonResult} from './schemas.js';
 
 const MAX_PERSON_COUNT = 8;
 
-/** Returns the best matches for the normalized `phrase`. */
+/** `phrases` holds the normalized query, followed by its spelling corrections. */
 export function searchPeople(
   database: Database,
-  phrase: string,
-  {allowsTypos = false} = {},
+  phrases: string[],
 ): PersonResult[] {
   const index = filterIndex(getSearchIndex(database).people);
-  const corrections = allowsTypos ? findCorrections(index, phrase) : [];
-  const {positions} = rankDocuments(
-    index,
-    {phrases: [phrase, ...corrections]},
-    MAX_PERSON_COUNT,
-  );
+  const {positions} = rankDocuments(index, {phrases}, MAX_PERSON_COUNT);
   return positions.map(index.getSummary);
+}
+
+/** Corrects `phrase` to the names of people of at least `minFame`. */
+export function searchMisspelledPeople(
+  database: Database,
+  phrase: string,
+  minFame: number,
+): PersonResult[] {
+  const index = filterIndex(getSearchIndex(database).people);
+  const corrections = findCorrections(index, phrase, minFame);
+  return corrections.length === 0
+    ? []
+    : searchPeople(database, [phrase, ...corrections]);
 }

@@ -2,7 +2,6 @@ import {z} from 'zod';
 import type {Database} from '../../db/database.js';
 import type {Locale} from '../../i18n/locale.js';
 import {toTitleSummary} from '../catalog/titleSummary.js';
-import {browseTitles} from './browseTitles.js';
 import {decodeCursor, encodeCursor} from './cursor.js';
 import {filterIndex, type FilteredIndex} from './matching/filterIndex.js';
 import {
@@ -12,7 +11,7 @@ import {
 import {rankDocuments, type RankedPage} from './matching/rankDocuments.js';
 import {getSearchIndex} from './memory-index/searchIndex.js';
 import {normalizeName} from './normalizeName.js';
-import {PAGE_SIZE, type SearchRequest, type TitlePage} from './schemas.js';
+import {PAGE_SIZE, type SearchFilters, type TitlePage} from './schemas.js';
 import {listRequiredWords} from './stopWords.js';
 
 const CONFIDENT_MATCH_COUNT = 4;
@@ -30,6 +29,16 @@ const cursorSchema = z.object({
   offset: z.int().min(0),
 });
 
+interface TitleSearch {
+  phrase: string;
+  filters: SearchFilters;
+  cursor?: string;
+}
+
+interface CorrectedPage extends RankedPage {
+  isCorrected?: boolean;
+}
+
 function isSpelledCorrectly(
   index: FilteredIndex,
   phrase: string,
@@ -45,39 +54,39 @@ function isSpelledCorrectly(
   );
 }
 
-function rankFirstPage(index: FilteredIndex, phrase: string): RankedPage {
+function rankFirstPage(index: FilteredIndex, phrase: string): CorrectedPage {
   const page = rankDocuments(index, {phrases: [phrase]}, PAGE_SIZE);
   if (isSpelledCorrectly(index, phrase, page.positions)) {
     return page;
   }
   const minFame = page.positions.length > 0 ? KNOWN_TITLE_MIN_FAME : 0;
   const corrections = findCorrections(index, phrase, minFame);
-  return corrections.length === 0
-    ? page
-    : rankDocuments(index, {phrases: [phrase, ...corrections]}, PAGE_SIZE);
+  if (corrections.length === 0) {
+    return page;
+  }
+  const phrases = [phrase, ...corrections];
+  return {isCorrected: true, ...rankDocuments(index, {phrases}, PAGE_SIZE)};
 }
 
-/** Returns one page of the titles that match `query`, or of all titles when it is empty. */
-export async function searchTitles(
+/** Returns one page of the titles that match the normalized `phrase` or, failing that, its corrections. */
+export function searchTitles(
   database: Database,
   locale: Locale,
-  {query, sort, cursor, ...filters}: SearchRequest,
-): Promise<TitlePage> {
-  if (!query) {
-    return browseTitles(database, locale, {sort, cursor, ...filters});
-  }
-  const phrase = normalizeName(query);
-  if (!phrase) {
-    return {items: [], nextCursor: null};
-  }
+  {phrase, filters, cursor}: TitleSearch,
+): {page: TitlePage; isCorrected: boolean} {
   const index = filterIndex(getSearchIndex(database).titles, filters);
-  const {positions, nextPage} = cursor
+  const {
+    positions,
+    nextPage,
+    isCorrected = false,
+  }: CorrectedPage = cursor
     ? rankDocuments(index, decodeCursor(cursor, cursorSchema), PAGE_SIZE)
     : rankFirstPage(index, phrase);
+  const items = positions.map(position =>
+    toTitleSummary(index.getSummary(position), locale),
+  );
   return {
-    items: positions.map(position =>
-      toTitleSummary(index.getSummary(position), locale),
-    ),
-    nextCursor: nextPage && encodeCursor(nextPage),
+    page: {items, nextCursor: nextPage && encodeCursor(nextPage)},
+    isCorrected,
   };
 }

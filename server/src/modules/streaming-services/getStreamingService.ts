@@ -4,7 +4,7 @@ import {ApiError} from '../../http/apiError.js';
 import {NOT_FOUND} from '../../http/commonErrors.js';
 import type {RequestContext} from '../../http/defineRoute.js';
 import {streamingServiceColumns} from '../catalog/streamingServiceSummary.js';
-import {searchTitles} from '../search/searchTitles.js';
+import {browseTitles} from '../search/browseTitles.js';
 import type {StreamingServiceDetails} from './schemas.js';
 
 const HIGHLIGHT_COUNT = 5;
@@ -18,7 +18,7 @@ export async function getStreamingService(
       .select(streamingServiceColumns)
       .from(streamingServices)
       .where(eq(streamingServices.id, streamingServiceId)),
-    searchTitles(database, locale, {streamingServiceId}),
+    browseTitles(database, locale, {streamingServiceId}),
   ]);
   if (!streamingService) {
     throw new ApiError(
