@@ -40,7 +40,7 @@ test('a story published with SQL appears, and its link opens the title', async (
   ).toBeVisible();
 });
 
-test('a swipe moves the feed to the next trailer', async ({device}) => {
+test('a swipe of any speed moves the feed by one trailer', async ({device}) => {
   const {page} = device;
   const player = page.getByTestId(/trailer-player/);
   await device.signIn();
@@ -49,11 +49,9 @@ test('a swipe moves the feed to the next trailer', async ({device}) => {
   await page.mouse.move(340, 180);
   await page.mouse.down();
   await page.mouse.move(40, 180, {steps: 10});
-  // The pointer rests before the release, because its speed depends on the machine.
-  await page.waitForTimeout(400);
-  await page.mouse.move(39, 180);
   await page.mouse.up();
 
   await expect(device.getButton(/Este é o 2 de/)).toBeVisible();
   expect(await player.getAttribute('data-testid')).not.toBe(firstPlayerId);
+  await expect(player).toBeInViewport({ratio: 1});
 });

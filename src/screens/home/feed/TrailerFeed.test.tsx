@@ -1,5 +1,9 @@
 import {focusManager} from '@tanstack/react-query';
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import {createTitleSummary} from '@dev/fake-api/factories/catalogFactories';
 import {createHome, createTrailer} from '@dev/fake-api/factories/homeFactories';
 import {
@@ -60,6 +64,28 @@ it('moves to the next trailer without a swipe', async () => {
   expect(listPlayingKeys()).toEqual(['key2']);
 });
 
+it.each([
+  ['left', -1, 'key2'],
+  ['right', 1, 'key3'],
+])(
+  'moves one trailer on a very fast fling to the %s',
+  async (_direction, sign, expectedKey) => {
+    await renderFeed();
+    const fling = {translationX: sign * 20, velocityX: sign * 50_000};
+
+    await act(() =>
+      fireGestureHandler(getByGestureTestId('slide-pan'), [
+        {},
+        fling,
+        fling,
+        fling,
+      ]),
+    );
+
+    expect(listPlayingKeys()).toEqual([expectedKey]);
+  },
+);
+
 it('skips a failed video when the feed starts over', async () => {
   await renderFeed();
   await emitPlayerEvent('error');
@@ -79,6 +105,16 @@ it('shows the backdrops when every video has failed', async () => {
 
   expect(listPlayingKeys()).toEqual([]);
   expect(screen.getByRole('heading', {name: 'Filme 3'})).toBeOnTheScreen();
+});
+
+it('advances the backdrops on a timer while offline', async () => {
+  jest.useFakeTimers({advanceTimers: true});
+  const app = await renderFeed();
+  await app.setOnline(false);
+
+  await act(() => jest.advanceTimersByTime(8000));
+
+  expect(screen.getByRole('heading', {name: 'Filme 2'})).toBeOnTheScreen();
 });
 
 it('shows trending backdrops when the catalog has no trailers', async () => {

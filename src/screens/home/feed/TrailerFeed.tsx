@@ -70,7 +70,7 @@ export function TrailerFeed({
         slides={slides}
         currentIndex={currentIndex}
         isSlideshow={isActive && !hasVideo}
-        onSnap={index => selectSlide(slides[index])}>
+        onSelect={index => selectSlide(slides[index])}>
         {isActive && hasVideo && youtubeKey !== null && (
           <TrailerPlayer
             key={playbackKey}
