@@ -78,10 +78,11 @@ const HOME_VARIANTS: Record<string, (home: Home) => Partial<Home>> = {
 
 test.beforeEach(({device}) => device.signIn(DEMO_EMAIL));
 
-test('home', async ({device, translate, captureScreen}) => {
+test('home', async ({device, fontScale, translate, captureScreen}) => {
   await device.getButton(translate('home:feed.whereToWatch')).waitFor();
   await captureScreen('home');
-  for (const pageNumber of [2, 3, 4]) {
+  const pageCount = fontScale > 1 ? 6 : 4;
+  for (let pageNumber = 2; pageNumber <= pageCount; pageNumber++) {
     await scrollPage(device.page, 640);
     await captureScreen(`home-page-${pageNumber}`);
   }
@@ -133,7 +134,7 @@ for (const [name, emptyMessageKey] of Object.entries({
       {name, path: name, apiPath: `/${name}`},
     );
     await device.openApp(name);
-    await device.page.waitForLoadState('networkidle');
+    await device.getButton(/, /).first().waitFor();
     await captureScreen(name);
     await editResponse(device.page, `/${name}`, () => ({
       items: [],

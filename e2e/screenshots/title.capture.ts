@@ -30,6 +30,14 @@ test('title of a movie', async ({device, translate, captureScreen}) => {
   await device.openApp('title/movie:598');
   await device.getText(translate('title:offers.credit')).waitFor();
   await captureScreen('title');
+  await scrollToHeading(page, translate('title:offers.heading'));
+  await captureScreen('title-offers');
+  await device
+    .getText(translate('title:quiz.heading'))
+    .evaluate(element =>
+      element.scrollIntoView({block: 'center', container: 'nearest'}),
+    );
+  await captureScreen('title-overview');
   await scrollToHeading(page, translate('title:trivia.heading'));
   await captureScreen('title-awards');
 

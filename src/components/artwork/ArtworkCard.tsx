@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {applyOpacity} from '@/styles/colorUtils';
 import {darkColors, LANDSCAPE_ASPECT_RATIO, spacing} from '@/styles/tokens';
 import {TouchableCard} from '../base/Card';
@@ -13,6 +14,7 @@ const SCRIM_COLORS = [0, 0.62, 0.92].map(opacity =>
   applyOpacity(darkColors.background, opacity),
 );
 const SCRIM_LOCATIONS = [0, 0.38, 1];
+const LARGE_TEXT_SCRIM_LOCATIONS = [0, 0.28, 1];
 
 interface ArtworkCardProps {
   label: string;
@@ -33,6 +35,8 @@ export function ArtworkCard({
   onPress,
   children,
 }: ArtworkCardProps): ReactNode {
+  const {fontScale, isLargeText} = useScreenLayout();
+  const fadeHeight = Math.round(minHeight * FADE_HEIGHT_RATIO * fontScale);
   return (
     <TouchableCard
       label={label}
@@ -44,14 +48,10 @@ export function ArtworkCard({
         kind="backdrop"
         width={Math.max(width, minHeight * LANDSCAPE_ASPECT_RATIO)}
       />
-      <View
-        style={[
-          styles.content,
-          {paddingTop: Math.round(minHeight * FADE_HEIGHT_RATIO)},
-        ]}>
+      <View style={[styles.content, {paddingTop: fadeHeight}]}>
         <Gradient
           colors={SCRIM_COLORS}
-          locations={SCRIM_LOCATIONS}
+          locations={isLargeText ? LARGE_TEXT_SCRIM_LOCATIONS : SCRIM_LOCATIONS}
           direction="vertical"
           style={StyleSheet.absoluteFill}
         />

@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useCardWidth} from '@/hooks/layout/useCardWidth';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {getInitials} from '@/utils/getInitials';
@@ -14,20 +16,22 @@ const CARD_WIDTH = 232;
 function LandscapeCard({title}: {title: TitleSummary}): ReactNode {
   const {formatTypeAndYear} = useFormatters();
   const openTitle = useOpenTitle();
+  const {isLargeText} = useScreenLayout();
+  const width = useCardWidth(CARD_WIDTH);
   const caption = formatTypeAndYear(title);
   return (
     <Touchable
       label={`${title.name}, ${caption}`}
       onPress={() => openTitle(title.id)}
-      style={styles.card}>
+      style={{width}}>
       <Thumbnail
         path={title.backdropPath}
-        width={CARD_WIDTH}
+        width={width}
         tintSeed={title.name}
         fallbackText={getInitials(title.name)}
         style={styles.thumbnail}
       />
-      <AppText variant="captionStrong" numberOfLines={1}>
+      <AppText variant="captionStrong" numberOfLines={isLargeText ? 2 : 1}>
         {title.name}
       </AppText>
       <AppText variant="caption" color="secondaryText">
@@ -48,6 +52,5 @@ export function BackdropRow({titles}: {titles: TitleSummary[]}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: {width: CARD_WIDTH},
   thumbnail: {marginBottom: 6},
 });

@@ -1,14 +1,17 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Text as SvgText} from 'react-native-svg';
 import {applyOpacity} from '@/styles/colorUtils';
 import {useColors} from '@/styles/theme';
-import type {ColorName} from '@/styles/tokens';
+import {fonts, type ColorName} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
 import {TouchableCard} from '../base/Card';
 import {Gradient} from '../base/Gradient';
 import type {TouchableProps} from '../base/Touchable';
 
 export const INDEX_TILE_SIZE = {width: 120, height: 100};
+const MONOGRAM_FONT_SIZE = {regular: 80, large: 120};
+const MONOGRAM_BASELINE_RATIO = 0.76;
 const TINTS: ColorName[] = [
   'violet',
   'amber',
@@ -26,6 +29,7 @@ interface IndexTileProps extends Omit<TouchableProps, 'label'> {
   monogram: string;
   /** The tile's position in its list, which selects the tint. */
   tileIndex: number;
+  isLarge?: boolean;
   /** Drawn over the tile. */
   children?: ReactNode;
 }
@@ -35,11 +39,13 @@ export function IndexTile({
   caption,
   monogram,
   tileIndex,
+  isLarge,
   style,
   children,
   ...touchableProps
 }: IndexTileProps): ReactNode {
   const tint = useColors()[TINTS[tileIndex % TINTS.length] ?? 'violet'];
+  const fontSize = MONOGRAM_FONT_SIZE[isLarge ? 'large' : 'regular'];
   return (
     <TouchableCard
       label={caption ? `${name}, ${caption}` : name}
@@ -50,15 +56,22 @@ export function IndexTile({
         direction="diagonal"
         style={StyleSheet.absoluteFill}
       />
-      <AppText
-        aria-hidden
-        variant="display"
-        align="right"
-        allowFontScaling={false}
-        style={[styles.monogram, {color: applyOpacity(tint, 0.2)}]}>
-        {monogram}
-      </AppText>
-      <AppText variant="bodyStrong">{name}</AppText>
+      <View aria-hidden style={styles.monogram}>
+        <Svg width={2 * fontSize} height={fontSize}>
+          <SvgText
+            x={2 * fontSize}
+            y={MONOGRAM_BASELINE_RATIO * fontSize}
+            textAnchor="end"
+            fontFamily={fonts.extraBold}
+            fontSize={fontSize}
+            letterSpacing={-3}
+            fill={tint}
+            opacity={0.2}>
+            {monogram}
+          </SvgText>
+        </Svg>
+      </View>
+      <AppText variant={isLarge ? 'section' : 'bodyStrong'}>{name}</AppText>
       {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
       {children}
     </TouchableCard>
@@ -71,13 +84,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     padding: 12,
   },
-  monogram: {
-    position: 'absolute',
-    top: -16,
-    right: -4,
-    width: 200,
-    fontSize: 80,
-    lineHeight: 96,
-    letterSpacing: -3,
-  },
+  monogram: {position: 'absolute', top: 0, right: -4, pointerEvents: 'none'},
 });

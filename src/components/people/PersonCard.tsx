@@ -1,5 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useCardWidth} from '@/hooks/layout/useCardWidth';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {PersonResult} from '@/services/api/generated/api';
 import {AppText} from '../base/AppText';
@@ -7,6 +9,8 @@ import {Avatar} from '../base/Avatar';
 import {Touchable} from '../base/Touchable';
 
 const PORTRAIT_SIZE = 76;
+/** Fits a long surname at the default text size. */
+const CARD_WIDTH = {phone: 100, tablet: 120};
 
 interface PersonCardProps {
   person: Pick<PersonResult, 'id' | 'name' | 'profilePath'>;
@@ -25,15 +29,18 @@ export function PersonCard({
   children,
 }: PersonCardProps): ReactNode {
   const navigation = useStackNavigation();
+  const {isTablet, fontScale} = useScreenLayout();
+  const portraitSize = useCardWidth(PORTRAIT_SIZE);
+  const width = CARD_WIDTH[isTablet ? 'tablet' : 'phone'] * fontScale;
 
   return (
     <Touchable
       label={label ?? (caption ? `${name}, ${caption}` : name)}
       onPress={() => navigation.push('Person', {personId: id})}
-      style={styles.card}>
+      style={[styles.card, {width}]}>
       {children ?? (
         <View style={styles.portrait}>
-          <Avatar name={name} imagePath={profilePath} size={PORTRAIT_SIZE} />
+          <Avatar name={name} imagePath={profilePath} size={portraitSize} />
         </View>
       )}
       <AppText variant="captionStrong" align="center" numberOfLines={2}>
@@ -53,6 +60,6 @@ export function PersonCard({
 }
 
 const styles = StyleSheet.create({
-  card: {width: 100, alignItems: 'center'},
+  card: {alignItems: 'center'},
   portrait: {marginBottom: 6},
 });

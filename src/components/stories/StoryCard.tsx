@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {StorySummary} from '@/services/api/generated/api';
 import {ArtworkCard} from '../artwork/ArtworkCard';
@@ -21,6 +22,7 @@ export function StoryCard({
 }: StoryCardProps): ReactNode {
   const {t} = useTranslation('story');
   const navigation = useStackNavigation();
+  const {isLargeText} = useScreenLayout();
   const readingTime = t('readingTime', {minutes: story.readingMinutes});
   return (
     <ArtworkCard
@@ -35,11 +37,14 @@ export function StoryCard({
       <AppText
         variant={isCompact ? 'section' : 'headline'}
         color="onColor"
-        numberOfLines={3}>
+        numberOfLines={isLargeText ? 5 : 3}>
         {story.title}
       </AppText>
       {!isCompact && story.summary !== null && (
-        <AppText variant="caption" color="onColor" numberOfLines={2}>
+        <AppText
+          variant="caption"
+          color="onColor"
+          numberOfLines={isLargeText ? 4 : 2}>
           {story.summary}
         </AppText>
       )}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {AppText} from '../base/AppText';
@@ -23,16 +24,23 @@ export function PosterCard({
   label = caption ? `${title.name}, ${caption}` : title.name,
 }: PosterCardProps): ReactNode {
   const openTitle = useOpenTitle();
+  const lineCount = useScreenLayout().isLargeText ? 3 : 2;
   return (
     <Touchable
       label={label}
       onPress={() => openTitle(title.id)}
       style={{width}}>
       <Poster title={title} width={width} />
-      <AppText variant="captionStrong" numberOfLines={2} style={styles.name}>
+      <AppText
+        variant="captionStrong"
+        numberOfLines={lineCount}
+        style={styles.name}>
         {title.name}
       </AppText>
-      <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        numberOfLines={lineCount}>
         {caption}
       </AppText>
     </Touchable>

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useGridLayout} from '@/hooks/layout/useScreenLayout';
+import {useGridLayout, useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 import {splitIntoRows} from '@/utils/splitIntoRows';
@@ -10,11 +10,12 @@ import {POSTER_HEIGHT_RATIO} from './Poster';
 import {PosterCard} from './PosterCard';
 
 /** Keeps three columns on a 360-point phone. */
-const MIN_POSTER_WIDTH = 104;
+const MIN_POSTER_WIDTH = {phone: 104, tablet: 130};
 const SKELETON_ROW_COUNT = 3;
 
 export function usePosterGridLayout(): ReturnType<typeof useGridLayout> {
-  return useGridLayout(MIN_POSTER_WIDTH);
+  const {isTablet} = useScreenLayout();
+  return useGridLayout(MIN_POSTER_WIDTH[isTablet ? 'tablet' : 'phone']);
 }
 
 interface PosterGridRowProps<Title> {

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useCardWidth} from '@/hooks/layout/useCardWidth';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {HorizontalList} from '../layout/HorizontalList';
 import {PosterCard} from './PosterCard';
@@ -14,16 +15,13 @@ export function PosterRow<Title extends TitleSummary>({
   titles,
   getCaption,
 }: PosterRowProps<Title>): ReactNode {
+  const width = useCardWidth(ROW_POSTER_WIDTH);
   return (
     <HorizontalList
       data={titles}
       keyExtractor={title => title.id}
       renderItem={({item}) => (
-        <PosterCard
-          title={item}
-          width={ROW_POSTER_WIDTH}
-          caption={getCaption?.(item)}
-        />
+        <PosterCard title={item} width={width} caption={getCaption?.(item)} />
       )}
     />
   );

@@ -15,6 +15,7 @@ import {ScrollContent} from '@/components/layout/ScrollContent';
 import {useSessionStatus} from '@/hooks/account/useAccount';
 import {useGuestMode} from '@/hooks/account/useSignIn';
 import {useIsKeyboardVisible} from '@/hooks/device/useIsKeyboardVisible';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {RootParamList} from '@/navigation/routeTypes';
 import {ThemeContext} from '@/styles/theme';
 import {gradients, sizes, spacing} from '@/styles/tokens';
@@ -27,6 +28,7 @@ export function SignInScreen({
   const {enterGuestMode} = useGuestMode();
   const hasSessionExpired = useSessionStatus() === 'expired';
   const isKeyboardVisible = useIsKeyboardVisible();
+  const {isTablet} = useScreenLayout();
   return (
     // The collage is dark, so this screen is dark in both themes.
     <ThemeContext value="dark">
@@ -49,7 +51,7 @@ export function SignInScreen({
                 <PageFade start={0.3} />
               </View>
             </View>
-            <View style={styles.form}>
+            <View style={[styles.form, isTablet && styles.tabletForm]}>
               <Wordmark size={48} />
               {!isKeyboardVisible && (
                 <AppText
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: spacing.lg,
   },
+  tabletForm: {paddingBottom: 2 * spacing.xxl},
   tagline: {marginBottom: spacing.sm, lineHeight: 25},
   promise: {marginTop: -spacing.sm},
 });

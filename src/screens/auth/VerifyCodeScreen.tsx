@@ -1,14 +1,17 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {LetterIcon} from '@solar-icons/react-native/linear/letter';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
+import {IconTile} from '@/components/base/IconTile';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {KeyboardAvoidingContent} from '@/components/layout/KeyboardAvoidingContent';
 import {Screen} from '@/components/layout/Screen';
 import {ScrollContent} from '@/components/layout/ScrollContent';
 import {useVerifySignInCode} from '@/hooks/account/useSignIn';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {RootParamList} from '@/navigation/routeTypes';
 import {sizes, spacing} from '@/styles/tokens';
 import {getErrorMessage, isRefusal} from '@/utils/apiErrors';
@@ -23,6 +26,7 @@ export function VerifyCodeScreen({
   const {email} = route.params;
   const verifyCode = useVerifySignInCode(email);
   const [code, setCode] = useState('');
+  const {isTablet} = useScreenLayout();
 
   function submitCode(completeCode: string): void {
     verifyCode.mutate(completeCode, {
@@ -51,8 +55,19 @@ export function VerifyCodeScreen({
     <Screen glowColor="violet">
       <DetailHeader />
       <KeyboardAvoidingContent>
-        <ScrollContent contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="display">
+        <ScrollContent
+          contentContainerStyle={[
+            styles.content,
+            isTablet && styles.centeredContent,
+          ]}>
+          {isTablet && (
+            <IconTile icon={LetterIcon} iconColor="accent" size={88} />
+          )}
+          <AppText
+            role="heading"
+            variant="display"
+            numberOfLines={1}
+            adjustsFontSizeToFit>
             {t('code.heading')}
           </AppText>
           <AppText color="secondaryText">
@@ -94,4 +109,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
+  centeredContent: {flexGrow: 0.8, justifyContent: 'center'},
 });

@@ -1,21 +1,24 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {INDEX_TILE_SIZE} from '@/components/browse/IndexTile';
 import {SectionHeader} from '@/components/layout/Section';
 import {useIndexes, useTitleList} from '@/hooks/catalog/useBrowse';
 import {useGridLayout} from '@/hooks/layout/useScreenLayout';
 import type {CatalogIndexes} from '@/services/api/generated/api';
-import {IndexEntryTile, type IndexEntry} from './IndexEntryTile';
+import {
+  IndexEntryTile,
+  useMinEntryTileSize,
+  type IndexEntry,
+} from './IndexEntryTile';
 import {GridRow} from './IndexGrid';
 import {TitleListGrid} from './TitleListGrid';
 
 function DramaTiles({dramas}: Pick<CatalogIndexes, 'dramas'>): ReactNode {
   const {t} = useTranslation('browse');
-  const {columnWidth} = useGridLayout(INDEX_TILE_SIZE.width);
+  const {columnWidth} = useGridLayout(useMinEntryTileSize().width);
   const entries: IndexEntry[] = [
     {
       name: t('allDramas'),
-      monogram: 'Do',
+      monogram: t('index.dramas').slice(0, 2),
       titleCount: dramas.titleCount,
       listParams: {type: 'drama'},
     },

@@ -1,8 +1,11 @@
 import type {ReactNode} from 'react';
-import {INDEX_TILE_SIZE} from '@/components/browse/IndexTile';
 import {useIndexes} from '@/hooks/catalog/useBrowse';
 import {useFormatDecade} from '@/hooks/formatting/useFormatDecade';
-import {IndexEntryTile, type IndexEntry} from './IndexEntryTile';
+import {
+  IndexEntryTile,
+  useMinEntryTileSize,
+  type IndexEntry,
+} from './IndexEntryTile';
 import {IndexGrid} from './IndexGrid';
 
 type Facet = 'genres' | 'decades' | 'countries';
@@ -10,6 +13,7 @@ type Facet = 'genres' | 'decades' | 'countries';
 export function FacetIndex({facet}: {facet: Facet}): ReactNode {
   const query = useIndexes();
   const formatDecade = useFormatDecade();
+  const minTileSize = useMinEntryTileSize();
   const {genres = [], decades = [], countries = []} = query.data ?? {};
   const entries: Record<Facet, IndexEntry[]> = {
     genres: genres.map(({id, name, titleCount}) => ({
@@ -36,7 +40,7 @@ export function FacetIndex({facet}: {facet: Facet}): ReactNode {
       key={facet}
       query={query}
       items={entries[facet]}
-      minCellSize={INDEX_TILE_SIZE}
+      minCellSize={minTileSize}
       renderCell={(entry, width, tileIndex) => (
         <IndexEntryTile entry={entry} width={width} tileIndex={tileIndex} />
       )}

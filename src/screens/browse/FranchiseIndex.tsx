@@ -7,6 +7,7 @@ import {BackdropCard} from './BackdropCard';
 import {IndexGrid} from './IndexGrid';
 
 const MIN_BANNER_SIZE = {width: 280, height: 168};
+const BANNER_HEIGHT_RATIO = 0.47;
 
 export function FranchiseIndex(): ReactNode {
   const {t} = useTranslation('browse');
@@ -30,7 +31,7 @@ export function FranchiseIndex(): ReactNode {
           ])}
           backdropPath={backdropPath}
           width={width}
-          height={MIN_BANNER_SIZE.height}
+          height={Math.max(MIN_BANNER_SIZE.height, width * BANNER_HEIGHT_RATIO)}
           onPress={() =>
             navigation.push('TitleList', {heading: name, franchiseId: id})
           }

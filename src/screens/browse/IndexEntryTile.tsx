@@ -1,8 +1,15 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IndexTile} from '@/components/browse/IndexTile';
+import {INDEX_TILE_SIZE, IndexTile} from '@/components/browse/IndexTile';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {StackParamList} from '@/navigation/routeTypes';
+
+const TABLET_TILE_SIZE = {width: 210, height: 132};
+
+export function useMinEntryTileSize(): typeof INDEX_TILE_SIZE {
+  return useScreenLayout().isTablet ? TABLET_TILE_SIZE : INDEX_TILE_SIZE;
+}
 
 export interface IndexEntry {
   name: string;
@@ -25,6 +32,8 @@ export function IndexEntryTile({
 }: IndexEntryTileProps): ReactNode {
   const {t} = useTranslation('browse');
   const navigation = useStackNavigation();
+  const {isTablet} = useScreenLayout();
+  const minHeight = useMinEntryTileSize().height;
   return (
     <IndexTile
       name={name}
@@ -34,7 +43,8 @@ export function IndexEntryTile({
         navigation.push('TitleList', {heading: name, ...listParams})
       }
       tileIndex={tileIndex}
-      style={{width}}
+      isLarge={isTablet}
+      style={{width, minHeight}}
     />
   );
 }

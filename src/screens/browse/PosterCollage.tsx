@@ -2,20 +2,20 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {EdgeFade} from '@/components/artwork/EdgeFade';
 import {PageFade} from '@/components/artwork/PageFade';
-import {SideFades} from '@/components/artwork/SideFades';
 import {Poster} from '@/components/titles/Poster';
+import {useCardWidth} from '@/hooks/layout/useCardWidth';
 import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 
 const POSTER_WIDTH = 104;
 const ROW_INDEXES = [0, 1, 2];
-const SIDE_FADE_LENGTH = 140;
 
 /** Tilted columns of posters that fill the parent and fade into the page. A short list repeats. */
 export function PosterCollage({titles}: {titles: TitleSummary[]}): ReactNode {
   const {contentWidth, topPadding} = useScreenLayout();
-  const columnCount = Math.ceil(contentWidth / POSTER_WIDTH);
+  const posterWidth = useCardWidth(POSTER_WIDTH);
+  const columnCount = Math.ceil(contentWidth / posterWidth);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.collage]}>
       <View style={styles.columns}>
@@ -33,7 +33,7 @@ export function PosterCollage({titles}: {titles: TitleSummary[]}): ReactNode {
                 ];
               return (
                 title && (
-                  <Poster key={rowIndex} title={title} width={POSTER_WIDTH} />
+                  <Poster key={rowIndex} title={title} width={posterWidth} />
                 )
               );
             })}
@@ -41,7 +41,6 @@ export function PosterCollage({titles}: {titles: TitleSummary[]}): ReactNode {
         ))}
       </View>
       <EdgeFade edge="top" length={2 * topPadding} />
-      <SideFades length={SIDE_FADE_LENGTH} />
       <PageFade />
     </View>
   );

@@ -4,6 +4,7 @@ import {AppText} from '@/components/base/AppText';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {PosterGridSkeleton} from '@/components/titles/PosterGrid';
 import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {StreamingServiceDetails} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 import {radii, sizes, spacing} from '@/styles/tokens';
@@ -18,6 +19,7 @@ export function ServiceHero({
   service: StreamingServiceDetails;
 }): ReactNode {
   const styles = useStyles();
+  const {isTablet} = useScreenLayout();
   const titlesWithPosters = service.items.filter(
     title => title.posterPath !== null,
   );
@@ -26,6 +28,7 @@ export function ServiceHero({
       <View
         style={[
           styles.artwork,
+          isTablet && styles.tabletArtwork,
           titlesWithPosters.length === 0 && styles.emptyArtwork,
         ]}>
         {titlesWithPosters.length > 0 && (
@@ -47,9 +50,10 @@ export function ServiceHero({
 
 export function ServiceSkeleton(): ReactNode {
   const styles = useStyles();
+  const {isTablet} = useScreenLayout();
   return (
     <>
-      <View style={styles.artwork}>
+      <View style={[styles.artwork, isTablet && styles.tabletArtwork]}>
         <SkeletonBlock
           width={LOGO_SIZE}
           height={LOGO_SIZE}
@@ -71,6 +75,7 @@ export function ServiceSkeleton(): ReactNode {
 
 const useStyles = createThemedStyles(colors => ({
   artwork: {height: 280, alignItems: 'center', justifyContent: 'flex-end'},
+  tabletArtwork: {height: 360},
   emptyArtwork: {height: 190},
   logo: {borderRadius: LOGO_SIZE / 4, boxShadow: `0 4px 28px ${colors.shadow}`},
   details: {

@@ -15,9 +15,9 @@ import {useResumableMatches} from '@/hooks/quiz/useResumableMatches';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {TILE_WIDTH} from './DateTile';
-import type {HomeProps} from './HomeProps';
+import type {HomeCardProps} from './HomeProps';
 
-interface ResumeLinkProps {
+interface ResumeLinkProps extends Pick<HomeCardProps, 'style'> {
   leading: ReactNode;
   heading: string;
   caption: string;
@@ -31,6 +31,7 @@ function ResumeLink({
   heading,
   caption,
   fraction,
+  style,
   onPress,
 }: ResumeLinkProps): ReactNode {
   const {t} = useTranslation('home');
@@ -39,7 +40,7 @@ function ResumeLink({
     <TouchableCard
       label={`${t('continue')}: ${heading}, ${caption}`}
       onPress={onPress}
-      style={styles.card}>
+      style={[styles.card, style]}>
       {leading}
       <View style={styles.texts}>
         <AppText variant="overline" color="accent">
@@ -63,7 +64,7 @@ function ResumeLink({
 }
 
 /** The unfinished match, or else the last title. Today's paused quiz is left to `DailyQuizCard`. */
-export function ContinueCard({home}: HomeProps): ReactNode {
+export function ContinueCard({home, style}: HomeCardProps): ReactNode {
   const {t} = useTranslation(['home', 'quiz']);
   const [match] = useResumableMatches(home);
   const openTitle = useOpenTitle();
@@ -80,6 +81,7 @@ export function ContinueCard({home}: HomeProps): ReactNode {
         heading={t(`quiz:mode.${mode}`)}
         caption={t('answeredCount', {answeredCount, questionCount})}
         fraction={answeredCount / questionCount}
+        style={style}
         onPress={openMatch}
       />
     );
@@ -90,6 +92,7 @@ export function ContinueCard({home}: HomeProps): ReactNode {
         leading={<Poster title={lastTitle} width={TILE_WIDTH} />}
         heading={lastTitle.name}
         caption={formatTypeAndYear(lastTitle)}
+        style={style}
         onPress={() => openTitle(lastTitle.id)}
       />
     )
@@ -101,8 +104,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    marginTop: spacing.sm,
-    marginHorizontal: spacing.gutter,
     paddingHorizontal: 14,
     paddingVertical: 10,
   },

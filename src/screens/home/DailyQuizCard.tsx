@@ -5,16 +5,18 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {Card} from '@/components/base/Card';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useLocalProgress} from '@/hooks/progress/useLocalProgress';
 import {useOpenDailyQuiz} from '@/hooks/quiz/useOpenDailyQuiz';
 import {useCurrentTimeMs} from '@/hooks/time/useCurrentTime';
 import type {DailyQuiz, Progress} from '@/services/api/generated/api';
-import {spacing, type ColorName} from '@/styles/tokens';
+import type {ColorName} from '@/styles/tokens';
 import {toDeviceDate} from '@/utils/calendarDates';
 import {DateTile} from './DateTile';
-import type {HomeProps} from './HomeProps';
+import type {HomeCardProps} from './HomeProps';
 
 const EXPIRY_CHECK_INTERVAL_MS = 30_000;
+const MIN_TEXT_WIDTH = 116;
 
 /** A cached quiz that has ended stands for a new, unplayed one. */
 function getCurrentQuiz(dailyQuiz: DailyQuiz, timeMs: number): DailyQuiz {
@@ -48,18 +50,19 @@ function getCaption(
       };
 }
 
-export function DailyQuizCard({home}: HomeProps): ReactNode {
+export function DailyQuizCard({home, style}: HomeCardProps): ReactNode {
   const {t} = useTranslation('home');
   const {t: translateQuiz} = useTranslation('quiz');
   const progress = useLocalProgress(home.progress);
   const timeMs = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS);
   const dailyQuiz = getCurrentQuiz(home.dailyQuiz, timeMs);
   const {isOpening, openDailyQuiz} = useOpenDailyQuiz(dailyQuiz);
+  const {fontScale} = useScreenLayout();
   const caption = getCaption(t, dailyQuiz, progress);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <DateTile date={dailyQuiz.date} overline="month" isHighlighted />
-      <View style={styles.texts}>
+      <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         <AppText role="heading" variant="bodyStrong">
           {translateQuiz('mode.daily')}
         </AppText>
@@ -84,11 +87,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     gap: 12,
-    marginHorizontal: spacing.gutter,
     padding: 14,
   },
   // The texts take a shared line's free space; a wrapped button fills its own line.
-  texts: {flexGrow: 1000, flexBasis: 116, gap: 2},
+  texts: {flexGrow: 1000, gap: 2},
   button: {flexGrow: 1},
 });

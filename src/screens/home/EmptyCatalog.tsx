@@ -1,17 +1,20 @@
 import {ClapperboardIcon} from '@solar-icons/react-native/bold/clapperboard';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useOpenTab} from '@/hooks/navigation/useStackNavigation';
 import {spacing} from '@/styles/tokens';
 
 export function EmptyCatalog(): ReactNode {
   const {t} = useTranslation('home');
   const openTab = useOpenTab();
+  const {isShortScreen, isLargeText} = useScreenLayout();
+  const paddingTop = isShortScreen || isLargeText ? spacing.sm : spacing.xxl;
   return (
-    <View style={styles.container}>
+    <View style={{paddingTop}}>
       <EmptyState
         icon={ClapperboardIcon}
         message={t('empty.message')}
@@ -21,5 +24,3 @@ export function EmptyCatalog(): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({container: {paddingTop: spacing.xxl}});

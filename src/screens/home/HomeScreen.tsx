@@ -9,11 +9,10 @@ import {usePullToRefresh} from '@/hooks/feedback/usePullToRefresh';
 import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useScrollThreshold} from '@/hooks/layout/useScrollThreshold';
 import {spacing} from '@/styles/tokens';
-import {ContinueCard} from './ContinueCard';
-import {DailyQuizCard} from './DailyQuizCard';
 import {listSlides} from './feed/slides';
 import {TrailerFeed} from './feed/TrailerFeed';
 import {usePlayerSize} from './feed/usePlayerSize';
+import {HomeCards} from './HomeCards';
 import {HEADER_HEIGHT, HomeHeader} from './HomeHeader';
 import {HomeSectionList} from './HomeSectionList';
 import {HomeSkeleton} from './HomeSkeleton';
@@ -57,8 +56,7 @@ export function HomeScreen(): ReactNode {
                   onSelect={setSelectedTitleId}
                 />
               )}
-              <DailyQuizCard home={home} />
-              <ContinueCard home={home} />
+              <HomeCards home={home} />
             </HomeSectionList>
           )}
         </QueryContent>

@@ -1,7 +1,6 @@
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollViewProps} from 'react-native';
-import {SideFades} from '@/components/artwork/SideFades';
 import {SectionHeader} from '@/components/layout/Section';
 import {VerticalList} from '@/components/layout/VerticalList';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
@@ -73,7 +72,6 @@ export function HomeSectionList({
             }
           />
           <Row home={home} />
-          <SideFades />
         </View>
       )}
       {...scrollProps}

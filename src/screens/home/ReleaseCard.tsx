@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {ArtworkCard} from '@/components/artwork/ArtworkCard';
 import {AppText} from '@/components/base/AppText';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import type {TitleSummary} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
@@ -28,6 +29,7 @@ export function ReleaseCard({
   children,
 }: ReleaseCardProps): ReactNode {
   const openTitle = useOpenTitle();
+  const {isLargeText} = useScreenLayout();
   const {formatRuntime, formatTitleType} = useFormatters();
   const caption = joinDetails([
     formatTitleType(title),
@@ -42,7 +44,10 @@ export function ReleaseCard({
       onPress={() => openTitle(title.id)}>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <AppText variant="section" color="onColor" numberOfLines={2}>
+          <AppText
+            variant={isLargeText ? 'bodyStrong' : 'section'}
+            color="onColor"
+            numberOfLines={isLargeText ? 4 : 2}>
             {title.name}
           </AppText>
           <AppText variant="caption" color="onColor">

@@ -3,35 +3,29 @@ import {View} from 'react-native';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useDeviceDate} from '@/hooks/time/useCurrentTime';
-import type {TitleSummary} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
 import {DateTile, TILE_WIDTH} from './DateTile';
+import type {ReleaseGroup} from './groupReleases';
 import {getReleaseCardHeight, ReleaseCard} from './ReleaseCard';
 
 const COLUMN_GAP = 12;
 const SKELETON_ROW_COUNT = 4;
 
-function useCardWidth(): number {
-  return (
-    useScreenLayout().contentWidth -
-    2 * spacing.gutter -
-    TILE_WIDTH -
-    COLUMN_GAP
-  );
+function useReleaseCardWidth(cardCount: number): number {
+  const rowWidth = useScreenLayout().contentWidth - 2 * spacing.gutter;
+  return Math.floor((rowWidth - TILE_WIDTH) / cardCount) - COLUMN_GAP;
 }
 
-interface ReleaseRowProps {
-  title: TitleSummary;
-  isFirstOfDay: boolean;
-}
-
-/** A release beside the week's timeline, which has one tile per day. */
-export function ReleaseRow({title, isFirstOfDay}: ReleaseRowProps): ReactNode {
+/** Releases beside the week's timeline, which has one tile per day. */
+export function ReleaseRow({
+  group: {date, isFirstOfDay, titles},
+}: {
+  group: ReleaseGroup;
+}): ReactNode {
   const styles = useStyles();
-  const cardWidth = useCardWidth();
+  const cardWidth = useReleaseCardWidth(titles.length);
   const today = useDeviceDate();
-  const date = title.releaseDateBR;
   return (
     <View style={styles.row}>
       <View style={styles.timeline}>
@@ -44,14 +38,16 @@ export function ReleaseRow({title, isFirstOfDay}: ReleaseRowProps): ReactNode {
           />
         )}
       </View>
-      <ReleaseCard title={title} width={cardWidth} />
+      {titles.map((title, columnIndex) => (
+        <ReleaseCard key={columnIndex} title={title} width={cardWidth} />
+      ))}
     </View>
   );
 }
 
 export function ReleaseRowsSkeleton(): ReactNode {
   const styles = useStyles();
-  const cardWidth = useCardWidth();
+  const cardWidth = useReleaseCardWidth(1);
   return Array.from({length: SKELETON_ROW_COUNT}, (_, index) => (
     <View key={index} style={styles.row}>
       <SkeletonBlock width={TILE_WIDTH} height={TILE_WIDTH} />

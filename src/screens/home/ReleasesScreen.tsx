@@ -7,27 +7,24 @@ import {PagedQueryContent} from '@/components/feedback/PagedQueryContent';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {useReleases} from '@/hooks/catalog/useReleases';
+import {useListColumnCount} from '@/hooks/layout/useScreenLayout';
 import {useOpenTab} from '@/hooks/navigation/useStackNavigation';
+import {groupReleases} from './groupReleases';
 import {ReleaseRow, ReleaseRowsSkeleton} from './ReleaseRow';
 
 export function ReleasesScreen(): ReactNode {
   const {t} = useTranslation('home');
   const openTab = useOpenTab();
   const query = useReleases();
+  const columnCount = useListColumnCount();
+  const groups = query.data && groupReleases(query.data, columnCount);
   return (
     <Screen glowColor="pink">
       <DetailHeader heading={t('sections.weekReleases')} />
       <PagedQueryContent
-        query={query}
+        query={{...query, data: groups}}
         skeleton={<ReleaseRowsSkeleton />}
-        renderItem={({item: title, index}) => (
-          <ReleaseRow
-            title={title}
-            isFirstOfDay={
-              title.releaseDateBR !== query.data?.[index - 1]?.releaseDateBR
-            }
-          />
-        )}
+        renderItem={({item}) => <ReleaseRow group={item} />}
         emptyState={
           <EmptyState icon={CalendarIcon} message={t('releases.empty')}>
             <Button

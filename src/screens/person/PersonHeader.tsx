@@ -5,6 +5,7 @@ import {AppText} from '@/components/base/AppText';
 import {ExpandableText} from '@/components/base/ExpandableText';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {PosterGridSkeleton} from '@/components/titles/PosterGrid';
+import {useListColumnCount} from '@/hooks/layout/useScreenLayout';
 import type {PersonDetails} from '@/services/api/generated/api';
 import {radii, spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
@@ -15,11 +16,12 @@ const MAX_SUMMARY_ROLE_COUNT = 3;
 
 export function PersonHeader({person}: {person: PersonDetails}): ReactNode {
   const {t} = useTranslation('person');
+  const isWide = useListColumnCount() > 1;
   const roleNames = person.filmography
     .slice(0, MAX_SUMMARY_ROLE_COUNT)
     .map(({role}) => t(`role.${role}`));
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isWide && styles.besidePortrait]}>
       <PersonPortrait person={person} />
       <View>
         <AppText role="heading" variant="display">
@@ -36,9 +38,10 @@ export function PersonHeader({person}: {person: PersonDetails}): ReactNode {
 }
 
 export function PersonSkeleton(): ReactNode {
+  const isWide = useListColumnCount() > 1;
   return (
     <>
-      <View style={styles.header}>
+      <View style={[styles.header, isWide && styles.besidePortrait]}>
         <PersonPortraitSkeleton />
         <SkeletonBlock width="60%" height={36} />
         <SkeletonBlock height={120} borderRadius={radii.card} />
@@ -53,9 +56,14 @@ export function PersonSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   header: {
     gap: spacing.md,
-    minHeight: 340,
     paddingTop: 262,
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.gutter,
+  },
+  besidePortrait: {
+    minHeight: 400,
+    justifyContent: 'center',
+    paddingTop: 132,
+    paddingRight: 340,
   },
 });

@@ -7,10 +7,13 @@ import {TintFill} from '@/components/artwork/TintFill';
 import {AppText} from '@/components/base/AppText';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {useImageFailure} from '@/hooks/catalog/useImageFailure';
-import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
+import {
+  useListColumnCount,
+  useScreenLayout,
+} from '@/hooks/layout/useScreenLayout';
 import type {PersonResult} from '@/services/api/generated/api';
 import {getTintGradient} from '@/styles/colorUtils';
-import {radii, sizes} from '@/styles/tokens';
+import {radii} from '@/styles/tokens';
 import {getInitials} from '@/utils/getInitials';
 
 const PORTRAIT_SIZE = {width: 280, height: 340};
@@ -33,16 +36,12 @@ function getCircleStyle(size: number): ViewStyle {
   };
 }
 
-/** On a tablet the content's right edge is not the screen's, so it fades too. */
-function OuterFades(): ReactNode {
-  const {contentWidth} = useScreenLayout();
+function PortraitFrame({children}: {children: ReactNode}): ReactNode {
+  const isWide = useListColumnCount() > 1;
   return (
-    <>
-      {contentWidth === sizes.maxContentWidth && (
-        <EdgeFade edge="right" length={PORTRAIT_SIZE.width / 4} />
-      )}
-      <PageFade start={0.5} />
-    </>
+    <View aria-hidden style={[styles.portrait, isWide && styles.widePortrait]}>
+      {children}
+    </View>
   );
 }
 
@@ -57,7 +56,7 @@ function Monogram({name}: {name: string}): ReactNode {
           style={[getCircleStyle(size), {opacity, backgroundColor: ringColor}]}
         />
       ))}
-      <OuterFades />
+      <PageFade start={0.5} />
       <View style={[getCircleStyle(DISC_SIZE), styles.disc]}>
         <TintFill seed={name} />
         <AppText
@@ -81,7 +80,7 @@ export function PersonPortrait({
   const {topPadding} = useScreenLayout();
   const {hasFailed, recordFailure} = useImageFailure(profilePath);
   return (
-    <View aria-hidden style={styles.portrait}>
+    <PortraitFrame>
       {profilePath === null || hasFailed ? (
         <Monogram name={name} />
       ) : (
@@ -95,15 +94,19 @@ export function PersonPortrait({
           />
           <EdgeFade edge="left" length={PORTRAIT_SIZE.width / 2} />
           <EdgeFade edge="top" length={1.5 * topPadding} />
-          <OuterFades />
+          <PageFade start={0.5} />
         </View>
       )}
-    </View>
+    </PortraitFrame>
   );
 }
 
 export function PersonPortraitSkeleton(): ReactNode {
-  return <SkeletonBlock height={DISC_SIZE} style={getCircleStyle(DISC_SIZE)} />;
+  return (
+    <PortraitFrame>
+      <SkeletonBlock height={DISC_SIZE} style={getCircleStyle(DISC_SIZE)} />
+    </PortraitFrame>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -116,6 +119,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     overflow: 'hidden',
   },
+  widePortrait: {transform: [{scale: 1.3}], transformOrigin: 'right top'},
   disc: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
   initials: {fontSize: 68, lineHeight: 84, letterSpacing: -2},
 });

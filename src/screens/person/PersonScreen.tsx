@@ -11,6 +11,7 @@ import {SectionHeader} from '@/components/layout/Section';
 import {PosterGrid} from '@/components/titles/PosterGrid';
 import {usePerson} from '@/hooks/catalog/usePerson';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useListColumnCount} from '@/hooks/layout/useScreenLayout';
 import {useScrollThreshold} from '@/hooks/layout/useScrollThreshold';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import type {CreditRole, FilmographyGroup} from '@/services/api/generated/api';
@@ -18,7 +19,7 @@ import {joinDetails} from '@/utils/joinDetails';
 import {PersonHeader, PersonSkeleton} from './PersonHeader';
 import {YearAxis} from './YearAxis';
 
-const HEADER_SCROLL_OFFSET = 170;
+const HEADER_SCROLL_OFFSET = {narrow: 170, wide: 24};
 
 interface RoleChipsProps {
   filmography: FilmographyGroup[];
@@ -56,7 +57,10 @@ export function PersonScreen({route}: ScreenProps<'Person'>): ReactNode {
   const query = usePerson(route.params.personId);
   const {formatTitleType} = useFormatters();
   const [selectedRole, setSelectedRole] = useState<CreditRole>();
-  const {isScrolled, scrollProps} = useScrollThreshold(HEADER_SCROLL_OFFSET);
+  const isWide = useListColumnCount() > 1;
+  const {isScrolled, scrollProps} = useScrollThreshold(
+    HEADER_SCROLL_OFFSET[isWide ? 'wide' : 'narrow'],
+  );
   const filmography = query.data?.filmography ?? [];
   const group =
     filmography.find(({role}) => role === selectedRole) ?? filmography[0];

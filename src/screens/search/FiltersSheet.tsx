@@ -6,6 +6,7 @@ import {Chip} from '@/components/base/Chip';
 import {Sheet} from '@/components/feedback/Sheet';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {SectionHeader} from '@/components/layout/Section';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {spacing} from '@/styles/tokens';
 import type {FilterControlProps} from './FilterChips';
 import {countActiveFilters, FILTER_NAMES, setFilter} from './searchFilters';
@@ -27,6 +28,8 @@ export function FiltersSheet({
   onClose,
 }: FiltersSheetProps): ReactNode {
   const {t} = useTranslation('search');
+  const {isLargeText} = useScreenLayout();
+  const buttonStyle = !isLargeText && styles.inlineButton;
   const names = FILTER_NAMES.filter(name => options[name].length > 0);
   return (
     <Sheet
@@ -68,19 +71,19 @@ export function FiltersSheet({
           );
         })}
       </ScrollView>
-      <View style={styles.footer}>
+      <View style={[styles.footer, !isLargeText && styles.inlineFooter]}>
         {countActiveFilters(filters) > 0 && (
           <Button
             variant="secondary"
             label={t('filters.clear')}
             onPress={() => onChange({})}
-            style={styles.button}
+            style={buttonStyle}
           />
         )}
         <Button
           label={t('filters.showResults')}
           onPress={() => onClose()}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
     </Sheet>
@@ -88,6 +91,7 @@ export function FiltersSheet({
 }
 
 const styles = StyleSheet.create({
-  footer: {flexDirection: 'row', gap: spacing.sm, padding: spacing.gutter},
-  button: {flex: 1, paddingHorizontal: spacing.sm},
+  footer: {gap: spacing.sm, padding: spacing.gutter},
+  inlineFooter: {flexDirection: 'row'},
+  inlineButton: {flex: 1, paddingHorizontal: spacing.sm},
 });

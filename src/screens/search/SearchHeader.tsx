@@ -28,12 +28,14 @@ export function SearchHeader({
   onChangeQuery,
   onChangeFilters,
 }: SearchHeaderProps): ReactNode {
-  const {t} = useTranslation('search');
+  const {t} = useTranslation(['search', 'common']);
   const styles = useStyles();
-  const {topPadding, contentWidth} = useScreenLayout();
+  const {topPadding, contentWidth, isLargeText} = useScreenLayout();
   const options = useFilterOptions(filters);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeCount = countActiveFilters(filters);
+  const placeholderKey =
+    contentWidth < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? 'shortField' : 'field';
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -47,9 +49,7 @@ export function SearchHeader({
           <SearchField
             label={t('field')}
             placeholder={t(
-              contentWidth < MIN_WIDTH_FOR_FULL_PLACEHOLDER
-                ? 'shortField'
-                : 'field',
+              isLargeText ? 'common:tabs.SearchTab' : placeholderKey,
             )}
             value={query}
             onChangeText={onChangeQuery}

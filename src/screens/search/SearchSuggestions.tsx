@@ -10,6 +10,7 @@ import {HorizontalList} from '@/components/layout/HorizontalList';
 import {SectionHeader} from '@/components/layout/Section';
 import {PosterGrid, PosterGridSkeleton} from '@/components/titles/PosterGrid';
 import {useIndexes} from '@/hooks/catalog/useBrowse';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {useAppSelector} from '@/hooks/store/useStore';
 import {spacing} from '@/styles/tokens';
@@ -39,6 +40,12 @@ function RecentlyViewed(): ReactNode {
 function IndexLinks(): ReactNode {
   const {t} = useTranslation('browse');
   const navigation = useStackNavigation();
+  const {contentWidth, fontScale} = useScreenLayout();
+  const rowWidth = contentWidth - 2 * spacing.gutter + spacing.sm;
+  const tileWidth = Math.max(
+    INDEX_TILE_SIZE.width * fontScale,
+    rowWidth / INDEX_NAMES.length - spacing.sm,
+  );
   return (
     <View style={styles.section}>
       <SectionHeader
@@ -53,7 +60,7 @@ function IndexLinks(): ReactNode {
             name={t(`index.${indexName}`)}
             monogram={MONOGRAMS[indexName]}
             tileIndex={tileIndex}
-            style={styles.indexTile}
+            style={{width: tileWidth}}
             onPress={() => navigation.push('Indexes', {index: indexName})}
           />
         )}
@@ -73,8 +80,9 @@ export function SearchSuggestions(): ReactNode {
         <>
           <OutdatedTag query={query} />
           <RecentlyViewed />
-          <IndexLinks />
-          {query.data?.trending.length !== 0 && (
+          {/* The indexes need the same request, so a failure leaves only its retry. */}
+          {!query.isLoadingError && <IndexLinks />}
+          {!query.isLoadingError && query.data?.trending.length !== 0 && (
             <SectionHeader heading={t('trending')} />
           )}
         </>
@@ -90,5 +98,4 @@ export function SearchSuggestions(): ReactNode {
 
 const styles = StyleSheet.create({
   section: {marginBottom: spacing.md},
-  indexTile: {width: INDEX_TILE_SIZE.width},
 });

@@ -10,12 +10,14 @@ import {PosterRow} from '@/components/titles/PosterRow';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
 import type {Story} from '@/services/api/generated/api';
 import type {QueryState} from '@/services/cache/QueryState';
-import {gradients, radii, sizes, spacing} from '@/styles/tokens';
+import {gradients, radii, spacing} from '@/styles/tokens';
 import {toDeviceDate} from '@/utils/calendarDates';
 import {joinDetails} from '@/utils/joinDetails';
 import {StoryBody} from './StoryBody';
 import {useCoverHeight} from './StoryCover';
 
+/** About 70 characters per line. */
+const MAX_COLUMN_WIDTH = 640;
 const SKELETON_LINE_WIDTHS = [
   '100%',
   '94%',
@@ -88,7 +90,7 @@ export function StorySkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: {alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth},
+  column: {alignSelf: 'center', width: '100%', maxWidth: MAX_COLUMN_WIDTH},
   overCover: {marginTop: -spacing.sm},
   header: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
   rule: {

@@ -23,7 +23,7 @@ function UnavailableStory(): ReactNode {
   const {t} = useTranslation('story');
   const navigation = useStackNavigation();
   return (
-    <Screen>
+    <Screen isFullWidth>
       <DetailHeader />
       <ScrollContent>
         <EmptyState icon={BookIcon} message={t('unavailable')}>

@@ -3,12 +3,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import {QueryContent} from '@/components/feedback/QueryContent';
+import {CardColumnsSkeleton} from '@/components/layout/CardColumns';
 import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {useTitle} from '@/hooks/catalog/useTitle';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import {CreditList} from './credits/CreditList';
-import {CreditRowSkeletons} from './credits/CreditRow';
+import {CREDIT_ROW_HEIGHT} from './credits/CreditRow';
 import {MissingContent} from './MissingContent';
 
 export function CastScreen({route}: ScreenProps<'Cast'>): ReactNode {
@@ -18,7 +19,9 @@ export function CastScreen({route}: ScreenProps<'Cast'>): ReactNode {
     <Screen glowColor="violet">
       <DetailHeader heading={query.data?.name ?? t('credits.heading')} />
       <OutdatedTag query={query} />
-      <QueryContent query={query} skeleton={<CreditRowSkeletons />}>
+      <QueryContent
+        query={query}
+        skeleton={<CardColumnsSkeleton cardHeight={CREDIT_ROW_HEIGHT} />}>
         {title =>
           title.cast.length + title.crew.length > 0 ? (
             <CreditList title={title} />

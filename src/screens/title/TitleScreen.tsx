@@ -10,7 +10,7 @@ import {ShareImageSheet} from '@/components/sharing/ShareImageSheet';
 import {useTitle} from '@/hooks/catalog/useTitle';
 import {useScrollThreshold} from '@/hooks/layout/useScrollThreshold';
 import type {ScreenProps} from '@/navigation/routeTypes';
-import {useBackdropLayout} from './hero/heroLayout';
+import {useBackdropLayout} from './hero/useBackdropLayout';
 import {RatingSheet} from './rating/RatingSheet';
 import {TitleSectionList} from './TitleSectionList';
 import {TitleShareCard} from './TitleShareCard';

@@ -4,9 +4,7 @@ import {OutdatedTag} from '@/components/feedback/OutdatedTag';
 import {VerticalList} from '@/components/layout/VerticalList';
 import {useRecordTitleView} from '@/hooks/catalog/useRecordTitleView';
 import type {QueryState} from '@/services/cache/QueryState';
-import {TitleActions} from './hero/TitleActions';
 import {TitleHero} from './hero/TitleHero';
-import {UpcomingRelease} from './hero/UpcomingRelease';
 import {listTitleSections} from './listTitleSections';
 import type {RatableTitleProps} from './TitleProps';
 
@@ -35,9 +33,7 @@ export function TitleSectionList({
       getItemType={({name}) => name}
       ListHeaderComponent={
         <>
-          <TitleHero title={title} />
-          <UpcomingRelease date={title.releaseDateBR} />
-          <TitleActions title={title} onRate={onRate} />
+          <TitleHero title={title} onRate={onRate} />
           <OutdatedTag query={query} />
         </>
       }

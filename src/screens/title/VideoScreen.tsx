@@ -10,23 +10,20 @@ import {DetailHeader} from '@/components/layout/DetailHeader';
 import {Screen} from '@/components/layout/Screen';
 import {ScrollContent} from '@/components/layout/ScrollContent';
 import {useTitle} from '@/hooks/catalog/useTitle';
-import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {ScreenProps} from '@/navigation/routeTypes';
 import type {TitleDetails} from '@/services/api/generated/api';
-import {LANDSCAPE_ASPECT_RATIO, radii, spacing} from '@/styles/tokens';
+import {radii, spacing} from '@/styles/tokens';
 import {MissingContent} from './MissingContent';
+import {usePlayerFrame} from './video/usePlayerFrame';
 import {VideoDetails} from './video/VideoDetails';
 import {VideoPlayer} from './video/VideoPlayer';
 
 function VideoSkeleton(): ReactNode {
-  const {contentWidth} = useScreenLayout();
+  const frame = usePlayerFrame();
   return (
     <>
-      <SkeletonBlock
-        height={contentWidth / LANDSCAPE_ASPECT_RATIO}
-        borderRadius={0}
-      />
+      <SkeletonBlock height={frame.height} style={frame} />
       <View style={styles.skeletonDetails}>
         <SkeletonBlock width="60%" height={24} />
         <SkeletonBlock height={98} borderRadius={radii.card} />

@@ -6,10 +6,9 @@ import {EpisodesSection} from './sections/EpisodesSection';
 import {FactsSection} from './sections/FactsSection';
 import {FranchiseSection} from './sections/FranchiseSection';
 import {GallerySection} from './sections/GallerySection';
-import {OffersSection} from './sections/OffersSection';
-import {OverviewSection} from './sections/OverviewSection';
 import {RecommendationsSection} from './sections/RecommendationsSection';
 import {SourceMaterialSection} from './sections/SourceMaterialSection';
+import {SummarySection} from './sections/SummarySection';
 import {TriviaSection} from './sections/TriviaSection';
 import {VideosSection} from './sections/VideosSection';
 import type {TitleSectionProps} from './TitleProps';
@@ -24,8 +23,7 @@ export function listTitleSections(title: TitleDetails): TitleSectionEntry[] {
   const credits = [...title.cast, ...title.crew];
   const franchiseTitles = title.franchise?.titles ?? [];
   return [
-    {name: 'offers', Component: OffersSection},
-    {name: 'overview', Component: OverviewSection},
+    {name: 'summary', Component: SummarySection},
     credits.length > 0 && {name: 'cast', Component: CastSection},
     title.seasons.length > 0 && {name: 'episodes', Component: EpisodesSection},
     title.videos.length > 0 && {name: 'videos', Component: VideosSection},

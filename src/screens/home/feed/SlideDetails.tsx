@@ -9,9 +9,10 @@ import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {IconButton} from '@/components/base/IconButton';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import {useWatchlistToggle} from '@/hooks/watchlist/useWatchlistToggle';
-import {spacing} from '@/styles/tokens';
+import {MAX_BAR_FONT_SCALE, spacing} from '@/styles/tokens';
 import {playSelectionHaptic} from '@/utils/haptics';
 import {joinDetails} from '@/utils/joinDetails';
 import type {Slide} from './slides';
@@ -35,9 +36,12 @@ export function SlideDetails({
 }: SlideDetailsProps): ReactNode {
   const {t} = useTranslation('home');
   const openTitle = useOpenTitle();
+  const {isTablet, isLargeText} = useScreenLayout();
   const {formatTitleType} = useFormatters();
   const {isListed, toggleListed} = useWatchlistToggle(title);
-  const genreNames = genres.slice(0, MAX_GENRE_COUNT).map(({name}) => name);
+  const genreNames = genres
+    .slice(0, isLargeText ? 1 : MAX_GENRE_COUNT)
+    .map(({name}) => name);
 
   function toggleMuted(): void {
     playSelectionHaptic();
@@ -48,7 +52,8 @@ export function SlideDetails({
     <View style={styles.details}>
       <AppText
         role="heading"
-        variant="headline"
+        variant={isTablet ? 'display' : 'headline'}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         align="center"
         numberOfLines={1}>
         {title.name}

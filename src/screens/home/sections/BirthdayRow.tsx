@@ -6,6 +6,7 @@ import {Avatar} from '@/components/base/Avatar';
 import {Gradient} from '@/components/base/Gradient';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {PersonCard} from '@/components/people/PersonCard';
+import {useCardWidth} from '@/hooks/layout/useCardWidth';
 import {useDeviceDate} from '@/hooks/time/useCurrentTime';
 import type {Birthday} from '@/services/api/generated/api';
 import {createThemedStyles} from '@/styles/theme';
@@ -28,6 +29,7 @@ function BirthdayPortrait({
 }: BirthdayPortraitProps): ReactNode {
   const {t} = useTranslation('home');
   const styles = useStyles();
+  const size = useCardWidth(PORTRAIT_SIZE);
   const {name, profilePath, age} = birthday;
   const ageLabel = t('age', {count: age});
   return (
@@ -44,7 +46,7 @@ function BirthdayPortrait({
           />
         )}
         <View style={styles.ringGap}>
-          <Avatar name={name} imagePath={profilePath} size={PORTRAIT_SIZE} />
+          <Avatar name={name} imagePath={profilePath} size={size} />
         </View>
       </View>
       <AppText

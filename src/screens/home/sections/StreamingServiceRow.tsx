@@ -6,6 +6,7 @@ import {TouchableCard} from '@/components/base/Card';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {ROW_POSTER_WIDTH} from '@/components/titles/PosterRow';
 import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
+import {useCardWidth} from '@/hooks/layout/useCardWidth';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {spacing} from '@/styles/tokens';
 import type {HomeProps} from '../HomeProps';
@@ -15,6 +16,7 @@ const TINT_BLUR_RADIUS = 30;
 
 export function StreamingServiceRow({home}: HomeProps): ReactNode {
   const navigation = useStackNavigation();
+  const width = useCardWidth(ROW_POSTER_WIDTH);
   return (
     <HorizontalList
       data={home.streamingServices}
@@ -27,7 +29,7 @@ export function StreamingServiceRow({home}: HomeProps): ReactNode {
               streamingServiceId: streamingService.id,
             })
           }
-          style={styles.card}>
+          style={[styles.card, {width}]}>
           <View style={styles.tint}>
             <RemoteImage
               path={streamingService.logoPath}
@@ -53,7 +55,6 @@ export function StreamingServiceRow({home}: HomeProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
-    width: ROW_POSTER_WIDTH,
     flexGrow: 1,
     alignItems: 'center',
     gap: 10,

@@ -16,7 +16,8 @@ export function TodayReleaseRow({
   home: {todayReleases, date},
 }: HomeProps): ReactNode {
   const {formatDate} = useFormatters();
-  const fullWidth = useScreenLayout().contentWidth - 2 * spacing.gutter;
+  const {contentWidth, isLargeText} = useScreenLayout();
+  const fullWidth = contentWidth - 2 * spacing.gutter;
   const width =
     todayReleases.length === 1
       ? fullWidth
@@ -27,21 +28,23 @@ export function TodayReleaseRow({
       keyExtractor={title => title.id}
       renderItem={({item}) => (
         <ReleaseCard title={item} width={width}>
-          <View style={styles.date}>
-            <AppText
-              variant="display"
-              color="onColor"
-              allowFontScaling={false}
-              style={styles.day}>
-              {formatDate(date, {day: 'numeric'})}
-            </AppText>
-            <AppText
-              variant="overline"
-              color="onColor"
-              allowFontScaling={false}>
-              {formatDate(date, {month: 'long'})}
-            </AppText>
-          </View>
+          {!isLargeText && (
+            <View style={styles.date}>
+              <AppText
+                variant="display"
+                color="onColor"
+                allowFontScaling={false}
+                style={styles.day}>
+                {formatDate(date, {day: 'numeric'})}
+              </AppText>
+              <AppText
+                variant="overline"
+                color="onColor"
+                allowFontScaling={false}>
+                {formatDate(date, {month: 'long'})}
+              </AppText>
+            </View>
+          )}
         </ReleaseCard>
       )}
     />

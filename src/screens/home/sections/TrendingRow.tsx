@@ -5,6 +5,9 @@ import Svg, {Text as SvgText} from 'react-native-svg';
 import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
 import {Poster} from '@/components/titles/Poster';
+import {ROW_POSTER_WIDTH} from '@/components/titles/PosterRow';
+import {useCardWidth} from '@/hooks/layout/useCardWidth';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useOpenTitle} from '@/hooks/navigation/useStackNavigation';
 import {useColors} from '@/styles/theme';
 import {fonts} from '@/styles/tokens';
@@ -12,7 +15,7 @@ import type {HomeProps} from '../HomeProps';
 
 const TITLE_COUNT = 10;
 /** Narrower than other rows' posters, so that the third numeral shows on a phone. */
-const POSTER_WIDTH = 114;
+const PHONE_POSTER_WIDTH = 114;
 const NUMERAL_HEIGHT = 100;
 const NUMERAL_FONT_SIZE = 120;
 const DIGIT_WIDTH = 84;
@@ -56,6 +59,10 @@ function RankNumeral({rank}: {rank: number}): ReactNode {
 export function TrendingRow({home}: HomeProps): ReactNode {
   const {t} = useTranslation('home');
   const openTitle = useOpenTitle();
+  const {isTablet} = useScreenLayout();
+  const posterWidth = useCardWidth(
+    isTablet ? ROW_POSTER_WIDTH : PHONE_POSTER_WIDTH,
+  );
   return (
     <HorizontalList
       data={home.trending.slice(0, TITLE_COUNT)}
@@ -66,7 +73,7 @@ export function TrendingRow({home}: HomeProps): ReactNode {
           onPress={() => openTitle(title.id)}
           style={styles.item}>
           <RankNumeral rank={index + 1} />
-          <Poster title={title} width={POSTER_WIDTH} style={styles.poster} />
+          <Poster title={title} width={posterWidth} style={styles.poster} />
         </Touchable>
       )}
     />

@@ -2,8 +2,10 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SegmentedControl} from '@/components/base/SegmentedControl';
+import {CARD_GAP, cardColumnStyles} from '@/components/layout/CardColumns';
 import {SectionHeader} from '@/components/layout/Section';
 import {VerticalList} from '@/components/layout/VerticalList';
+import {useListColumnCount} from '@/hooks/layout/useScreenLayout';
 import {spacing} from '@/styles/tokens';
 import type {TitleProps} from '../TitleProps';
 import {CreditRow} from './CreditRow';
@@ -14,6 +16,7 @@ const CREDIT_GROUPS = ['cast', 'crew'] as const;
 export function CreditList({title}: TitleProps): ReactNode {
   const {t} = useTranslation('title');
   const credits = useCredits(title);
+  const columnCount = useListColumnCount();
   const [group, setGroup] = useState<keyof typeof credits>(
     credits.cast.length > 0 ? 'cast' : 'crew',
   );
@@ -34,6 +37,9 @@ export function CreditList({title}: TitleProps): ReactNode {
       <VerticalList
         key={group}
         data={credits[group]}
+        numColumns={columnCount}
+        style={cardColumnStyles.container}
+        ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <SectionHeader
             heading={t(`credits.${group}`)}
@@ -48,5 +54,6 @@ export function CreditList({title}: TitleProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  header: {marginHorizontal: CARD_GAP / 2 - spacing.gutter},
   selector: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm},
 });

@@ -6,11 +6,12 @@ import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {Episode} from '@/services/api/generated/api';
 import {radii, spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
 
-const STILL_WIDTH = 116;
+const STILL_WIDTH = {phone: 116, tablet: 208};
 const SKELETON_HEIGHT = 88;
 
 interface EpisodeCardProps {
@@ -27,23 +28,34 @@ export function EpisodeCard({
 }: EpisodeCardProps): ReactNode {
   const {t} = useTranslation('title');
   const {formatDate, formatRuntime} = useFormatters();
+  const {isTablet, isLargeText} = useScreenLayout();
+  const isInline = isTablet || !isLargeText;
   const {episodeNumber, name, synopsis, airDate, runtimeMinutes} = episode;
   const numberedName = t('seasons.episodeName', {episodeNumber});
   const details = joinDetails([
     airDate && formatDate(airDate, {dateStyle: 'medium'}),
     formatRuntime(runtimeMinutes ?? 0),
   ]);
+  const synopsisText = synopsis !== null && (
+    <AppText
+      variant="caption"
+      color="secondaryText"
+      numberOfLines={synopsisLineCount}
+      style={styles.synopsis}>
+      {synopsis}
+    </AppText>
+  );
   return (
     <Card accessible style={styles.card}>
-      <View style={styles.summary}>
+      <View style={[styles.summary, isInline && styles.inlineSummary]}>
         <Thumbnail
           path={episode.stillPath}
           kind="still"
-          width={STILL_WIDTH}
+          width={STILL_WIDTH[isTablet ? 'tablet' : 'phone']}
           tintSeed={titleId}
           fallbackText={String(episodeNumber)}
         />
-        <View style={styles.texts}>
+        <View style={isInline && styles.inlineTexts}>
           {name !== null && (
             <AppText variant="overline" color="accent">
               {numberedName}
@@ -55,17 +67,10 @@ export function EpisodeCard({
               {details}
             </AppText>
           )}
+          {isTablet && synopsisText}
         </View>
       </View>
-      {synopsis !== null && (
-        <AppText
-          variant="caption"
-          color="secondaryText"
-          numberOfLines={synopsisLineCount}
-          style={styles.synopsis}>
-          {synopsis}
-        </AppText>
-      )}
+      {!isTablet && synopsisText}
     </Card>
   );
 }
@@ -83,7 +88,8 @@ export function EpisodeCardSkeletons({count}: {count: number}): ReactNode {
 
 const styles = StyleSheet.create({
   card: {marginHorizontal: spacing.gutter, marginTop: spacing.sm, padding: 10},
-  summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
-  texts: {flex: 1},
-  synopsis: {margin: 2, marginTop: spacing.sm},
+  summary: {gap: 12},
+  inlineSummary: {flexDirection: 'row', alignItems: 'center'},
+  inlineTexts: {flex: 1},
+  synopsis: {marginTop: spacing.sm, marginBottom: 2},
 });

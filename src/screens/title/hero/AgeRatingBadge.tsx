@@ -2,12 +2,15 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {ageRatingColors} from '@/styles/ageRatingColors';
 import {applyOpacity} from '@/styles/colorUtils';
 import {createThemedStyles} from '@/styles/theme';
 import {fonts} from '@/styles/tokens';
 
 const GENERAL_AUDIENCE_RATING = 'L';
+/** The line height of the readers' average beside it. */
+const BADGE_SIZE = 22;
 
 export function AgeRatingBadge({
   ageRating,
@@ -16,6 +19,7 @@ export function AgeRatingBadge({
 }): ReactNode {
   const {t} = useTranslation('title');
   const styles = useStyles();
+  const size = BADGE_SIZE * useScreenLayout().fontScale;
   const badgeColors = ageRatingColors[ageRating ?? ''];
   if (!badgeColors) {
     return null;
@@ -29,7 +33,10 @@ export function AgeRatingBadge({
           ? t('ageRating.general')
           : t('ageRating.restricted', {age: ageRating})
       }
-      style={[styles.badge, {backgroundColor: badgeColors.fill}]}>
+      style={[
+        styles.badge,
+        {minWidth: size, minHeight: size, backgroundColor: badgeColors.fill},
+      ]}>
       <AppText variant="label" style={[styles.text, {color: badgeColors.text}]}>
         {ageRating}
       </AppText>
@@ -39,8 +46,6 @@ export function AgeRatingBadge({
 
 const useStyles = createThemedStyles(colors => ({
   badge: {
-    minWidth: 22,
-    minHeight: 22,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 2,

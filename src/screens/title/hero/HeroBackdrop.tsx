@@ -10,7 +10,7 @@ import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
 import type {TitleProps} from '../TitleProps';
-import {heroStyles, useBackdropLayout} from './heroLayout';
+import {useBackdropLayout} from './useBackdropLayout';
 
 export function HeroBackdrop({title}: TitleProps): ReactNode {
   const {t} = useTranslation('title');
@@ -26,7 +26,7 @@ export function HeroBackdrop({title}: TitleProps): ReactNode {
       path={title.backdropPath}
       width={layout.width}
       tintSeed={title.name}
-      style={[heroStyles.backdrop, layout]}>
+      style={layout}>
       {title.backdropPath === null && (
         <View aria-hidden style={styles.watermark}>
           <ClapperboardPlayIcon size={layout.height} color={colors.onColor} />

@@ -40,6 +40,12 @@ export function ReadersAverage({
 }
 
 const styles = StyleSheet.create({
-  row: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5},
+  row: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 5,
+  },
   readerCount: {flexShrink: 1},
 });

@@ -29,7 +29,8 @@ export function TitleActions({title, onRate}: RatableTitleProps): ReactNode {
     streamingServices: offers.subscription,
     hasRentOrBuy: offers.rent.length + offers.buy.length > 0,
   });
-  const isNarrow = useScreenLayout().contentWidth < MIN_WIDTH_FOR_FULL_SIZE;
+  const {contentWidth, isLargeText} = useScreenLayout();
+  const isNarrow = !isLargeText && contentWidth < MIN_WIDTH_FOR_FULL_SIZE;
   const buttonSize = isNarrow ? sizes.touchTarget : sizes.button;
   const watchlistIcon = isListed ? BookmarkIcon : BookmarkOutlineIcon;
 
@@ -43,14 +44,14 @@ export function TitleActions({title, onRate}: RatableTitleProps): ReactNode {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappedRow]}>
       <Button
         label={t(isListed ? 'actions.listed' : 'actions.addToWatchlist')}
         variant={isListed ? 'neutral' : 'primary'}
         icon={isNarrow ? undefined : watchlistIcon}
         isCompact={isNarrow}
         onPress={toggleListed}
-        style={styles.watchlistButton}
+        style={isLargeText ? styles.fullWidthButton : styles.inlineButton}
       />
       <IconButton
         label={t('actions.watched')}
@@ -82,11 +83,12 @@ export function TitleActions({title, onRate}: RatableTitleProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  wrappedRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
   },
-  watchlistButton: {flex: 1, paddingHorizontal: spacing.sm},
+  fullWidthButton: {width: '100%'},
+  inlineButton: {flex: 1, paddingHorizontal: spacing.sm},
 });

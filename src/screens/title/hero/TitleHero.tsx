@@ -2,47 +2,52 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Poster} from '@/components/titles/Poster';
-import {useColors} from '@/styles/theme';
-import type {TitleProps} from '../TitleProps';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
+import type {RatableTitleProps} from '../TitleProps';
 import {AgeRatingBadge} from './AgeRatingBadge';
 import {HeroBackdrop} from './HeroBackdrop';
-import {HERO_POSTER_WIDTH, heroStyles} from './heroLayout';
+import {HeroSummary} from './HeroSummary';
 import {ReadersAverage} from './ReadersAverage';
+import {TitleActions} from './TitleActions';
+import {UpcomingRelease} from './UpcomingRelease';
 import {useTitleCaption} from './useTitleCaption';
 
 const LONG_NAME_LENGTH = 36;
 
-export function TitleHero({title}: TitleProps): ReactNode {
-  const {background} = useColors();
+export function TitleHero({title, onRate}: RatableTitleProps): ReactNode {
+  const {isTablet} = useScreenLayout();
+  const isLongName = !isTablet && title.name.length > LONG_NAME_LENGTH;
   const caption = useTitleCaption(title);
   return (
     <View>
       <HeroBackdrop title={title} />
-      <View style={heroStyles.summary}>
-        <View style={[heroStyles.posterFrame, {backgroundColor: background}]}>
-          <Poster title={title} width={HERO_POSTER_WIDTH} />
+      <HeroSummary
+        renderPoster={width => <Poster title={title} width={width} />}
+        actions={
+          <>
+            <UpcomingRelease date={title.releaseDateBR} />
+            <TitleActions title={title} onRate={onRate} />
+          </>
+        }>
+        <AppText
+          role="heading"
+          variant={isTablet ? 'display' : 'headline'}
+          style={isLongName && styles.longName}>
+          {title.name}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {caption}
+        </AppText>
+        <View style={styles.ratings}>
+          <AgeRatingBadge ageRating={title.ageRating} />
+          <ReadersAverage aggregate={title.ratingAggregate} />
         </View>
-        <View style={heroStyles.texts}>
-          <AppText
-            role="heading"
-            variant="headline"
-            style={title.name.length > LONG_NAME_LENGTH && styles.longName}>
-            {title.name}
-          </AppText>
-          <AppText variant="caption" color="secondaryText">
-            {caption}
-          </AppText>
-          <View style={styles.ratings}>
-            <AgeRatingBadge ageRating={title.ageRating} />
-            <ReadersAverage aggregate={title.ratingAggregate} />
-          </View>
-        </View>
-      </View>
+      </HeroSummary>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   longName: {fontSize: 18, lineHeight: 23},
-  ratings: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  ratings: {flexDirection: 'row', alignItems: 'flex-start', gap: 10},
 });

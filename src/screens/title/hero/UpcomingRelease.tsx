@@ -39,8 +39,6 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    marginHorizontal: spacing.gutter,
-    marginBottom: 12,
     padding: 10,
     borderRadius: radii.card,
     backgroundColor: colors.raisedSurface,

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {TitleOffers} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 
@@ -18,12 +19,17 @@ export function OfferGroup({
   children,
 }: OfferGroupProps): ReactNode {
   const {t} = useTranslation('title');
+  const {isLargeText} = useScreenLayout();
   return (
-    <View style={styles.group}>
+    <View style={!isLargeText && styles.inlineGroup}>
       <AppText
         variant="caption"
         color="secondaryText"
-        style={[styles.label, startsRow && styles.columnLabel]}>
+        style={
+          isLargeText
+            ? styles.stackedLabel
+            : [styles.inlineLabel, startsRow && styles.columnLabel]
+        }>
         {t(`offers.${type}`)}
       </AppText>
       {children}
@@ -32,7 +38,8 @@ export function OfferGroup({
 }
 
 const styles = StyleSheet.create({
-  group: {flexDirection: 'row'},
-  label: {flexShrink: 0, paddingTop: 15, paddingRight: spacing.sm},
+  inlineGroup: {flexDirection: 'row'},
+  stackedLabel: {paddingTop: spacing.sm},
+  inlineLabel: {flexShrink: 0, paddingTop: 15, paddingRight: spacing.sm},
   columnLabel: {minWidth: 88},
 });

@@ -1,7 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
-import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
+import {
+  useListColumnCount,
+  useScreenLayout,
+} from '@/hooks/layout/useScreenLayout';
 import {useOwnServices} from '@/hooks/watchlist/useOwnServices';
 import type {TitleOffers} from '@/services/api/generated/api';
 import {OfferGroup} from './OfferGroup';
@@ -14,12 +17,14 @@ const WIDTH_WITHOUT_LOGOS = 220;
 
 /** Rent and buy offers: side by side when all their logos fit, else one row each. */
 export function StoreOffers({offers}: {offers: TitleOffers}): ReactNode {
-  const {contentWidth} = useScreenLayout();
+  const {contentWidth, isLargeText} = useScreenLayout();
+  const sectionWidth = contentWidth / useListColumnCount();
   const {sortOwnServicesFirst} = useOwnServices();
   const offerTypes = STORE_OFFER_TYPES.filter(type => offers[type].length > 0);
   const logoCount = offers.rent.length + offers.buy.length;
   const fitsOneRow =
-    WIDTH_WITHOUT_LOGOS + logoCount * (LOGO_SIZE + LOGO_GAP) <= contentWidth;
+    !isLargeText &&
+    WIDTH_WITHOUT_LOGOS + logoCount * (LOGO_SIZE + LOGO_GAP) <= sectionWidth;
   return (
     <View style={fitsOneRow && styles.singleRow}>
       {offerTypes.map((type, index) => (

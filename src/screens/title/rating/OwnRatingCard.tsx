@@ -5,6 +5,7 @@ import {AppText} from '@/components/base/AppText';
 import {TouchableCard} from '@/components/base/Card';
 import {StarRating} from '@/components/titles/StarRating';
 import type {Rating} from '@/services/api/generated/api';
+import {spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
 
 interface OwnRatingCardProps {
@@ -38,7 +39,7 @@ export function OwnRatingCard({
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 6},
+  card: {gap: 6, marginHorizontal: spacing.gutter, marginBottom: spacing.xs},
   header: {flexDirection: 'row', alignItems: 'center'},
   heading: {flex: 1},
 });

@@ -11,7 +11,7 @@ const MAX_AUTHOR_COUNT = 4;
 
 /** Names a series' creators, or else the directors. */
 export function AuthorLinks({crew}: {crew: CrewMember[]}): ReactNode {
-  const {t} = useTranslation('person');
+  const {t} = useTranslation('title');
   const navigation = useStackNavigation();
   const role = crew.some(({roles}) => roles.includes('creator'))
     ? 'creator'
@@ -25,7 +25,7 @@ export function AuthorLinks({crew}: {crew: CrewMember[]}): ReactNode {
   return (
     <View style={styles.row}>
       <AppText variant="caption" color="secondaryText" style={styles.role}>
-        {t(`role.${role}`)}
+        {t(`authors.${role}`)}
       </AppText>
       {authors.map(({id, name}, index) => (
         <Touchable

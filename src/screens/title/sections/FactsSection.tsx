@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {useFormatters} from '@/hooks/formatting/useFormatters';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {spacing} from '@/styles/tokens';
 import type {TitleProps} from '../TitleProps';
 import {SectionCard, TitleSection} from './TitleSection';
@@ -10,6 +11,8 @@ import {SectionCard, TitleSection} from './TitleSection';
 export function FactsSection({title}: TitleProps): ReactNode {
   const {t} = useTranslation('title');
   const {formatDate, formatTitleType} = useFormatters();
+  const {isTablet, isLargeText} = useScreenLayout();
+  const isInline = !isTablet && !isLargeText;
   const {originalName, genres, countries, releaseDateBR} = title;
   const facts = [
     [
@@ -27,22 +30,35 @@ export function FactsSection({title}: TitleProps): ReactNode {
   return (
     <TitleSection heading={t('facts.heading')}>
       <SectionCard>
-        {facts.map(([label, value]) => (
-          <View key={label} accessible style={styles.row}>
-            <AppText variant="caption" color="secondaryText">
-              {label}
-            </AppText>
-            <AppText variant="captionStrong" align="right" style={styles.value}>
-              {value}
-            </AppText>
-          </View>
-        ))}
+        <View style={!isInline && styles.wrappedFacts}>
+          {facts.map(([label, value]) => (
+            <View
+              key={label}
+              accessible
+              style={[styles.fact, isInline && styles.inlineFact]}>
+              <AppText variant="caption" color="secondaryText">
+                {label}
+              </AppText>
+              <AppText
+                variant="captionStrong"
+                style={isInline && styles.inlineValue}>
+                {value}
+              </AppText>
+            </View>
+          ))}
+        </View>
       </SectionCard>
     </TitleSection>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.md, paddingVertical: 9},
-  value: {flex: 1},
+  wrappedFacts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xxl,
+  },
+  fact: {maxWidth: '100%', paddingVertical: 9},
+  inlineFact: {flexDirection: 'row', gap: spacing.md},
+  inlineValue: {flex: 1, textAlign: 'right'},
 });

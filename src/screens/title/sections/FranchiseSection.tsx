@@ -3,19 +3,24 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {HorizontalList} from '@/components/layout/HorizontalList';
-import {Poster} from '@/components/titles/Poster';
+import {Poster, POSTER_HEIGHT_RATIO} from '@/components/titles/Poster';
 import {PosterCard} from '@/components/titles/PosterCard';
+import {useCardWidth} from '@/hooks/layout/useCardWidth';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {createThemedStyles} from '@/styles/theme';
 import type {TitleProps} from '../TitleProps';
 import {TitleSection} from './TitleSection';
 
 const POSTER_WIDTH = 110;
+/** From the top of a numeral's line to its baseline, which is level with the poster's lower edge. */
+const NUMERAL_BASELINE = 91;
 
 export function FranchiseSection({title}: TitleProps): ReactNode {
   const {t} = useTranslation('title');
   const styles = useStyles();
   const navigation = useStackNavigation();
+  const posterWidth = useCardWidth(POSTER_WIDTH);
+  const numeralTop = posterWidth * POSTER_HEIGHT_RATIO - NUMERAL_BASELINE;
   const {franchise} = title;
   if (franchise === null) {
     return null;
@@ -37,14 +42,14 @@ export function FranchiseSection({title}: TitleProps): ReactNode {
               variant="display"
               color={item.id === title.id ? 'accent' : 'secondaryText'}
               allowFontScaling={false}
-              style={styles.numeral}>
+              style={[styles.numeral, {marginTop: numeralTop}]}>
               {index + 1}
             </AppText>
             {item.id === title.id ? (
-              <View accessible style={styles.currentCard}>
+              <View accessible style={{width: posterWidth}}>
                 <Poster
                   title={item}
-                  width={POSTER_WIDTH}
+                  width={posterWidth}
                   style={styles.currentPoster}
                 />
                 <AppText variant="captionStrong" numberOfLines={2}>
@@ -55,7 +60,7 @@ export function FranchiseSection({title}: TitleProps): ReactNode {
                 </AppText>
               </View>
             ) : (
-              <PosterCard title={item} width={POSTER_WIDTH} />
+              <PosterCard title={item} width={posterWidth} />
             )}
           </View>
         )}
@@ -66,13 +71,6 @@ export function FranchiseSection({title}: TitleProps): ReactNode {
 
 const useStyles = createThemedStyles(colors => ({
   entry: {flexDirection: 'row', alignItems: 'flex-start', paddingRight: 4},
-  numeral: {
-    marginTop: 74,
-
-    fontSize: 92,
-    lineHeight: 110,
-    letterSpacing: -2,
-  },
-  currentCard: {width: POSTER_WIDTH},
+  numeral: {fontSize: 92, lineHeight: 110, letterSpacing: -2},
   currentPoster: {marginBottom: 6, borderWidth: 2, borderColor: colors.accent},
 }));

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
+import {useCardWidth} from '@/hooks/layout/useCardWidth';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {TitleProps} from '../TitleProps';
 import {TitleSection} from './TitleSection';
@@ -12,6 +13,7 @@ const THUMBNAIL_WIDTH = 220;
 export function GallerySection({title}: TitleProps): ReactNode {
   const {t} = useTranslation('title');
   const navigation = useStackNavigation();
+  const width = useCardWidth(THUMBNAIL_WIDTH);
   const total = title.galleryPaths.length;
 
   function openImage(imageIndex: number): void {
@@ -26,11 +28,7 @@ export function GallerySection({title}: TitleProps): ReactNode {
           <Touchable
             label={t('gallery.image', {position: index + 1, total})}
             onPress={() => openImage(index)}>
-            <Thumbnail
-              path={path}
-              width={THUMBNAIL_WIDTH}
-              tintSeed={title.name}
-            />
+            <Thumbnail path={path} width={width} tintSeed={title.name} />
           </Touchable>
         )}
       />

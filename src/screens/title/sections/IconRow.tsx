@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: spacing.sm,
   },
-  texts: {flex: 1},
+  texts: {flex: 1, paddingRight: spacing.xs},
 });

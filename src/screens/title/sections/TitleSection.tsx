@@ -1,7 +1,6 @@
 import type {ComponentProps, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '@/components/base/Card';
-import {SideFades} from '@/components/artwork/SideFades';
 import {SectionHeader, type Section} from '@/components/layout/Section';
 import {spacing} from '@/styles/tokens';
 
@@ -14,7 +13,6 @@ export function TitleSection({
     <View style={styles.section}>
       <SectionHeader {...headerProps} />
       {children}
-      <SideFades />
     </View>
   );
 }

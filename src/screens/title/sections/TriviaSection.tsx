@@ -6,6 +6,7 @@ import {AppText} from '@/components/base/AppText';
 import {Card} from '@/components/base/Card';
 import {Glow} from '@/components/base/Glow';
 import {HorizontalList} from '@/components/layout/HorizontalList';
+import {useCardWidth} from '@/hooks/layout/useCardWidth';
 import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
@@ -19,8 +20,9 @@ export function TriviaSection({title: {trivia}}: TitleProps): ReactNode {
   const {t} = useTranslation('title');
   const colors = useColors();
   const {contentWidth} = useScreenLayout();
+  const cardWidth = useCardWidth(CARD_WIDTH);
   const width =
-    trivia.length > 1 ? CARD_WIDTH : contentWidth - 2 * spacing.gutter;
+    trivia.length > 1 ? cardWidth : contentWidth - 2 * spacing.gutter;
   return (
     <TitleSection heading={t('trivia.heading')}>
       <HorizontalList

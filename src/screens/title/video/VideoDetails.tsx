@@ -5,13 +5,13 @@ import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {ExpandableText} from '@/components/base/ExpandableText';
 import {LinkCard} from '@/components/base/LinkCard';
+import {Section} from '@/components/layout/Section';
 import {Poster} from '@/components/titles/Poster';
 import {useOpenWebPage} from '@/hooks/navigation/useOpenWebPage';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {Video} from '@/services/api/generated/api';
 import {spacing} from '@/styles/tokens';
 import {useTitleCaption} from '../hero/useTitleCaption';
-import {TitleSection} from '../sections/TitleSection';
 import type {TitleProps} from '../TitleProps';
 import {VideoRow} from './VideoRow';
 
@@ -50,9 +50,9 @@ export function VideoDetails({
         />
       </View>
       {otherVideos.length > 0 && (
-        <TitleSection heading={t('videos.more')}>
+        <Section heading={t('videos.more')}>
           <VideoRow title={title} videos={otherVideos} onSelect={onSelect} />
-        </TitleSection>
+        </Section>
       )}
       <View style={styles.title}>
         <LinkCard

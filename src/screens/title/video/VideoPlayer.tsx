@@ -11,8 +11,9 @@ import {useIsForeground} from '@/hooks/device/useIsForeground';
 import {useIsOnline} from '@/hooks/device/useIsOnline';
 import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
-import {sizes, spacing} from '@/styles/tokens';
+import {spacing} from '@/styles/tokens';
 import type {TitleProps} from '../TitleProps';
+import {usePlayerFrame} from './usePlayerFrame';
 
 interface VideoPlayerProps extends TitleProps {
   youtubeKey: string;
@@ -28,7 +29,8 @@ export function VideoPlayer({
   const styles = useStyles();
   const colors = useColors();
   const {TrailerPlayer} = useAdapters();
-  const {contentWidth} = useScreenLayout();
+  const {isLargeText} = useScreenLayout();
+  const frame = usePlayerFrame();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
@@ -37,9 +39,9 @@ export function VideoPlayer({
   return (
     <Thumbnail
       path={isPlayable ? title.backdropPath : null}
-      width={contentWidth}
+      width={frame.width}
       tintSeed={title.name}
-      style={styles.frame}>
+      style={frame}>
       {isPlayable && isFocused && isForeground && (
         <View style={StyleSheet.absoluteFill}>
           <TrailerPlayer
@@ -53,7 +55,9 @@ export function VideoPlayer({
       )}
       {!isPlayable && (
         <View style={[StyleSheet.absoluteFill, styles.failure]}>
-          <DangerCircleIcon size={32} color={colors.onColor} />
+          {!isLargeText && (
+            <DangerCircleIcon size={32} color={colors.onColor} />
+          )}
           <AppText
             role="alert"
             variant="bodyStrong"
@@ -76,7 +80,6 @@ export function VideoPlayer({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: {minHeight: sizes.minPlayerHeight, borderRadius: 0},
   failure: {
     alignItems: 'center',
     justifyContent: 'center',

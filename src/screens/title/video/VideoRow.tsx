@@ -6,6 +6,7 @@ import {Thumbnail} from '@/components/artwork/Thumbnail';
 import {AppText} from '@/components/base/AppText';
 import {Touchable} from '@/components/base/Touchable';
 import {HorizontalList} from '@/components/layout/HorizontalList';
+import {useCardWidth} from '@/hooks/layout/useCardWidth';
 import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import type {Video} from '@/services/api/generated/api';
 import {createThemedStyles, useColors} from '@/styles/theme';
@@ -26,9 +27,11 @@ export function VideoRow({title, videos, onSelect}: VideoRowProps): ReactNode {
   const {t} = useTranslation('title');
   const styles = useStyles();
   const colors = useColors();
-  const rowWidth = useScreenLayout().contentWidth - 2 * spacing.gutter;
+  const {contentWidth, isLargeText} = useScreenLayout();
+  const cardWidth = useCardWidth(CARD_WIDTH);
+  const rowWidth = contentWidth - 2 * spacing.gutter;
   const width =
-    videos.length > 1 ? CARD_WIDTH : Math.min(rowWidth, MAX_SINGLE_CARD_WIDTH);
+    videos.length > 1 ? cardWidth : Math.min(rowWidth, MAX_SINGLE_CARD_WIDTH);
   return (
     <HorizontalList
       data={videos}
@@ -50,7 +53,7 @@ export function VideoRow({title, videos, onSelect}: VideoRowProps): ReactNode {
               <PlayIcon size={20} color={colors.onColor} />
             </View>
           </Thumbnail>
-          <AppText variant="captionStrong" numberOfLines={1}>
+          <AppText variant="captionStrong" numberOfLines={isLargeText ? 2 : 1}>
             {video.name}
           </AppText>
           <AppText variant="caption" color="secondaryText">
