@@ -3,6 +3,8 @@ import type {TitleSummary} from '@/services/api/generated/api';
 import type {IsoDate} from '@/utils/calendarDates';
 import {joinDetails} from '@/utils/joinDetails';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface Formatters {
   formatNumber(value: number, options?: Intl.NumberFormatOptions): string;
   /** Shows the same day in every device time zone. */
@@ -29,7 +31,7 @@ export function useFormatters(): Formatters {
       const minutes = runtimeMinutes % 60;
       return [hours > 0 && `${hours}h`, minutes > 0 && `${minutes}min`]
         .filter(Boolean)
-        .join(' ');
+        .join(NO_BREAK_SPACE);
     },
     formatTitleType,
     formatTypeAndYear: title =>
