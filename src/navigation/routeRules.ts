@@ -21,7 +21,7 @@ export const FULL_SCREEN_ROUTES: ReadonlySet<string> = new Set<RouteName>([
   'AnswerReview',
 ]);
 
-/** These fill a tablet's width with artwork. The others keep to a centered column. */
+/** These fill a tablet's width with artwork or a grid. The others keep to a centered column. */
 export const FULL_WIDTH_ROUTES: ReadonlySet<string> = new Set<RouteName>([
   'Home',
   'Search',
@@ -33,6 +33,11 @@ export const FULL_WIDTH_ROUTES: ReadonlySet<string> = new Set<RouteName>([
   'TitleList',
   'Releases',
   'Stories',
+  'PlayHub',
+  'Watchlist',
+  'Profile',
+  'Library',
+  'Trophies',
 ]);
 
 /** On any other route, a guest sees the sign-in prompt. */

@@ -23,7 +23,10 @@ export function Banner({message, action}: BannerProps): ReactNode {
     <View aria-live="polite" style={styles.banner}>
       <DangerCircleIcon size={18} color={colors.warning} />
       <View style={[styles.content, !isLargeText && styles.inlineContent]}>
-        <AppText variant="captionStrong" color="warning" style={styles.message}>
+        <AppText
+          variant="captionStrong"
+          color="warning"
+          style={[styles.message, !isLargeText && styles.inlineMessage]}>
           {message}
         </AppText>
         {action && (
@@ -54,7 +57,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   content: {flex: 1},
   inlineContent: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  message: {flexGrow: 1, flexShrink: 1, paddingVertical: MESSAGE_PADDING},
+  message: {paddingVertical: MESSAGE_PADDING},
+  inlineMessage: {flex: 1},
   action: {minHeight: sizes.touchTarget, justifyContent: 'center'},
   stackedAction: {marginTop: -MESSAGE_PADDING, marginBottom: spacing.xs},
 }));

@@ -14,7 +14,7 @@ export function BestGenres({genres}: {genres: GenreAccuracy[]}): ReactNode {
     return null;
   }
   return (
-    <Section heading={t('bestGenres')} hasSideFades={false}>
+    <Section heading={t('bestGenres')}>
       <Card style={styles.card}>
         {genres.map(({genre, accuracy: {percent}}) => (
           <View key={genre.id} accessible>

@@ -14,6 +14,7 @@ import {useLocalProgress} from '@/hooks/progress/useLocalProgress';
 import type {Profile} from '@/services/api/generated/api';
 import {useColors} from '@/styles/theme';
 import type {ColorName} from '@/styles/tokens';
+import {sizes} from '@/styles/tokens';
 import {HeatMapGrid} from './HeatMapGrid';
 
 interface StatisticProps {
@@ -81,7 +82,11 @@ export function QuizActivity({
           />
         </View>
       ) : (
-        <Button label={t('firstMatch')} onPress={() => openTab('PlayTab')} />
+        <Button
+          label={t('firstMatch')}
+          onPress={() => openTab('PlayTab')}
+          style={styles.button}
+        />
       )}
     </Card>
   );
@@ -89,6 +94,7 @@ export function QuizActivity({
 
 const styles = StyleSheet.create({
   card: {gap: 14},
+  button: {alignSelf: 'center', width: '100%', maxWidth: sizes.maxDialogWidth},
   statistics: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   statistic: {flexGrow: 1, alignItems: 'center'},
   value: {flexDirection: 'row', alignItems: 'center', gap: 6},

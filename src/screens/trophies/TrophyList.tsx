@@ -1,8 +1,6 @@
 import {CupStarIcon} from '@solar-icons/react-native/bold/cup-star';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {SideFades} from '@/components/artwork/SideFades';
 import {Button} from '@/components/base/Button';
 import {EmptyState} from '@/components/feedback/EmptyState';
 import {OutdatedTag} from '@/components/feedback/OutdatedTag';
@@ -50,15 +48,14 @@ export function TrophyList({unfilteredRoom}: TrophyListProps): ReactNode {
         onSelect={category => setFilters({...filters, category})}
       />
       {room && room.nearlyEarned.length > 0 && (
-        <View>
+        <>
           <SectionHeader heading={t('nearlyEarned')} />
           <TrophyCarousel
             key={`${filters.category}:${filters.tier}`}
             trophies={room.nearlyEarned}
             onSelect={openTrophy}
           />
-          <SideFades />
-        </View>
+        </>
       )}
     </>
   );

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {LinkCard} from '@/components/base/LinkCard';
 import {StreamingServiceLogo} from '@/components/titles/StreamingServiceLogo';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import {useSubscriptionAdvice} from '@/hooks/watchlist/useStreamingServices';
 import type {ServiceCoverage} from '@/services/api/generated/api';
@@ -16,6 +17,7 @@ const LOGO_SIZE = 40;
 export function AdvisorCard(): ReactNode {
   const {t} = useTranslation('watchlist');
   const colors = useColors();
+  const {isTablet} = useScreenLayout();
   const navigation = useStackNavigation();
   const {data: advice} = useSubscriptionAdvice();
   const suggestion = advice?.suggestions[0];
@@ -49,7 +51,7 @@ export function AdvisorCard(): ReactNode {
         suggestion ? describeSuggestion(suggestion) : t('advisor.heading')
       }
       caption={t('advisor.caption')}
-      trailing={false}
+      trailing={isTablet ? undefined : false}
       onPress={() => navigation.push('SubscriptionAdvisor')}
       style={styles.card}
     />

@@ -2,16 +2,17 @@ import {PenIcon} from '@solar-icons/react-native/bold/pen';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {AppText} from '@/components/base/AppText';
 import {Button} from '@/components/base/Button';
 import {LinkCard} from '@/components/base/LinkCard';
 import {QueryContent} from '@/components/feedback/QueryContent';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
 import {Poster} from '@/components/titles/Poster';
 import {useTitle} from '@/hooks/catalog/useTitle';
-import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useColors} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
+import {useMatchLayout} from '../match/useMatchLayout';
 import {MatchSetup, type MatchSettingsProps} from './MatchSetup';
 import {useAvailableCountFormatter} from './useAvailableCountFormatter';
 
@@ -26,7 +27,7 @@ export function TitleScopeSetup({
   ...settingsProps
 }: TitleScopeSetupProps): ReactNode {
   const {t} = useTranslation('quiz');
-  const {isTablet} = useScreenLayout();
+  const {isCompact} = useMatchLayout();
   const colors = useColors();
   const formatAvailableCount = useAvailableCountFormatter();
   const query = useTitle(titleId);
@@ -47,14 +48,22 @@ export function TitleScopeSetup({
             availableCount={title.questionCount}
             {...settingsProps}>
             <LinkCard
-              leading={<Poster title={title} width={isTablet ? 150 : 72} />}
+              leading={<Poster title={title} width={72} />}
               heading={title.name}
               caption={joinDetails([
                 title.year,
                 formatAvailableCount(title.questionCount),
               ])}
               accessibilityHint={t('builder.changeTitle')}
-              trailing={<PenIcon size={22} color={colors.accent} />}
+              trailing={
+                isCompact ? (
+                  <PenIcon size={22} color={colors.accent} />
+                ) : (
+                  <AppText variant="captionStrong" color="accent">
+                    {t('builder.changeTitle')}
+                  </AppText>
+                )
+              }
               onPress={onClear}
               style={styles.card}
             />

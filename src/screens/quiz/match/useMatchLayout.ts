@@ -3,7 +3,7 @@ import {spacing} from '@/styles/tokens';
 
 const MIN_REGULAR_HEIGHT = 700;
 /** What the header, a prompt, four options and the feedback panel take. */
-const CONTROLS_HEIGHT = {regular: 590, compact: 480, tablet: 670};
+const CONTROLS_HEIGHT = {regular: 590, compact: 480, tablet: 640};
 const MIN_ARTWORK_HEIGHT = 72;
 const MAX_ARTWORK_HEIGHT_RATIO = 9 / 16;
 
