@@ -9,8 +9,6 @@ import {searchMisspelledPeople, searchPeople} from './searchPeople.js';
 import {searchTitles} from './searchTitles.js';
 import {isStopWord} from './stopWords.js';
 
-/** Beside corrected titles, a less famous person with a similar name is a coincidence. */
-const FAMOUS_PERSON_MIN_FAME = 200;
 const NO_RESULTS: SearchResults = {items: [], people: [], nextCursor: null};
 
 async function searchWithoutLastWord(
@@ -36,6 +34,7 @@ async function searchWithoutLastWord(
   };
 }
 
+/** With no match, tries a misspelled person's name, and then the query without its last word. */
 export async function searchCatalog(
   database: Database,
   locale: Locale,
@@ -54,22 +53,22 @@ export async function searchCatalog(
     return NO_RESULTS;
   }
 
-  const {page, isCorrected} = searchTitles(database, locale, {
+  const {page, corrections} = searchTitles(database, locale, {
     phrase,
     filters,
     cursor,
   });
-  const hasTitles = page.items.length > 0;
   const includesPeople = !cursor && toFilterTokens(filters).length === 0;
-  let people = includesPeople ? searchPeople(database, [phrase]) : [];
-  if (includesPeople && people.length === 0 && (isCorrected || !hasTitles)) {
-    people = searchMisspelledPeople(
-      database,
-      phrase,
-      hasTitles ? FAMOUS_PERSON_MIN_FAME : 0,
-    );
+  const people = includesPeople
+    ? searchPeople(database, [phrase, ...corrections])
+    : [];
+  if (cursor || page.items.length > 0 || people.length > 0) {
+    return {...page, people};
   }
-  return cursor || hasTitles || people.length > 0
-    ? {...page, people}
+  const similarPeople = includesPeople
+    ? searchMisspelledPeople(database, phrase)
+    : [];
+  return similarPeople.length > 0
+    ? {...page, people: similarPeople}
     : searchWithoutLastWord(database, locale, phrase, filters);
 }

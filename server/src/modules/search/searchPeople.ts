@@ -17,15 +17,10 @@ export function searchPeople(
   return positions.map(index.getSummary);
 }
 
-/** Corrects `phrase` to the names of people of at least `minFame`. */
 export function searchMisspelledPeople(
   database: Database,
   phrase: string,
-  minFame: number,
 ): PersonResult[] {
   const index = filterIndex(getSearchIndex(database).people);
-  const corrections = findCorrections(index, phrase, minFame);
-  return corrections.length === 0
-    ? []
-    : searchPeople(database, [phrase, ...corrections]);
+  return searchPeople(database, [phrase, ...findCorrections(index, phrase)]);
 }

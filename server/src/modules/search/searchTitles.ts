@@ -36,7 +36,7 @@ interface TitleSearch {
 }
 
 interface CorrectedPage extends RankedPage {
-  isCorrected?: boolean;
+  corrections?: string[];
 }
 
 function isSpelledCorrectly(
@@ -65,7 +65,7 @@ function rankFirstPage(index: FilteredIndex, phrase: string): CorrectedPage {
     return page;
   }
   const phrases = [phrase, ...corrections];
-  return {isCorrected: true, ...rankDocuments(index, {phrases}, PAGE_SIZE)};
+  return {corrections, ...rankDocuments(index, {phrases}, PAGE_SIZE)};
 }
 
 /** Returns one page of the titles that match the normalized `phrase` or, failing that, its corrections. */
@@ -73,12 +73,12 @@ export function searchTitles(
   database: Database,
   locale: Locale,
   {phrase, filters, cursor}: TitleSearch,
-): {page: TitlePage; isCorrected: boolean} {
+): {page: TitlePage; corrections: string[]} {
   const index = filterIndex(getSearchIndex(database).titles, filters);
   const {
     positions,
     nextPage,
-    isCorrected = false,
+    corrections = [],
   }: CorrectedPage = cursor
     ? rankDocuments(index, decodeCursor(cursor, cursorSchema), PAGE_SIZE)
     : rankFirstPage(index, phrase);
@@ -87,6 +87,6 @@ export function searchTitles(
   );
   return {
     page: {items, nextCursor: nextPage && encodeCursor(nextPage)},
-    isCorrected,
+    corrections,
   };
 }
