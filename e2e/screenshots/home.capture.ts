@@ -81,7 +81,7 @@ test.beforeEach(({device}) => device.signIn(DEMO_EMAIL));
 test('home', async ({device, fontScale, translate, captureScreen}) => {
   await device.getButton(translate('home:feed.whereToWatch')).waitFor();
   await captureScreen('home');
-  const pageCount = fontScale > 1 ? 6 : 4;
+  const pageCount = fontScale > 1 ? 5 : 4;
   for (let pageNumber = 2; pageNumber <= pageCount; pageNumber++) {
     await scrollPage(device.page, 640);
     await captureScreen(`home-page-${pageNumber}`);

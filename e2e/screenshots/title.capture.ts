@@ -33,7 +33,7 @@ test('title of a movie', async ({device, translate, captureScreen}) => {
   await scrollToHeading(page, translate('title:offers.heading'));
   await captureScreen('title-offers');
   await device
-    .getText(translate('title:quiz.heading'))
+    .getButton(new RegExp(translate('title:quiz.heading')))
     .evaluate(element =>
       element.scrollIntoView({block: 'center', container: 'nearest'}),
     );

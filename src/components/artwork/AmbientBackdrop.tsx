@@ -22,7 +22,7 @@ export function AmbientBackdrop({
   isHidden = false,
 }: AmbientBackdropProps): ReactNode {
   const height =
-    useScreenLayout().contentWidth / LANDSCAPE_ASPECT_RATIO +
+    Math.ceil(useScreenLayout().contentWidth / LANDSCAPE_ASPECT_RATIO) +
     HEIGHT_BELOW_BACKDROP;
   const opacityStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isHidden ? 0 : 1),

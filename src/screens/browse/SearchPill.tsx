@@ -17,7 +17,7 @@ export function SearchPill({label, onPress}: SearchPillProps): ReactNode {
   return (
     <TouchableCard label={label} onPress={onPress} style={styles.pill}>
       <MagnifierIcon size={20} color={colors.secondaryText} />
-      <AppText color="secondaryText" numberOfLines={1} style={styles.label}>
+      <AppText color="secondaryText" style={styles.label}>
         {label}
       </AppText>
     </TouchableCard>
@@ -32,8 +32,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     marginHorizontal: spacing.gutter,
     marginBottom: spacing.md,
-    paddingVertical: 0,
-    borderRadius: radii.pill,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sheet,
   },
   label: {flex: 1},
 });

@@ -12,6 +12,9 @@ import {radii, spacing} from '@/styles/tokens';
 import {joinDetails} from '@/utils/joinDetails';
 
 const STILL_WIDTH = {phone: 116, tablet: 208};
+const CARD_PADDING = 10;
+/** The gutter, and the card's padding and border. */
+const CONTENT_INSET = spacing.gutter + CARD_PADDING + 1;
 const SKELETON_HEIGHT = 88;
 
 interface EpisodeCardProps {
@@ -28,8 +31,11 @@ export function EpisodeCard({
 }: EpisodeCardProps): ReactNode {
   const {t} = useTranslation('title');
   const {formatDate, formatRuntime} = useFormatters();
-  const {isTablet, isLargeText} = useScreenLayout();
+  const {contentWidth, isTablet, isLargeText} = useScreenLayout();
   const isInline = isTablet || !isLargeText;
+  const stillWidth = isInline
+    ? STILL_WIDTH[isTablet ? 'tablet' : 'phone']
+    : contentWidth - 2 * CONTENT_INSET;
   const {episodeNumber, name, synopsis, airDate, runtimeMinutes} = episode;
   const numberedName = t('seasons.episodeName', {episodeNumber});
   const details = joinDetails([
@@ -51,7 +57,7 @@ export function EpisodeCard({
         <Thumbnail
           path={episode.stillPath}
           kind="still"
-          width={STILL_WIDTH[isTablet ? 'tablet' : 'phone']}
+          width={stillWidth}
           tintSeed={titleId}
           fallbackText={String(episodeNumber)}
         />
@@ -87,7 +93,11 @@ export function EpisodeCardSkeletons({count}: {count: number}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: {marginHorizontal: spacing.gutter, marginTop: spacing.sm, padding: 10},
+  card: {
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.sm,
+    padding: CARD_PADDING,
+  },
   summary: {gap: 12},
   inlineSummary: {flexDirection: 'row', alignItems: 'center'},
   inlineTexts: {flex: 1},

@@ -46,6 +46,8 @@ export function AgeRatingBadge({
 
 const useStyles = createThemedStyles(colors => ({
   badge: {
+    alignSelf: 'flex-start',
+    marginRight: 5,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 2,

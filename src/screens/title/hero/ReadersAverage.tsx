@@ -11,19 +11,23 @@ const ONE_DECIMAL = {minimumFractionDigits: 1, maximumFractionDigits: 1};
 interface ReadersAverageProps {
   aggregate: RatingAggregate;
   allowFontScaling?: boolean;
+  /** Starts the row, so that a wrapped reader count aligns with it. */
+  leading?: ReactNode;
 }
 
 export function ReadersAverage({
   aggregate: {count, sum},
   allowFontScaling = true,
+  leading,
 }: ReadersAverageProps): ReactNode {
   const {t} = useTranslation('title');
   const {formatNumber} = useFormatters();
   if (count < 1) {
-    return null;
+    return leading;
   }
   return (
     <View accessible style={styles.row}>
+      {leading}
       <Star isFilled size={16} />
       <AppText variant="subtitle" allowFontScaling={allowFontScaling}>
         {formatNumber(sum / count, ONE_DECIMAL)}

@@ -38,10 +38,10 @@ export function TitleHero({title, onRate}: RatableTitleProps): ReactNode {
         <AppText variant="caption" color="secondaryText">
           {caption}
         </AppText>
-        <View style={styles.ratings}>
-          <AgeRatingBadge ageRating={title.ageRating} />
-          <ReadersAverage aggregate={title.ratingAggregate} />
-        </View>
+        <ReadersAverage
+          aggregate={title.ratingAggregate}
+          leading={<AgeRatingBadge ageRating={title.ageRating} />}
+        />
       </HeroSummary>
     </View>
   );
@@ -49,5 +49,4 @@ export function TitleHero({title, onRate}: RatableTitleProps): ReactNode {
 
 const styles = StyleSheet.create({
   longName: {fontSize: 18, lineHeight: 23},
-  ratings: {flexDirection: 'row', alignItems: 'flex-start', gap: 10},
 });

@@ -5,7 +5,6 @@ import {AppText} from '@/components/base/AppText';
 import {Sheet} from '@/components/feedback/Sheet';
 import {Poster} from '@/components/titles/Poster';
 import {useIsKeyboardVisible} from '@/hooks/device/useIsKeyboardVisible';
-import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {spacing} from '@/styles/tokens';
 import {useTitleCaption} from '../hero/useTitleCaption';
 import type {TitleProps} from '../TitleProps';
@@ -30,10 +29,8 @@ export function RatingSheet({
   const form = useRatingForm(title, onClose);
   const caption = useTitleCaption(title);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const {isLargeText} = useScreenLayout();
-  // The keyboard, large text or a confirmation takes the poster's space, so that the review stays in view.
-  const isPosterVisible =
-    !isKeyboardVisible && !isLargeText && form.pendingAction === null;
+  // The keyboard or a confirmation takes the poster's space, so that the review stays in view.
+  const isPosterVisible = !isKeyboardVisible && form.pendingAction === null;
 
   function requestClose(): void {
     if (form.hasUnsavedReview) {
