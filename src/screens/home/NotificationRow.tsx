@@ -3,10 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {TouchableCard} from '@/components/base/Card';
-import {IconTile} from '@/components/base/IconTile';
 import {SkeletonBlock} from '@/components/feedback/Skeleton';
-import {NOTIFICATION_ICONS} from '@/components/notifications/notificationIcons';
-import {Poster} from '@/components/titles/Poster';
 import {
   useOpenTab,
   useStackNavigation,
@@ -17,7 +14,7 @@ import {createThemedStyles} from '@/styles/theme';
 import {radii, spacing} from '@/styles/tokens';
 import {toDeviceDate} from '@/utils/calendarDates';
 import {joinDetails} from '@/utils/joinDetails';
-import {TILE_WIDTH} from './DateTile';
+import {NotificationArtwork} from './NotificationArtwork';
 import {useDayLabel} from './useDayLabel';
 
 const SKELETON_ROW_COUNT = 6;
@@ -27,8 +24,7 @@ export function NotificationRow({
 }: {
   notification: AppNotification;
 }): ReactNode {
-  const {type, heading, body, titleId, posterPath, createdAt, isRead} =
-    notification;
+  const {type, heading, body, titleId, createdAt, isRead} = notification;
   const {t} = useTranslation('notifications');
   const styles = useStyles();
   const navigation = useStackNavigation();
@@ -54,11 +50,7 @@ export function NotificationRow({
       label={`${heading}, ${body}, ${status}`}
       onPress={openSubject}
       style={[styles.row, !isRead && styles.unreadRow]}>
-      {posterPath === null ? (
-        <IconTile {...NOTIFICATION_ICONS[type]} size={TILE_WIDTH} />
-      ) : (
-        <Poster title={{name: heading, posterPath}} width={TILE_WIDTH} />
-      )}
+      <NotificationArtwork notification={notification} />
       <View style={styles.texts}>
         <AppText variant="overline" color={isRead ? 'secondaryText' : 'accent'}>
           {status}
