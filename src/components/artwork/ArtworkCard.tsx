@@ -48,7 +48,12 @@ export function ArtworkCard({
         kind="backdrop"
         width={Math.max(width, minHeight * LANDSCAPE_ASPECT_RATIO)}
       />
-      <View style={[styles.content, {paddingTop: fadeHeight}]}>
+      <View
+        style={[
+          styles.content,
+          {paddingTop: fadeHeight},
+          isLargeText && styles.largeTextContent,
+        ]}>
         <Gradient
           colors={SCRIM_COLORS}
           locations={isLargeText ? LARGE_TEXT_SCRIM_LOCATIONS : SCRIM_LOCATIONS}
@@ -64,4 +69,6 @@ export function ArtworkCard({
 const styles = StyleSheet.create({
   card: {justifyContent: 'flex-end', padding: 0},
   content: {gap: spacing.xs, padding: spacing.md},
+  // Leaves some of the image clear of the scrim.
+  largeTextContent: {marginTop: 72},
 });

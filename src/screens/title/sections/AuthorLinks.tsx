@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/base/AppText';
 import {Touchable} from '@/components/base/Touchable';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {useStackNavigation} from '@/hooks/navigation/useStackNavigation';
 import type {CrewMember} from '@/services/api/generated/api';
 import {sizes, spacing} from '@/styles/tokens';
@@ -13,6 +14,7 @@ const MAX_AUTHOR_COUNT = 4;
 export function AuthorLinks({crew}: {crew: CrewMember[]}): ReactNode {
   const {t} = useTranslation('title');
   const navigation = useStackNavigation();
+  const {isLargeText} = useScreenLayout();
   const role = crew.some(({roles}) => roles.includes('creator'))
     ? 'creator'
     : 'director';
@@ -23,7 +25,7 @@ export function AuthorLinks({crew}: {crew: CrewMember[]}): ReactNode {
     return null;
   }
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isLargeText && styles.compactRow]}>
       <AppText variant="caption" color="secondaryText" style={styles.role}>
         {t(`authors.${role}`)}
       </AppText>
@@ -48,8 +50,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xs,
-    marginVertical: -12,
   },
+  compactRow: {marginVertical: -12},
   role: {marginRight: spacing.xs},
   link: {minHeight: sizes.touchTarget, flexShrink: 1, justifyContent: 'center'},
 });
