@@ -23,6 +23,10 @@ test('history import', async ({device, translate, captureScreen}) => {
   await device.openApp('history-import');
   await device.getButton(pickLabel).waitFor();
   await captureScreen('history-import');
+  await page
+    .getByRole('link', {name: /Letterboxd/})
+    .evaluate(link => link.scrollIntoView());
+  await captureScreen('history-import-end');
 
   const getPreviewRoute = await holdRequest(page, '**/history-import/preview');
   await pickFile(device, pickLabel, createLetterboxdArchive());

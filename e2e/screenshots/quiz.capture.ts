@@ -46,6 +46,10 @@ test('daily quiz', async ({device, server, translate, captureScreen}) => {
   await device.openApp('play');
   await device.getButton(translate('quiz:daily.action.finished')).waitFor();
   await captureScreen('play-hub-daily-finished');
+  await device
+    .getButton(startsWith(translate('quiz:hub.trophies')))
+    .evaluate(button => button.scrollIntoView());
+  await captureScreen('play-hub-end');
 });
 
 test('timed matches', async ({device, server, translate, captureScreen}) => {
@@ -99,6 +103,9 @@ test('builder', async ({device, translate, captureScreen}) => {
     await page
       .getByRole('radio', {name: translate(`quiz:builder.scope.${scope}`)})
       .click();
+    await page
+      .getByRole('progressbar', {name: translate('loading')})
+      .waitFor({state: 'hidden'});
     await captureScreen(`quiz-builder-${scope}`);
   }
   await device.openApp('play/quiz-builder?titleId=movie:603');
@@ -127,4 +134,8 @@ test('guest practice', async ({device, translate, captureScreen}) => {
   await captureScreen('match-practice');
   await playMatch(device);
   await captureScreen('result-guest');
+  await device
+    .getButton(translate('quiz:result.playAgain'))
+    .evaluate(button => button.scrollIntoView({block: 'end'}));
+  await captureScreen('result-guest-end');
 });

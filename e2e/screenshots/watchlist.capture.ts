@@ -14,6 +14,7 @@ test.beforeEach(({device}) => device.signIn(DEMO_EMAIL));
 test('watchlist', async ({device, translate, captureScreen}) => {
   await device.openTab(translate('tabs.WatchlistTab'));
   await waitForText(device, translate('watchlist:section.available'));
+  await device.getButton(/^(A )?HBO Max /).waitFor();
   await captureScreen('watchlist');
 
   await swipeRow(device, 'Inter\\w+');
