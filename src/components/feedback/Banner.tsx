@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.raisedSurface,
   },
   content: {flex: 1},
-  inlineContent: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  inlineContent: {flexDirection: 'row', alignItems: 'center', gap: 12},
   message: {paddingVertical: MESSAGE_PADDING},
   inlineMessage: {flex: 1},
   action: {minHeight: sizes.touchTarget, justifyContent: 'center'},

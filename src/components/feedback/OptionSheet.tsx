@@ -1,6 +1,7 @@
 import {CheckCircleIcon} from '@solar-icons/react-native/bold/check-circle';
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
+import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {createThemedStyles, useColors} from '@/styles/theme';
 import {spacing} from '@/styles/tokens';
 import {AppText} from '../base/AppText';
@@ -13,6 +14,8 @@ const ROW_HEIGHT = 52;
 /** The half row shows that the list scrolls. */
 const MAX_VISIBLE_ROW_COUNT = 8.5;
 const EMPTY_ROW_COUNT = 2;
+/** Extra height for labels that large text wraps. */
+const WRAPPED_LABEL_ROW_COUNT = 0.5;
 
 export interface SheetOption<Value> extends Option<Value> {
   /** A logo or an icon before the label. */
@@ -40,6 +43,10 @@ export function OptionSheet<Value extends string | number>({
 }: OptionSheetProps<Value>): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const {isLargeText} = useScreenLayout();
+  const rowCount =
+    (options.length || EMPTY_ROW_COUNT) +
+    (isLargeText ? WRAPPED_LABEL_ROW_COUNT : 0);
 
   function selectOption(value: Value): void {
     onSelect(value);
@@ -49,9 +56,7 @@ export function OptionSheet<Value extends string | number>({
   return (
     <Sheet
       contentHeight={
-        Math.min(options.length || EMPTY_ROW_COUNT, MAX_VISIBLE_ROW_COUNT) *
-          ROW_HEIGHT +
-        spacing.md
+        Math.min(rowCount, MAX_VISIBLE_ROW_COUNT) * ROW_HEIGHT + spacing.md
       }
       {...sheetProps}>
       {options.length === 0 && emptyMessage !== undefined && (

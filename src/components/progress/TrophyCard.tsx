@@ -56,7 +56,12 @@ export function TrophyCard({
     <TouchableCard
       label={`${name}, ${tierName}, ${status}`}
       onPress={() => onSelect(trophy)}
-      style={[styles.card, isLargeText && styles.horizontalCard, {width}]}>
+      style={[
+        styles.card,
+        isTablet && styles.tabletCard,
+        isLargeText && styles.horizontalCard,
+        {width},
+      ]}>
       <TrophyBadge
         icon={icon}
         tier={tier}
@@ -116,6 +121,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: 12,
   },
+  tabletCard: {paddingHorizontal: spacing.sm},
   horizontalCard: {flexDirection: 'row', gap: 12, paddingHorizontal: 12},
   details: {flexGrow: 1, flexShrink: 1, alignSelf: 'stretch'},
   name: {flexGrow: 1, justifyContent: 'center'},

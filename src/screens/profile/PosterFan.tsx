@@ -9,6 +9,7 @@ import {spacing} from '@/styles/tokens';
 
 const POSTER_TO_CONTENT_WIDTH_RATIO = 0.17;
 const VISIBLE_HEIGHT_RATIO = 0.96;
+const ICON_SIZE_RATIO = 0.42;
 /** Back to front. `side` is -1 at the left and 1 at the right. */
 const SLOTS = [
   {titleIndex: 1, side: -1},
@@ -43,7 +44,7 @@ export function PosterFan({titles}: {titles: TitleSummary[]}): ReactNode {
               <Poster title={title} width={width} style={styles.poster} />
             )}
             {!title && side === 0 && (
-              <EyeIcon size={28} color={colors.accent} />
+              <EyeIcon size={width * ICON_SIZE_RATIO} color={colors.accent} />
             )}
           </View>
         );

@@ -43,6 +43,8 @@ export function ProfileIdentity({profile}: {profile: Profile}): ReactNode {
             style={styles.nameButton}>
             <AppText
               variant={isTablet ? 'headline' : 'section'}
+
+              // A name without spaces shrinks, because it would wrap mid-word.
               numberOfLines={name.includes(' ') ? 3 : 1}
               adjustsFontSizeToFit
               style={styles.name}>

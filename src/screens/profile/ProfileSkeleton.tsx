@@ -5,7 +5,7 @@ import {useScreenLayout} from '@/hooks/layout/useScreenLayout';
 import {radii, spacing} from '@/styles/tokens';
 import {LEVEL_RING_SIZE} from './ProfileIdentity';
 
-const TILE_HEIGHT = {phone: 76, tablet: 116};
+const TILE_HEIGHT = {phone: 76, tablet: 130};
 const TILE_GAP = 10;
 
 export function ProfileSkeleton(): ReactNode {

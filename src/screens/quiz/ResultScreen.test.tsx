@@ -1,4 +1,4 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {
   createMatch,
   createMatchResult,
@@ -6,6 +6,7 @@ import {
 } from '@dev/fake-api/factories/matchFactories';
 import {renderApp} from '@dev/testing/renderApp';
 import {chooseOption, pressButton} from '@dev/testing/userActions';
+import {Dimensions} from 'react-native';
 
 function renderEndedMatch(page, result = {}, match = {}) {
   return renderApp({
@@ -124,5 +125,22 @@ describe('the answer review', () => {
     expect(await screen.findByText(/^Pergunta \d/)).toHaveTextContent(
       'Pergunta 2 • Lançamento',
     );
+  });
+});
+
+describe('the result with large text', () => {
+  const setFontScale = fontScale =>
+    act(() =>
+      Dimensions.set({window: {...Dimensions.get('window'), fontScale}}),
+    );
+  beforeEach(() => setFontScale(2));
+  afterEach(() => setFontScale(1));
+
+  it('keeps its actions', async () => {
+    await renderEndedMatch('result');
+
+    expect(
+      await screen.findByRole('button', {name: 'Compartilhar resultado'}),
+    ).toBeOnTheScreen();
   });
 });
