@@ -3,7 +3,7 @@ import {refreshSearchIndex} from './searchIndex.js';
 
 const POLL_INTERVAL_MS = 1000;
 /** While an import changes the catalog continuously, rebuilding takes at most this share of the time. */
-const MAX_REBUILD_TIME_SHARE = 0.05;
+const MAX_REBUILD_TIME_SHARE = 0.1;
 
 /** Builds the search index, then keeps it current until `stop` is called. */
 export async function startSearchIndexRefresh({
