@@ -97,7 +97,7 @@ describe('the widget store', () => {
     await handleTask({widgetInfo: {height: 190}, renderWidget});
 
     expect(JSON.stringify(renderWidget.mock.lastCall)).toContain(
-      'Entra para ver',
+      'Inicia sesión para ver',
     );
   });
 
